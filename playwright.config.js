@@ -1,0 +1,41 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+const { defineConfig } = require('@playwright/test');
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const PORT = 8199;
+
+function findChromiumPath() {
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
+    .find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+module.exports = defineConfig({
+  // The first page load compiles the whole bundle.
+  timeout: 300_000,
+  expect: { timeout: 20_000 },
+  workers: 1,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath() },
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { reducedMotion: 'reduce' } },
+  ],
+  webServer: {
+    command: `expo start dev --offline --port ${PORT}`,
+    port: PORT,
+    env: { EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TELEMETRY: '1' },
+    reuseExistingServer: !process.env.CI,
+    timeout: 120_000,
+  },
+});
