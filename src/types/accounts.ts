@@ -1,0 +1,38 @@
+import type { CurrencyCode, DecimalString, IsoDate, IsoDateTime } from './primitives';
+
+export type AccountType = 'current' | 'savings' | 'credit_card' | 'loan';
+
+export interface Account {
+  id: string;
+  name: string;
+  bankId: string | null;
+  /** The bank profile's `displayName`. Null when `bankId` is null. */
+  bankName: string | null;
+  currency: CurrencyCode;
+  type: AccountType;
+  lastFourDigits: string | null;
+  createdAt: IsoDateTime;
+}
+
+export type StatementFormat = 'pdf' | 'csv';
+
+/** One account's part of a confirmed import. An import that is not confirmed is never stored. */
+export interface Statement {
+  id: string;
+  accountId: string;
+  fileName: string;
+  format: StatementFormat;
+  bankId: string | null;
+  /** Identifies the file's column layout. */
+  layoutKey: string | null;
+  /** The printed period when `hasPrintedPeriod` is true, else the first and last row dates. */
+  periodStart: IsoDate;
+  periodEnd: IsoDate;
+  hasPrintedPeriod: boolean;
+  /** The balance at `periodEnd`. Negative when the user owes money, on cards too. */
+  closingBalance: DecimalString | null;
+  rowCount: number;
+  /** Hashes of this statement's rows that the user deleted. A later import skips them. */
+  deletedRowHashes: string[];
+  importedAt: IsoDateTime;
+}

@@ -1,0 +1,21 @@
+/** Zero-based indexes of a CSV file's columns. */
+export interface ColumnMapping {
+  dateIndex: number;
+  descriptionIndexes: number[];
+  /** Either `amountIndex`, or both `debitIndex` and `creditIndex`, are set. */
+  amountIndex?: number;
+  debitIndex?: number;
+  creditIndex?: number;
+  balanceIndex?: number;
+  indicatorIndex?: number;
+  feeIndex?: number;
+  statusIndex?: number;
+  currencyIndex?: number;
+}
+
+/** One CSV column as the column mapping screen lists it. */
+export interface ColumnPreview {
+  /** Null when the file has no header row. */
+  header: string | null;
+  sampleValue: string;
+}

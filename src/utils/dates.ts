@@ -1,0 +1,65 @@
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import type { DateRange, IsoDate, IsoMonth } from '@/types/primitives';
+import { memoizeByValue } from './memoize';
+
+const DAY_MS = 86_400_000;
+
+/** Returns the calendar date of `date` in the device's time zone. */
+export function toIsoDate(date: Date): IsoDate {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** Returns the start of `date` in the device's time zone. */
+export function toLocalDate(date: IsoDate): Date {
+  return parseISO(date);
+}
+
+/** Returns the number of days from 1970-01-01 to `date`. */
+export const toEpochDay = memoizeByValue((date: IsoDate): number => Date.parse(date) / DAY_MS);
+
+const fromEpochDay = memoizeByValue((epochDay: number): IsoDate =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
+
+/** Negative when `end` is before `start`. */
+export function countDaysBetween(start: IsoDate, end: IsoDate): number {
+  return toEpochDay(end) - toEpochDay(start);
+}
+
+export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
+  return fromEpochDay(toEpochDay(date) + dayCount);
+}
+
+/** Clamps to the last day of a shorter month. */
+export function addMonthsToDate(date: IsoDate, monthCount: number): IsoDate {
+  return toIsoDate(addMonths(toLocalDate(date), monthCount));
+}
+
+export function getMonthOfDate(date: IsoDate): IsoMonth {
+  return date.slice(0, 7);
+}
+
+export function addMonthsToMonth(month: IsoMonth, monthCount: number): IsoMonth {
+  return getMonthOfDate(addMonthsToDate(`${month}-01`, monthCount));
+}
+
+export const getMonthRange = memoizeByValue((month: IsoMonth): Readonly<DateRange> => {
+  const start = `${month}-01`;
+  return { start, end: toIsoDate(endOfMonth(toLocalDate(start))) };
+});
+
+/** Lists every month from `firstMonth` to `lastMonth`, inclusive. */
+export function listMonthsBetween(firstMonth: IsoMonth, lastMonth: IsoMonth): IsoMonth[] {
+  const months: IsoMonth[] = [];
+  for (let month = firstMonth; month <= lastMonth; month = addMonthsToMonth(month, 1)) {
+    months.push(month);
+  }
+  return months;
+}
+
+export function isDateInRange(date: IsoDate, { start, end }: DateRange): boolean {
+  return date >= start && date <= end;
+}
