@@ -1,0 +1,63 @@
+import { focusManager } from '@tanstack/react-query';
+import { reloadAppAsync } from 'expo';
+import { useState, useTransition, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Section } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { eraseAllData } from '@/services/storeLifecycle';
+import { openStore } from '@/storage/openStore';
+import type { DevDependencies } from '../createDevDependencies';
+import { loadSampleData } from '../samples/loadSampleData';
+import { FAKE_MODEL_MODES, type FakeModelMode } from '../stand-ins/fakeLanguageModel';
+import { DevButton } from './DevButton';
+
+interface DevControlsProps {
+  dependencies: DevDependencies;
+}
+
+export function DevControls({ dependencies }: DevControlsProps): ReactNode {
+  const [modelMode, setModelMode] = useState<FakeModelMode>('normal');
+  const [isPending, startTransition] = useTransition();
+
+  function resetData(hasSampleData: boolean): void {
+    startTransition(async () => {
+      await eraseAllData(dependencies, null);
+      if (hasSampleData) {
+        await loadSampleData({ ...dependencies, store: await openStore(dependencies) });
+      }
+      await reloadAppAsync();
+    });
+  }
+
+  function selectModelMode(mode: FakeModelMode): void {
+    dependencies.languageModel.setMode(mode);
+    setModelMode(mode);
+    // The app checks the model's status when it returns to the foreground.
+    focusManager.onFocus();
+  }
+
+  return (
+    <Card style={styles.panel}>
+      <Section title="Dev data" />
+      <DevButton label="Load sample data" disabled={isPending} onPress={() => resetData(true)} />
+      <DevButton
+        label="Reset to first launch"
+        disabled={isPending}
+        onPress={() => resetData(false)}
+      />
+      <Section title="Fake model" />
+      {FAKE_MODEL_MODES.map((mode) => (
+        <DevButton
+          key={mode}
+          label={mode}
+          isSelected={mode === modelMode}
+          onPress={() => selectModelMode(mode)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { position: 'absolute', left: '50%', marginLeft: 220, width: 210, gap: SPACING.xs },
+});

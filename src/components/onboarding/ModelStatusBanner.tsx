@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui';
+import { MODEL_STATUS_WORDING } from '@/constants/modelStatusWording';
+import { useModelStatus } from '@/hooks/useModelStatus';
+
+export function ModelStatusBanner(): ReactNode {
+  const status = useModelStatus();
+  if (status === undefined || status === 'available') {
+    return null;
+  }
+  const { title, reason } = MODEL_STATUS_WORDING[status];
+  return (
+    <Banner
+      tone="warning"
+      icon="information-circle"
+      title={title}
+      message={`${reason} Import and charts still work.`}
+    />
+  );
+}

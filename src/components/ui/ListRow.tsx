@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { SIZES, SPACING, type ColorName } from '@/constants/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  titleColor?: ColorName;
+  /** Follows the title, such as a `Badge`. */
+  titleAccessory?: ReactNode;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** A string is shown as secondary text. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  titleAccessory,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined,
+  ...accessibilityProps
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
+        {typeof subtitle === 'string' ? (
+          <Text variant="caption" color="onSurfaceVariant">
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {typeof trailing === 'string' ? <Text color="onSurfaceVariant">{trailing}</Text> : trailing}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />}
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View style={styles.row} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row} {...accessibilityProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.button,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1, gap: SPACING.xxs },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
+  title: { flexShrink: 1 },
+});

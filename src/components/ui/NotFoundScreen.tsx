@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { navigateBack } from './navigateBack';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+
+/** `subject` names what the link pointed to, in lower case: `transaction`. */
+export function NotFoundScreen({ subject }: { subject: string }): ReactNode {
+  return (
+    <Screen header={<ScreenHeader overline="Pocketfold" title="Not found" navigation="back" />}>
+      <EmptyState
+        icon="search"
+        tone="neutral"
+        title={`This ${subject} isn't here`}
+        message="It may have been deleted, or the link is out of date."
+      >
+        <Button label="Go back" onPress={navigateBack} />
+      </EmptyState>
+    </Screen>
+  );
+}
