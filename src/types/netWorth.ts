@@ -21,6 +21,12 @@ export interface ValuePoint {
   value: DecimalString;
 }
 
+/** A value that the user entered, or the closing balance of a linked account's statement. */
+export interface ItemValue extends Pick<ValuePoint, 'date' | 'value'> {
+  /** Null for a statement's balance. */
+  valuePointId: string | null;
+}
+
 export interface FxRate {
   currency: CurrencyCode;
   baseCurrency: CurrencyCode;
