@@ -1,19 +1,7 @@
-const { existsSync } = require('node:fs');
-const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
+const { findChromiumPath } = require('./scripts/findChromiumPath');
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const PORT = 8199;
-
-function findChromiumPath() {
-  const executablePath = process.env.PATH.split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
-    .find(existsSync);
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
-  }
-  return executablePath;
-}
 
 module.exports = defineConfig({
   // The first page load compiles the whole bundle.
@@ -25,7 +13,7 @@ module.exports = defineConfig({
     baseURL: `http://localhost:${PORT}`,
     locale: 'en-GB',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath() },
+    launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
