@@ -19,3 +19,13 @@ it.each([
 ])('negates %s to %s', (amount, expected) => {
   expect(negateAmount(amount)).toBe(expected);
 });
+
+it('sums amounts with different numbers of fraction digits', () => {
+  expect(sumAmounts(['1.005', '-0.50', '2']).toString()).toBe('2.505');
+});
+
+it('sums exactly beyond the largest safe integer', () => {
+  expect(sumAmounts(['90071992547409.91', '0.02', '-900719925474099.37']).toFixed()).toBe(
+    '-810647932926689.44',
+  );
+});

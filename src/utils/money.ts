@@ -18,8 +18,23 @@ export function toDecimalString(amount: Amount): DecimalString {
   return value.toFixed(Math.max(MIN_FRACTION_DIGITS, value.decimalPlaces()));
 }
 
+/**
+ * Adds amounts with two fraction digits as exact integer hundredths, because constructing a
+ * `Decimal` for each one takes ten times as long on Hermes.
+ */
 export function sumAmounts(amounts: readonly Amount[]): Decimal {
-  return amounts.reduce<Decimal>((total, amount) => total.plus(amount), ZERO);
+  let hundredthsTotal = 0;
+  let decimalTotal = ZERO;
+  amounts.forEach((amount) => {
+    const hasTwoFractionDigits = typeof amount === 'string' && amount[amount.length - 3] === '.';
+    const hundredths = hasTwoFractionDigits ? Number(amount.replace('.', '')) : NaN;
+    if (Number.isSafeInteger(hundredths) && Number.isSafeInteger(hundredthsTotal + hundredths)) {
+      hundredthsTotal += hundredths;
+    } else {
+      decimalTotal = decimalTotal.plus(amount);
+    }
+  });
+  return decimalTotal.plus(`${hundredthsTotal}e-2`);
 }
 
 export function isNegativeAmount(amount: DecimalString): boolean {
