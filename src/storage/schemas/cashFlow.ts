@@ -16,4 +16,5 @@ export const salarySchema: z.ZodType<Salary> = z.strictObject({
   cadence: z.enum(['weekly', 'fortnightly', 'semimonthly', 'four_weekly', 'monthly']),
   lastDate: dateSchema,
   nextExpected: dateSchema,
+  lastRaise: z.strictObject({ date: dateSchema, previousAmount: decimalSchema }).optional(),
 });

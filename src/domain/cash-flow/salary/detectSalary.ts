@@ -1,0 +1,104 @@
+import max from 'lodash/max';
+import type { Salary } from '@/types/cashFlow';
+import type { Snapshot } from '@/types/store';
+import type { Transaction } from '@/types/transactions';
+import { countDaysBetween } from '@/utils/dates';
+import { getLatestImportedDate } from '../coverage';
+import { getCurrentPay } from './payLevel';
+import { isPayOverdue } from './paySchedules';
+import {
+  createPaySeries,
+  groupInflowsByPayer,
+  hasConsecutiveMonths,
+  hasSalaryCategory,
+  type PaySeries,
+} from './paySeries';
+
+interface SalaryDetection {
+  salary: Salary | null;
+  /** The pay from the current employer and from earlier ones. */
+  transactions: Transaction[];
+}
+
+/** Below this fraction of the main income, an inflow is no salary even when that income stops. */
+const MIN_SALARY_RATIO = 0.25;
+
+/** A final payment can arrive after the next employer's first one. */
+const MAX_EMPLOYER_OVERLAP_DAYS = 35;
+
+function compareSeries(a: PaySeries, b: PaySeries): number {
+  return (
+    Number(b.isUserConfirmed) - Number(a.isUserConfirmed) ||
+    Number(b.isRegular) - Number(a.isRegular) ||
+    b.dailyAmount.comparedTo(a.dailyAmount) ||
+    (a.payer + a.currency < b.payer + b.currency ? -1 : 1)
+  );
+}
+
+/** The main income is the series that has paid the most over its lifetime. */
+function dropMinorSeries(allSeries: readonly PaySeries[]): PaySeries[] {
+  const [mainIncome] = allSeries
+    .map(({ dailyAmount, firstDate, nextExpected }) => ({
+      dailyAmount,
+      total: dailyAmount.times(countDaysBetween(firstDate, nextExpected)),
+    }))
+    .sort((a, b) => b.total.comparedTo(a.total));
+  const minDailyAmount = mainIncome?.dailyAmount.times(MIN_SALARY_RATIO) ?? 0;
+  return allSeries.filter(
+    ({ dailyAmount, transactions }) =>
+      dailyAmount.gte(minDailyAmount) || transactions.some(hasSalaryCategory),
+  );
+}
+
+/** Lists the largest series that was still paying at the end, then its predecessors in turn. */
+function listEmployers(rankedSeries: readonly PaySeries[]): PaySeries[] {
+  const endDate = max(rankedSeries.map(({ lastPayment }) => lastPayment.date));
+  const employer =
+    endDate && rankedSeries.find(({ nextExpected }) => !isPayOverdue(nextExpected, endDate));
+  if (!employer) {
+    return [];
+  }
+  const earlierSeries = rankedSeries.filter(
+    ({ firstDate, lastPayment, nextExpected }) =>
+      firstDate < employer.firstDate &&
+      isPayOverdue(nextExpected, endDate) &&
+      countDaysBetween(employer.firstDate, lastPayment.date) <= MAX_EMPLOYER_OVERLAP_DAYS,
+  );
+  return [employer, ...listEmployers(earlierSeries)];
+}
+
+function toSalary(series: PaySeries): Salary {
+  const { payer, currency, cadence, lastPayment, nextExpected } = series;
+  return {
+    payer,
+    accountId: lastPayment.accountId,
+    currency,
+    cadence,
+    lastDate: lastPayment.date,
+    nextExpected,
+    ...getCurrentPay(series),
+  };
+}
+
+/** The salary is the largest current inflow with the same payer in 2 consecutive months. */
+export function detectSalary(snapshot: Snapshot): SalaryDetection {
+  const payerInflows = groupInflowsByPayer(snapshot);
+  const recurringSeries = payerInflows
+    .filter(hasConsecutiveMonths)
+    .flatMap((inflows) => createPaySeries(snapshot, inflows) ?? []);
+  const employers = listEmployers(dropMinorSeries(recurringSeries).sort(compareSeries));
+  const [employer] = employers;
+  if (!employer) {
+    return { salary: null, transactions: [] };
+  }
+  // After a missed payday, a new payer whose pay is labelled as salary needs no second month.
+  const hasMissedPayday = (getLatestImportedDate(snapshot) ?? '') > employer.nextExpected;
+  const [newEmployer] = (hasMissedPayday ? payerInflows : [])
+    .filter(([first]) => first.date > employer.lastPayment.date && hasSalaryCategory(first))
+    .flatMap((inflows) => createPaySeries(snapshot, inflows, employer.cadence) ?? [])
+    .sort(compareSeries);
+  return {
+    salary: toSalary(newEmployer ?? employer),
+    transactions: employers.flatMap(({ transactions }) => transactions),
+  };
+}

@@ -1,0 +1,102 @@
+import { CATEGORY_IDS } from '@/constants/categories';
+import interestPhrases from '@/data/cash-flow/interestPhrases.json';
+import { convertToHome } from '@/domain/currency/convertToHome';
+import type { PayCadence } from '@/types/cashFlow';
+import type { CurrencyCode, IsoDate } from '@/types/primitives';
+import type { Snapshot } from '@/types/store';
+import type { Transaction } from '@/types/transactions';
+import { addDaysToDate, getMonthOfDate } from '@/utils/dates';
+import { groupByKey } from '@/utils/groupByKey';
+import { memoizeByIdentity } from '@/utils/memoize';
+import type { Decimal } from '@/utils/money';
+import { findRecord } from '@/utils/records';
+import { getBaseCategory, getBaseKind, isUserAssigned } from '../baseCategory';
+import { hasPhrase } from '../descriptionPhrases';
+import { listInflows } from '../patternRows';
+import { fitPaySchedule, type ScheduleFit } from './fitPaySchedule';
+import { getUsualAmount, listPayments } from './payments';
+import { PAY_INTERVAL_DAYS } from './paySchedules';
+
+/** One payer's inflows in one currency, oldest first. */
+type PayerInflows = readonly [Transaction, ...Transaction[]];
+
+export interface PaySeries extends ScheduleFit {
+  payer: string;
+  currency: CurrencyCode;
+  firstDate: IsoDate;
+  /** The usual pay per day, in the home currency where there is a rate. */
+  dailyAmount: Decimal;
+  /** The user or a user rule put a payment in Salary. */
+  isUserConfirmed: boolean;
+  /** The rows that belong in Salary if this series is the salary. */
+  transactions: readonly Transaction[];
+}
+
+/** An employer can also be a known shop, whose inflows are refunds unless they look like pay. */
+const MIN_MERCHANT_PAYMENT_COUNT = 3;
+
+const isInterest = memoizeByIdentity((inflow: Transaction): boolean =>
+  interestPhrases.some((phrase) => hasPhrase(inflow, phrase)),
+);
+
+function canBeSalary(snapshot: Snapshot, inflow: Transaction): boolean {
+  if (inflow.excluded || inflow.transferCounterpart) {
+    return false;
+  }
+  const accountType = findRecord(snapshot.accounts, inflow.accountId)?.type;
+  if (accountType !== 'current' && accountType !== 'savings') {
+    return false;
+  }
+  return isUserAssigned(inflow)
+    ? inflow.categoryId === CATEGORY_IDS.salary
+    : getBaseKind(snapshot, inflow) !== 'transfer';
+}
+
+export function hasSalaryCategory(inflow: Transaction): boolean {
+  return getBaseCategory(inflow).categoryId === CATEGORY_IDS.salary;
+}
+
+/** Groups the inflows that could be pay. Transfers and interest are left out. */
+export function groupInflowsByPayer(snapshot: Snapshot): PayerInflows[] {
+  const inflows = listInflows(snapshot.transactionsByMonth).filter((inflow) =>
+    canBeSalary(snapshot, inflow),
+  );
+  return [...groupByKey(inflows, ({ currency, merchant }) => currency + merchant).values()].filter(
+    (group) => group.some((inflow) => hasSalaryCategory(inflow) || !isInterest(inflow)),
+  );
+}
+
+export function hasConsecutiveMonths(inflows: PayerInflows): boolean {
+  const months = new Set(inflows.map(({ date }) => getMonthOfDate(date)));
+  return [...months].some((month) => months.has(getMonthOfDate(addDaysToDate(`${month}-01`, -1))));
+}
+
+/** Returns null when `inflows` are refunds. */
+export function createPaySeries(
+  snapshot: Snapshot,
+  inflows: PayerInflows,
+  expectedCadence?: PayCadence,
+): PaySeries | null {
+  const payments = listPayments(inflows);
+  const fit = fitPaySchedule(payments, expectedCadence);
+  if (!fit) {
+    return null;
+  }
+  const incomeRows = inflows.filter((inflow) => getBaseKind(snapshot, inflow) === 'income');
+  const isEstablished = fit.isRegular && fit.regularPayments.length >= MIN_MERCHANT_PAYMENT_COUNT;
+  if (incomeRows.length === 0 && !isEstablished) {
+    return null;
+  }
+  const { merchant: payer, currency, date: firstDate } = inflows[0];
+  const dailyAmount = getUsualAmount(payments).dividedBy(PAY_INTERVAL_DAYS[fit.cadence]);
+  const paydayRows = fit.regularPayments.flatMap(({ transactions }) => transactions);
+  return {
+    ...fit,
+    payer,
+    currency,
+    firstDate,
+    dailyAmount: convertToHome(snapshot, dailyAmount, currency) ?? dailyAmount,
+    isUserConfirmed: inflows.some(isUserAssigned),
+    transactions: [...new Set([...incomeRows, ...paydayRows])],
+  };
+}

@@ -1,0 +1,80 @@
+import orderBy from 'lodash/orderBy';
+import partition from 'lodash/partition';
+import type { Snapshot } from '@/types/store';
+import type { Transaction } from '@/types/transactions';
+import { groupByKey } from '@/utils/groupByKey';
+import { getRecord } from '@/utils/records';
+import { listInflows } from '../patternRows';
+import { findDecision, listDecidedPairs, listEqualAmountCandidates } from './transferCandidates';
+import type { TransferCandidate, TransferPair } from './transferEvidence';
+
+/** Describes `row` by its content, because IDs and row order depend on the order of imports. */
+function getContentKey(snapshot: Snapshot, row: Transaction): string {
+  const { type, bankId, lastFourDigits, name } = getRecord(snapshot.accounts, row.accountId);
+  return [row.description, row.amount, type, bankId, lastFourDigits, name].join('\n');
+}
+
+/** Money that arrives after it leaves sorts first. Date order then pairs the most rows. */
+function getSortKey(snapshot: Snapshot, { outflow, inflow }: TransferPair): string {
+  return [
+    Number(inflow.date < outflow.date),
+    outflow.date,
+    inflow.date,
+    getContentKey(snapshot, outflow),
+    getContentKey(snapshot, inflow),
+  ].join('\n');
+}
+
+function rankCandidates(
+  snapshot: Snapshot,
+  candidates: readonly TransferCandidate[],
+): TransferCandidate[] {
+  return orderBy(
+    candidates,
+    [
+      ({ score }) => score,
+      ({ recognizedRowCount }) => recognizedRowCount,
+      (candidate) => getSortKey(snapshot, candidate),
+    ],
+    ['desc', 'asc', 'asc'],
+  );
+}
+
+/** Selects the best candidates such that no row is in two of them. */
+export function selectDisjointPairs(
+  snapshot: Snapshot,
+  candidates: readonly TransferCandidate[],
+): TransferPair[] {
+  const byOutflow = groupByKey(candidates, ({ outflow }) => outflow.id);
+  const byInflow = groupByKey(candidates, ({ inflow }) => inflow.id);
+  // Ranking is the slow step, and most candidates have no competitor.
+  const [pairs, competitors] = partition(
+    candidates,
+    ({ outflow, inflow }) =>
+      byOutflow.get(outflow.id)?.length === 1 && byInflow.get(inflow.id)?.length === 1,
+  );
+  const usedRows = new Set<Transaction>();
+  for (const candidate of rankCandidates(snapshot, competitors)) {
+    if (!usedRows.has(candidate.outflow) && !usedRows.has(candidate.inflow)) {
+      usedRows.add(candidate.outflow).add(candidate.inflow);
+      pairs.push(candidate);
+    }
+  }
+  return pairs;
+}
+
+/** Finds every transfer from the rows and the user's decisions, ignoring the current pairs. */
+export function pairTransfers(snapshot: Snapshot): TransferPair[] {
+  const inflows = listInflows(snapshot.transactionsByMonth);
+  const confirmedPairs = listDecidedPairs(snapshot, { isTransfer: true });
+  const confirmedRows = new Set(confirmedPairs.flatMap(({ outflow, inflow }) => [outflow, inflow]));
+  const candidates = listEqualAmountCandidates(snapshot, inflows).filter(
+    ({ outflow, inflow, isSupported }) =>
+      isSupported && !confirmedRows.has(outflow) && !confirmedRows.has(inflow),
+  );
+  // A rejected pair takes part in the selection, or its rows would pair with their neighbours.
+  const detectedPairs = selectDisjointPairs(snapshot, candidates).filter(
+    (pair) => findDecision(snapshot, pair) !== false,
+  );
+  return [...confirmedPairs, ...detectedPairs];
+}
