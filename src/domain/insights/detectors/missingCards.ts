@@ -1,0 +1,60 @@
+import { CATEGORY_IDS } from '@/constants/categories';
+import cardIssuerPhrases from '@/data/insights/cardIssuerPhrases.json';
+import { listWords } from '@/domain/cash-flow/descriptionPhrases';
+import { calculateTotals } from '@/domain/cash-flow/totals';
+import { listTransactionsInRange } from '@/domain/transactions/partitions';
+import type { Insight } from '@/types/insights';
+import { groupByKey } from '@/utils/groupByKey';
+import { createTransactionsLink, getTrailingRange, type InsightContext } from '../insightContext';
+
+const RECENT_MONTH_COUNT = 3;
+
+function containsPhrase(text: string, phrase: string): boolean {
+  return ` ${listWords(text).join(' ')} `.includes(` ${listWords(phrase).join(' ')} `);
+}
+
+/** True when a card has the name of `merchant`, or has received an earlier repayment to it. */
+function isCardImported({ snapshot, range }: InsightContext, merchant: string): boolean {
+  const cards = snapshot.accounts.filter(({ type }) => type === 'credit_card');
+  return (
+    cards.some(
+      ({ name, bankName }) =>
+        containsPhrase(name, merchant) || containsPhrase(merchant, bankName ?? name),
+    ) ||
+    listTransactionsInRange(snapshot.transactionsByMonth, range).some(
+      (row) =>
+        row.merchant === merchant &&
+        cards.some(({ id }) => id === row.transferCounterpart?.accountId),
+    )
+  );
+}
+
+/** Finds recent repayments to a credit card that has no imported statement. */
+export function detectMissingCards(context: InsightContext): Insight[] {
+  const { snapshot, range, spendRows, formatAmount, formatDay } = context;
+  const { start } = getTrailingRange(range.end, RECENT_MONTH_COUNT);
+  const repayments = spendRows.filter(
+    ({ categoryId, date }) => categoryId === CATEGORY_IDS.debtRepayments && date >= start,
+  );
+  return [...groupByKey(repayments, ({ merchant }) => merchant)]
+    .filter(([merchant]) => cardIssuerPhrases.some((phrase) => containsPhrase(merchant, phrase)))
+    .filter(([merchant]) => !isCardImported(context, merchant))
+    .map(([merchant, rows]): Insight => {
+      const { spend } = calculateTotals(snapshot, rows);
+      const amountText = spend.isZero() ? 'this card' : formatAmount(spend);
+      return {
+        id: `statement_gap:${context.getMerchantKey(merchant)}`,
+        kind: 'statement_gap',
+        merchant,
+        amountAtStake: spend,
+        title: `${merchant} hasn't been imported`,
+        message:
+          `You have repaid ${amountText} since ${formatDay(rows[0].date)}. ` +
+          'Import its statement to see what you bought.',
+        link: createTransactionsLink(
+          merchant,
+          rows.map(({ id }) => id),
+        ),
+      };
+    });
+}
