@@ -1,0 +1,89 @@
+import type { WordingRole } from '@/types/categorization';
+import { isFieldStart, isReference } from './fields';
+import { findWordingFrom, findWordingUntil, type ScannedDescription } from './scanDescription';
+
+const BOILERPLATE_ROLES: readonly WordingRole[] = [
+  'prefix',
+  'processor',
+  'transfer',
+  'payment',
+  'refund',
+  'salary',
+  'bankCredit',
+];
+
+/** These are boilerplate only after other boilerplate: `PAYMENT TO`, but not `TO GO CAFE`. */
+const CONTINUATION_ROLES: readonly WordingRole[] = [...BOILERPLATE_ROLES, 'preposition'];
+
+/** Card networks give a payment processor three characters before an asterisk: `TST*`. */
+const MAX_PROCESSOR_CODE_LENGTH = 3;
+
+/** Matches the separator after a field label: `: ` in `Naam: Acme`, `/` in `/NAME/Acme`. */
+const LABEL_SEPARATOR_PATTERN = /[:/]/;
+
+function findLabeledStart({ words, wording }: ScannedDescription): number | undefined {
+  return wording.find(
+    ({ value, start, end }) =>
+      value.includes('nameLabel') &&
+      end < words.length &&
+      (end - start > 1 || LABEL_SEPARATOR_PATTERN.test(words[end]?.separator ?? '')),
+  )?.end;
+}
+
+/** Tells the month in `12 MAY ACME` and `SALARY MAY ACME` from the name in `MAY FLOWER CAFE`. */
+function isMonthOfDate(scan: ScannedDescription, index: number): boolean {
+  const { words } = scan;
+  return (
+    findWordingFrom(scan, index, ['month']) !== undefined &&
+    (index === words.length - 1 ||
+      isFieldStart(words, index + 1) ||
+      isReference(words[index - 1]) ||
+      isReference(words[index + 1]) ||
+      findWordingUntil(scan, index, ['salary']) !== undefined)
+  );
+}
+
+/** A code is a processor's prefix, or one letter in a field of its own: `TST*ACME`, `D/ACME`. */
+function isCode({ words }: ScannedDescription, index: number): boolean {
+  const key = words[index]?.key ?? '';
+  const nextWord = words[index + 1];
+  if (!nextWord) {
+    return false;
+  }
+  if (key.length === 1) {
+    return isFieldStart(words, index + 1) || isReference(nextWord);
+  }
+  return (
+    key.length <= MAX_PROCESSOR_CODE_LENGTH &&
+    nextWord.separator.includes('*') &&
+    !isReference(nextWord)
+  );
+}
+
+/** Returns the index after the boilerplate at `index`, or `index` when the name starts there. */
+function skipBoilerplate(scan: ScannedDescription, index: number): number {
+  const roles = index === 0 ? BOILERPLATE_ROLES : CONTINUATION_ROLES;
+  const boilerplateEnd = findWordingFrom(scan, index, roles)?.end ?? index;
+  if (scan.merchants.some(({ start, end }) => start === index && end > boilerplateEnd)) {
+    return index;
+  }
+  if (boilerplateEnd > index) {
+    return boilerplateEnd;
+  }
+  const isSkipped =
+    isReference(scan.words[index]) || isCode(scan, index) || isMonthOfDate(scan, index);
+  return isSkipped ? index + 1 : index;
+}
+
+/** Returns the index of the merchant's first word, or null when every word is boilerplate. */
+export function findNameStart(scan: ScannedDescription): number | null {
+  let index = findLabeledStart(scan) ?? 0;
+  while (index < scan.words.length) {
+    const nextIndex = skipBoilerplate(scan, index);
+    if (nextIndex === index) {
+      return index;
+    }
+    index = nextIndex;
+  }
+  return null;
+}

@@ -1,0 +1,70 @@
+import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
+import type { MerchantAlias, Rule } from '@/types/categories';
+import { appendToGroup } from '@/utils/appendToGroup';
+import { memoizeByValue } from '@/utils/memoize';
+import { splitWords } from './words';
+
+/** Matches a run of whitespace: the gap in `corner   cafe`. */
+const WHITESPACE_PATTERN = /\s+/g;
+
+interface IndexedRule {
+  rule: Rule;
+  wordKeys: string[];
+  /** The matching rule with the highest priority wins. */
+  priority: number;
+}
+
+/** Returns the `merchantPattern` of a rule for `merchant`. */
+export function toMerchantPattern(merchant: string): string {
+  return merchant.trim().replace(WHITESPACE_PATTERN, ' ').toLowerCase();
+}
+
+/** Text that has only punctuation counts as one word, so that a rule can match it. */
+function listWordKeys(text: string): string[] {
+  const words = splitWords(text);
+  return words.length > 0 ? words.map(({ key }) => key) : [toMerchantPattern(text)];
+}
+
+function indexRulesByFirstWord(rules: readonly Rule[]): Map<string, IndexedRule[]> {
+  const rulesByFirstWord = new Map<string, IndexedRule[]>();
+  sortBy(rules, ['merchantPattern.length', 'createdAt']).forEach((rule, priority) => {
+    const wordKeys = listWordKeys(rule.merchantPattern);
+    appendToGroup(rulesByFirstWord, wordKeys[0] ?? '', { rule, wordKeys, priority });
+  });
+  return rulesByFirstWord;
+}
+
+/**
+ * A pattern matches whole words of a merchant, ignoring case, diacritics and punctuation. The
+ * longest pattern wins, then the newest rule. A renamed merchant also matches the rules for its
+ * original names in `merchantAliases`, unless a rule's pattern is its whole current name.
+ */
+export function createRuleMatcher(
+  rules: readonly Rule[],
+  merchantAliases: readonly MerchantAlias[] = [],
+): (merchant: string) => Rule | undefined {
+  const rulesByFirstWord = indexRulesByFirstWord(rules);
+  const originalNamesByAlias = new Map<string, string[]>();
+  for (const { merchant, alias } of merchantAliases) {
+    appendToGroup(originalNamesByAlias, alias, merchant);
+  }
+
+  function listMatches(name: string): IndexedRule[] {
+    const nameKeys = listWordKeys(name);
+    return nameKeys.flatMap((firstKey, start) =>
+      (rulesByFirstWord.get(firstKey) ?? []).filter(({ wordKeys }) =>
+        wordKeys.every((key, offset) => key === nameKeys[start + offset]),
+      ),
+    );
+  }
+
+  // `memoizeByValue` does not cache undefined, so null stands for no match.
+  const findRule = memoizeByValue((merchant: string): Rule | null => {
+    const matches = [merchant, ...(originalNamesByAlias.get(merchant) ?? [])].flatMap(listMatches);
+    const exactPattern = toMerchantPattern(merchant);
+    const exactMatches = matches.filter(({ rule }) => rule.merchantPattern === exactPattern);
+    return maxBy(exactMatches.length > 0 ? exactMatches : matches, 'priority')?.rule ?? null;
+  });
+  return (merchant) => findRule(merchant) ?? undefined;
+}

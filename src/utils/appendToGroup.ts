@@ -1,0 +1,9 @@
+/** Appends `item` to the group of `key`, and creates the group when `groups` has none. */
+export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) {
+    group.push(item);
+  } else {
+    groups.set(key, [item]);
+  }
+}
