@@ -12,6 +12,9 @@ export interface AssetItem {
   updatedAt: IsoDateTime;
 }
 
+/** The fields that the user edits. */
+export type ItemFields = Omit<AssetItem, 'id' | 'updatedAt'>;
+
 /** A value that the user entered. A linked item also takes values from its account's statements. */
 export interface ValuePoint {
   id: string;

@@ -25,7 +25,9 @@ export function calculateEmergencyFund(snapshot: Snapshot): EmergencyFund {
     assetItems: snapshot.assetItems.filter(({ kind }) => kind === 'cash_account'),
   });
   const liquidCash = items.some(({ contribution }) => contribution !== null) ? total : null;
-  const averageSpend = calculateAverageMonthlySpend(snapshot);
+  const average = calculateAverageMonthlySpend(snapshot);
+  // An incomplete month understates spend, and so would overstate the fund.
+  const averageSpend = average?.isComplete ? average : null;
   const inputs = { liquidCash, averageSpend, missingCurrencies };
 
   if (!liquidCash) {

@@ -2,14 +2,14 @@ import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 import { convertToHome } from '@/domain/currency/convertToHome';
 import type { RateTables } from '@/domain/currency/homeRates';
-import type { AssetItem, ItemValue } from '@/types/netWorth';
+import type { AssetItem, ItemFields, ItemValue } from '@/types/netWorth';
 import type { DecimalString, IsoDate } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
 import { getCurrency } from '@/utils/currencies';
 import { negateAmount, type Decimal } from '@/utils/money';
 import { findRecord } from '@/utils/records';
 
-export type ValueTables = Pick<Snapshot, 'accounts' | 'statements' | 'valuePoints'>;
+type ValueTables = Pick<Snapshot, 'accounts' | 'statements' | 'valuePoints'>;
 
 export type NetWorthTables = ValueTables & RateTables & Pick<Snapshot, 'assetItems'>;
 
@@ -22,7 +22,7 @@ function keepLastPerDate(values: readonly ItemValue[]): ItemValue[] {
 /** Lists the closing balances of the linked account, oldest first. */
 export function listStatementValues(
   { accounts, statements }: Pick<Snapshot, 'accounts' | 'statements'>,
-  { linkedAccountId, currency, isDebt }: Pick<AssetItem, 'linkedAccountId' | 'currency' | 'isDebt'>,
+  { linkedAccountId, currency, isDebt }: ItemFields,
 ): ItemValue[] {
   if (linkedAccountId === null || findRecord(accounts, linkedAccountId)?.currency !== currency) {
     return [];
@@ -40,7 +40,10 @@ export function listStatementValues(
 }
 
 /** Lists one value per date, oldest first. An entered value overrides a statement's balance. */
-export function listItemValues(tables: ValueTables, item: AssetItem): ItemValue[] {
+export function listItemValues(
+  tables: ValueTables,
+  item: ItemFields & { id?: string },
+): ItemValue[] {
   const enteredValues = tables.valuePoints
     .filter(({ itemId }) => itemId === item.id)
     .map(({ id, date, value }) => ({ date, value, valuePointId: id }));

@@ -22,6 +22,6 @@ export const valuePointSchema: z.ZodType<ValuePoint> = z.strictObject({
 export const fxRateSchema: z.ZodType<FxRate> = z.strictObject({
   currency: currencySchema,
   baseCurrency: currencySchema,
-  perHome: decimalSchema,
+  perHome: decimalSchema.refine((rate) => Number(rate) > 0),
   asOf: dateSchema,
 });
