@@ -1,0 +1,1 @@
+export { RestoreFlow as default } from '@/components/backup/RestoreFlow';

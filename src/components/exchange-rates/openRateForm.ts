@@ -1,0 +1,6 @@
+import { router } from 'expo-router';
+import type { CurrencyCode } from '@/types/primitives';
+
+export function openRateForm(currency: CurrencyCode): void {
+  router.push({ pathname: '/exchange-rates', params: { currency } });
+}
