@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import type { DateRange, IsoDate, IsoMonth } from '@/types/primitives';
 import { memoizeByValue } from './memoize';
@@ -62,4 +63,10 @@ export function listMonthsBetween(firstMonth: IsoMonth, lastMonth: IsoMonth): Is
 
 export function isDateInRange(date: IsoDate, { start, end }: DateRange): boolean {
   return date >= start && date <= end;
+}
+
+/** Checks text from outside the store, such as a route parameter. */
+export function isIsoDate(text: string): boolean {
+  const date = toLocalDate(text);
+  return isValid(date) && toIsoDate(date) === text;
 }

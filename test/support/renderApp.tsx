@@ -20,10 +20,11 @@ export async function advanceTime(durationMs = DEFAULT_ADVANCE_MS) {
   }
 }
 
-/** Renders the real routes. Takes the options of `createTestContext`, and `initialUrl`. */
-export async function renderApp({ initialUrl = '/', ...options } = {}) {
+/** Renders the real routes. `options` are those of `createTestContext`. */
+export async function renderApp({ initialUrl = '/', beforeLaunch = () => {}, ...options } = {}) {
   const { store: _seedStore, ...serviceDependencies } = await createTestContext(options);
   const dependencies = { ...serviceDependencies, DatePicker: TestDatePicker };
+  await beforeLaunch(dependencies);
   renderRouter('./app', {
     initialUrl,
     wrapper: ({ children }) => (

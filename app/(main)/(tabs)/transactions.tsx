@@ -1,10 +1,46 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Screen, ScreenHeader } from '@/components/ui';
+import { ImportButton } from '@/components/import/ImportButton';
+import { TransactionBrowser } from '@/components/transactions/TransactionBrowser';
+import { EmptyState, IconButton, Screen, ScreenHeader } from '@/components/ui';
+import { listTransactions } from '@/domain/transactions/partitions';
+import { useTable } from '@/hooks/useStore';
+import { formatCount, groupDigits } from '@/utils/text';
 
 export default function TransactionsScreen(): ReactNode {
+  const transactionCount = listTransactions(useTable('transactionsByMonth')).length;
+  const accountCount = useTable('accounts').length;
+  const isEmpty = transactionCount === 0;
+  const header = (
+    <ScreenHeader
+      overline={
+        isEmpty
+          ? 'Pocketfold'
+          : `${groupDigits(String(transactionCount))} in ${formatCount(accountCount, 'account')}`
+      }
+      title="Transactions"
+    >
+      <IconButton
+        icon="add"
+        label="Add transaction"
+        variant="primary"
+        onPress={() => router.navigate('/transactions/new')}
+      />
+    </ScreenHeader>
+  );
   return (
-    <Screen isTab header={<ScreenHeader overline="Pocketfold" title="Transactions" />}>
-      {null}
+    <Screen isTab isScrollable={isEmpty} header={header}>
+      {isEmpty ? (
+        <EmptyState
+          icon="receipt"
+          title="No transactions yet"
+          message="Import a statement and every payment appears here, named and categorised."
+        >
+          <ImportButton />
+        </EmptyState>
+      ) : (
+        <TransactionBrowser />
+      )}
     </Screen>
   );
 }

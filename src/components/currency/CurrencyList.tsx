@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -6,6 +5,7 @@ import {
   ListCard,
   ListCardSegment,
   OptionRow,
+  ScreenList,
   SearchField,
   Section,
 } from '@/components/ui';
@@ -50,8 +50,11 @@ export function CurrencyList({ value, onChange }: CurrencyListProps): ReactNode 
   );
   return (
     <View style={styles.container}>
-      <SearchField placeholder="Search currencies" value={query} onChangeText={setQuery} />
-      <FlashList
+      <View style={styles.search}>
+        <SearchField placeholder="Search currencies" value={query} onChangeText={setQuery} />
+      </View>
+      <ScreenList
+        scrollResetKey={query}
         data={currencies}
         keyExtractor={({ code }) => code}
         renderItem={({ item, index }) => (
@@ -68,18 +71,13 @@ export function CurrencyList({ value, onChange }: CurrencyListProps): ReactNode 
             message="Try its name, its symbol or a code such as EUR."
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.list}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  container: { flex: 1, gap: SPACING.md },
   header: { gap: SPACING.md },
-  list: { paddingBottom: SPACING.lg },
+  search: { paddingHorizontal: SPACING.lg },
 });

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
@@ -17,7 +18,8 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
           title="Something went wrong"
           message="This screen couldn't be shown. Your data is safe on this phone."
         >
-          <Button label="Try again" onPress={() => void retry()} />
+          <Button label="Restart Pocketfold" onPress={() => void reloadAppAsync()} />
+          <Button label="Try this screen again" variant="secondary" onPress={() => void retry()} />
         </EmptyState>
       </Screen>
     </AppThemeProvider>

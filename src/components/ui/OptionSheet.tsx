@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { foldText } from '@/utils/text';
 import { Divider } from './Divider';
 import { OptionRow } from './OptionRow';
+import { ScreenList } from './ScreenList';
 import { SearchField } from './SearchField';
 import { Sheet, type SheetVisibilityProps } from './Sheet';
 import { Text } from './Text';
@@ -46,12 +46,12 @@ function SearchableOptions<Value>({
   return (
     <>
       <SearchField placeholder={placeholder} value={query} onChangeText={setQuery} />
-      <FlashList
+      <ScreenList
+        scrollResetKey={query}
+        contentContainerStyle={undefined}
         data={matches}
         keyExtractor={({ value }) => String(value)}
         renderItem={({ item, index }) => renderOption(item, index)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <Text color="onSurfaceVariant" align="center">
             Nothing matches. Check the spelling.

@@ -1,0 +1,55 @@
+import { useDeferredValue, useMemo } from 'react';
+import { filterTransactions } from '@/domain/transactions/filterTransactions';
+import { createPartitionSearch } from '@/domain/transactions/searchTransactions';
+import { addManualTransaction, type ManualTransactionInput } from '@/services/manualTransactions';
+import {
+  deleteTransaction,
+  editTransaction,
+  renameMerchant,
+  restoreTransaction,
+  type TransactionEdit,
+} from '@/services/transactions';
+import type { MerchantAlias } from '@/types/categories';
+import type { Transaction, TransactionFilter } from '@/types/transactions';
+import { useDependencies } from './useDependencies';
+import { useServiceMutation, type ServiceMutation } from './useService';
+import { useTable } from './useStore';
+
+/** `filter` must keep its identity between renders. */
+export function useFilteredTransactions(filter: TransactionFilter, query = ''): Transaction[] {
+  const { decimalSeparator } = useDependencies().locale;
+  const accounts = useTable('accounts');
+  const categories = useTable('categories');
+  const transactionsByMonth = useTable('transactionsByMonth');
+  const deferredQuery = useDeferredValue(query);
+  return useMemo(() => {
+    const search = createPartitionSearch(deferredQuery, decimalSeparator);
+    return filterTransactions({ accounts, categories, transactionsByMonth }, filter, search);
+  }, [accounts, categories, transactionsByMonth, filter, deferredQuery, decimalSeparator]);
+}
+
+export function useEditTransaction(): ServiceMutation<TransactionEdit> {
+  return useServiceMutation(editTransaction);
+}
+
+export function useRenameMerchant(): ServiceMutation<MerchantAlias> {
+  return useServiceMutation(renameMerchant);
+}
+
+export function useAddManualTransaction(): ServiceMutation<ManualTransactionInput> {
+  return useServiceMutation(addManualTransaction);
+}
+
+/** Calls `onDeleted` even when the deletion has unmounted the caller. */
+export function useDeleteTransaction(
+  onDeleted: (transaction: Transaction) => void,
+): ServiceMutation<Transaction> {
+  return useServiceMutation(async (context, transaction: Transaction) => {
+    await deleteTransaction(context, transaction);
+    onDeleted(transaction);
+  });
+}
+
+export function useRestoreTransaction(): ServiceMutation<Transaction> {
+  return useServiceMutation(restoreTransaction);
+}
