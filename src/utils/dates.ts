@@ -1,4 +1,3 @@
-import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
@@ -36,15 +35,20 @@ export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
 
 /** Clamps to the last day of a shorter month. */
 export function addMonthsToDate(date: IsoDate, monthCount: number): IsoDate {
-  return toIsoDate(addMonths(toLocalDate(date), monthCount));
+  const month = addMonthsToMonth(getMonthOfDate(date), monthCount);
+  const unclampedDate = month + date.slice(7);
+  const { end } = getMonthRange(month);
+  return unclampedDate < end ? unclampedDate : end;
 }
 
 export function getMonthOfDate(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }
 
+/** Uses integer arithmetic, because date-fns takes 150 µs a call on Hermes. */
 export function addMonthsToMonth(month: IsoMonth, monthCount: number): IsoMonth {
-  return getMonthOfDate(addMonthsToDate(`${month}-01`, monthCount));
+  const monthIndex = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + monthCount;
+  return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
 }
 
 export const getMonthRange = memoizeByValue((month: IsoMonth): Readonly<DateRange> => {
