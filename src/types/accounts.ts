@@ -14,6 +14,9 @@ export interface Account {
   createdAt: IsoDateTime;
 }
 
+/** The fields of an account that the user can edit. */
+export type AccountDetails = Pick<Account, 'name' | 'type' | 'currency'>;
+
 export type StatementFormat = 'pdf' | 'csv';
 
 /** One account's part of a confirmed import. An import that is not confirmed is never stored. */

@@ -23,3 +23,13 @@ export class StatementImportError extends Error {
     this.code = code;
   }
 }
+
+/** Returns null for an unexpected error. */
+export function getImportErrorCode(error: unknown): StatementImportErrorCode | null {
+  return error instanceof StatementImportError ? error.code : null;
+}
+
+export function isPasswordError(error: unknown): boolean {
+  const code = getImportErrorCode(error);
+  return code === 'password-required' || code === 'password-incorrect';
+}

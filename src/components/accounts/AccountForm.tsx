@@ -1,0 +1,104 @@
+import type { MutationStatus } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { CurrencySheet } from '@/components/currency/CurrencySheet';
+import {
+  Banner,
+  Button,
+  ChipGroup,
+  ListCard,
+  Screen,
+  Section,
+  TextField,
+  UnsavedChangesGuard,
+  ValueRow,
+} from '@/components/ui';
+import { ACCOUNT_TYPES } from '@/constants/accountTypes';
+import { MAX_ACCOUNT_NAME_LENGTH, validateAccountName } from '@/domain/accounts/accountNames';
+import type { Account, AccountDetails } from '@/types/accounts';
+import { getCurrency } from '@/utils/currencies';
+import { removeRecord } from '@/utils/records';
+
+interface AccountFormProps {
+  header: ReactNode;
+  account: Account;
+  /** The accounts whose names are taken. It may include `account`. */
+  accounts: readonly Account[];
+  submitLabel: string;
+  /** The form closes on `success`. */
+  status: MutationStatus;
+  onSubmit: (details: AccountDetails) => void;
+}
+
+export function AccountForm({
+  header,
+  account,
+  accounts,
+  submitLabel,
+  status,
+  onSubmit,
+}: AccountFormProps): ReactNode {
+  const [name, setName] = useState(account.name);
+  const [type, setType] = useState(account.type);
+  const [currency, setCurrency] = useState(account.currency);
+  const [isCurrencySheetVisible, setIsCurrencySheetVisible] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const nameError = validateAccountName(name, removeRecord(accounts, account.id));
+
+  function submitForm(): void {
+    setHasSubmitted(true);
+    if (!nameError) {
+      onSubmit({ name: name.trim(), type, currency });
+    }
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={<Button label={submitLabel} isLoading={status === 'pending'} onPress={submitForm} />}
+    >
+      <TextField
+        label="Name"
+        value={name}
+        onChangeText={setName}
+        error={hasSubmitted ? nameError : undefined}
+        autoCapitalize="words"
+        maxLength={MAX_ACCOUNT_NAME_LENGTH}
+        returnKeyType="done"
+      />
+      <Section title="Type">
+        <ChipGroup options={Object.values(ACCOUNT_TYPES)} value={type} onChange={setType} />
+      </Section>
+      {type === 'loan' && (
+        <Banner
+          tone="neutral"
+          title="A loan's rows aren't spending or income"
+          message="Repayments count on the account that they are paid from."
+        />
+      )}
+      <ListCard>
+        <ValueRow
+          label="Currency"
+          value={getCurrency(currency).name}
+          onPress={() => setIsCurrencySheetVisible(true)}
+        />
+      </ListCard>
+      {currency !== account.currency && (
+        <Banner
+          tone="neutral"
+          title="Amounts aren't converted"
+          message={`The same figures will be shown in ${currency} instead of ${account.currency}.`}
+        />
+      )}
+      <CurrencySheet
+        isVisible={isCurrencySheetVisible}
+        onClose={() => setIsCurrencySheetVisible(false)}
+        value={currency}
+        onSelect={setCurrency}
+      />
+      <UnsavedChangesGuard
+        hasChanges={name !== account.name || type !== account.type || currency !== account.currency}
+        isFinished={status === 'success'}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { createAccountName } from '@/domain/accounts/accountNames';
+import type { Account, AccountType } from '@/types/accounts';
+import type { CurrencyCode } from '@/types/primitives';
+import type { StatementSection } from '@/types/statementImport';
+import type { Snapshot } from '@/types/store';
+
+export function getDefaultType({ accountType }: StatementSection): AccountType {
+  return accountType ?? 'current';
+}
+
+export function getDefaultCurrency(
+  { settings }: Pick<Snapshot, 'settings'>,
+  { currency, origin }: StatementSection,
+): CurrencyCode {
+  return currency ?? origin.bankProfile?.currency ?? settings.homeCurrency;
+}
+
+/** Returns a new account for `section`, named differently from every one of `tables.accounts`. */
+export function proposeAccount(
+  tables: Pick<Snapshot, 'settings' | 'accounts'>,
+  section: StatementSection,
+  identity: Pick<Account, 'id' | 'createdAt'>,
+): Account {
+  const { bankProfile } = section.origin;
+  const attributes = {
+    bankId: bankProfile?.bankId ?? null,
+    bankName: bankProfile?.displayName ?? null,
+    type: getDefaultType(section),
+    currency: getDefaultCurrency(tables, section),
+    lastFourDigits: section.lastFourDigits,
+  };
+  return { ...identity, ...attributes, name: createAccountName(attributes, tables.accounts) };
+}

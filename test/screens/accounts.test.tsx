@@ -1,0 +1,65 @@
+import { screen } from 'expo-router/testing-library';
+import {
+  buildAccount,
+  buildSnapshot,
+  buildStatement,
+  buildTransaction,
+} from '@test/support/builders';
+import { pressButton, renderApp, typeText } from '@test/support/renderApp';
+
+function openAccounts(initialUrl = '/accounts') {
+  const snapshot = buildSnapshot({
+    accounts: [buildAccount(), buildAccount({ id: 'card', name: 'Amex', type: 'credit_card' })],
+    statements: [buildStatement({ closingBalance: '1840.18', rowCount: 2 })],
+    transactions: [buildTransaction(), buildTransaction()],
+  });
+  return renderApp({ initialUrl, snapshot });
+}
+
+it('lists an account with its type, months and balance', async () => {
+  await openAccounts();
+
+  expect(screen.getByRole('button', { name: /Monzo Current/ })).toHaveTextContent(
+    /Current · Nov 2026.*£1,840.18/,
+  );
+});
+
+it('says how many transactions go with a statement, then deletes them', async () => {
+  const app = await openAccounts();
+  await pressButton('Delete statement.csv');
+  expect(screen.getByText(/statement.csv and 2 transactions/)).toBeOnTheScreen();
+
+  await pressButton('Delete statement');
+
+  expect((await app.readStoredSnapshot()).transactionsByMonth).toEqual({});
+});
+
+it('renames an account', async () => {
+  await openAccounts('/accounts/current');
+  await pressButton('Edit account');
+
+  await typeText('Name', 'Everyday');
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Everyday' })).toBeOnTheScreen();
+});
+
+it("rejects another account's name", async () => {
+  await openAccounts('/accounts/current/edit');
+
+  await typeText('Name', ' amex ');
+  await pressButton('Save');
+
+  expect(screen.getByText('Another account has this name.')).toBeOnTheScreen();
+});
+
+it('returns to the list without a deleted account', async () => {
+  await openAccounts();
+  await pressButton(/Monzo Current/);
+
+  await pressButton('Delete account');
+  await pressButton('Delete');
+
+  expect(screen.getByRole('button', { name: /Amex/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/Monzo Current/)).toBeNull();
+});
