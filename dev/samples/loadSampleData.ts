@@ -3,6 +3,7 @@ import type { ServiceContext } from '@/types/dependencies';
 import { toIsoDate } from '@/utils/dates';
 import { importWithDefaults } from '../importWithDefaults';
 import { addSampleNetWorth } from './addSampleNetWorth';
+import { addSampleDecisions } from './addSampleDecisions';
 import { createSampleFiles, SAMPLE_STATEMENTS } from './sampleStatements';
 
 /** Fills an empty store through the app's own services. */
@@ -12,5 +13,6 @@ export async function loadSampleData(context: ServiceContext): Promise<void> {
   for (const file of await createSampleFiles(SAMPLE_STATEMENTS, today)) {
     await importWithDefaults(context, file);
   }
+  await addSampleDecisions(context);
   await addSampleNetWorth(context);
 }

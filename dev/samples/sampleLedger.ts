@@ -37,6 +37,18 @@ type Habit = [
 
 const COMPLETE_MONTH_COUNT = 11;
 
+export const CANCELLED_SUBSCRIPTION_DESCRIPTION = 'DISNEY PLUS';
+export const YEARLY_SUBSCRIPTION_DESCRIPTION = 'DROPBOX PLUS';
+
+/** A double charge, and enough restaurant meals to raise their category above its average. */
+const LAST_MONTH_ROWS: ScheduledRow[] = [
+  ['card', 11, 'TRAINLINE LONDON', '-38.60'],
+  ['card', 12, 'TRAINLINE LONDON', '-38.60'],
+  ['card', 7, 'PIZZA EXPRESS LONDON', '-58.40'],
+  ['current', 15, 'NANDOS CAMDEN', '-31.75'],
+  ['current', 21, 'DISHOOM RESTAURANT LONDON', '-44.20'],
+];
+
 const HABITS: Habit[] = [
   ['current', 'TESCO STORES 3297', 6, 1400, 6800],
   ['card', 'SAINSBURYS S/MKTS LONDON', 3, 900, 4200],
@@ -63,6 +75,7 @@ function listScheduledRows(age: number): ScheduledRow[] {
     ['current', 13, 'OCTOPUS ENERGY', `-${78 + ((age * 7) % 25)}.40`],
     ['current', 14, 'SPOTIFY P1919A LONDON', '-11.99'],
     ['current', 18, 'VODAFONE LTD', '-24.00'],
+    ['card', 19, CANCELLED_SUBSCRIPTION_DESCRIPTION, '-7.99'],
     ['card', 24, 'NETFLIX.COM', age <= 2 ? '-12.99' : '-10.99'],
     ['current', 25, 'NORTHWIND LTD', age <= 4 ? '3150.00' : '3000.00'],
     ['savings', 28, 'Interest applied', `${26 - age}.15`],
@@ -73,8 +86,18 @@ function listScheduledRows(age: number): ScheduledRow[] {
   if (age >= 1 && age <= 3) {
     rows.push(['card', 27, 'INTEREST CHARGE', '-20.50']);
   }
+  if (age <= 3) {
+    rows.push(['current', 22, 'BARCLAYCARD', '-35.00']);
+  }
+  if (age === 1) {
+    rows.push(...LAST_MONTH_ROWS);
+  }
   if (age === 4) {
     rows.push(['card', 12, 'EASYJET AIRLINE LUTON', '-386.40']);
+  }
+  if (age === COMPLETE_MONTH_COUNT) {
+    // It renews on the first day of next month, which is never more than 31 days away.
+    rows.push(['card', 1, YEARLY_SUBSCRIPTION_DESCRIPTION, '-79.00']);
   }
   return rows;
 }

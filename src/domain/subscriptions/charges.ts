@@ -22,7 +22,7 @@ export interface Series {
 /** Scales an amount with up to four fraction digits to an integer. */
 const MAGNITUDE_SCALE = 10_000;
 
-const SIMILAR_AMOUNT_PERCENT = 10;
+export const SIMILAR_AMOUNT_PERCENT = 10;
 
 /** Returns an unsigned integer for comparing amounts, which is far cheaper than a `Decimal`. */
 export function toMagnitude(amount: DecimalString): number {
@@ -30,16 +30,12 @@ export function toMagnitude(amount: DecimalString): number {
 }
 
 /** True when the larger magnitude exceeds the smaller by at most `percent`. */
-export function areMagnitudesSimilar(
-  first: number,
-  second: number,
-  percent = SIMILAR_AMOUNT_PERCENT,
-): boolean {
+export function areWithinPercent(first: number, second: number, percent: number): boolean {
   return first * 100 <= second * (100 + percent) && second * 100 <= first * (100 + percent);
 }
 
 export function haveSimilarAmounts(first: Charge, second: Charge): boolean {
-  return areMagnitudesSimilar(first.magnitude, second.magnitude);
+  return areWithinPercent(first.magnitude, second.magnitude, SIMILAR_AMOUNT_PERCENT);
 }
 
 export function haveEqualAmounts(first: Charge, second: Charge): boolean {
@@ -54,16 +50,18 @@ function compareCharges(first: Charge, second: Charge): number {
   );
 }
 
-/** Returns charges oldest first, in an order that does not depend on the import order. */
+/** `transactions` are oldest first. The order within a day is made independent of import order. */
 export function toCharges(transactions: readonly Transaction[]): Charge[] {
-  return transactions
-    .map((transaction) => ({
-      transaction,
-      epochDay: toEpochDay(transaction.date),
-      magnitude: toMagnitude(transaction.amount),
-      series: null,
-    }))
-    .sort(compareCharges);
+  const charges = transactions.map((transaction) => ({
+    transaction,
+    epochDay: toEpochDay(transaction.date),
+    magnitude: toMagnitude(transaction.amount),
+    series: null,
+  }));
+  const hasSameDayCharges = charges.some(
+    ({ epochDay }, index) => epochDay === charges[index + 1]?.epochDay,
+  );
+  return hasSameDayCharges ? charges.sort(compareCharges) : charges;
 }
 
 /** Records that `charges` belong to `series`, so that no other series takes them. */

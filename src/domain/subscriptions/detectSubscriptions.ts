@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import { getAccountCoverage } from '@/domain/cash-flow/coverage';
 import { createFlowClassifier } from '@/domain/cash-flow/flow';
-import { listTransactionMonths } from '@/domain/transactions/partitions';
+import { listTransactions } from '@/domain/transactions/partitions';
 import type { Checkpoint } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
 import type { Subscription, SubscriptionDecision } from '@/types/subscriptions';
@@ -13,8 +13,6 @@ import { memoizeByValue } from '@/utils/memoize';
 import { isNegativeAmount } from '@/utils/money';
 import { findRecord } from '@/utils/records';
 import { isMerchantCategory } from './categoryGroups';
-import { toCharges } from './charges';
-import { MIN_CHARGE_COUNT } from './findRuns';
 import { findSeries } from './findSeries';
 import { getOriginalMerchant } from './getOriginalMerchant';
 import { matchDecisions } from './matchDecisions';
@@ -31,9 +29,7 @@ function groupOutflows(
   { transactionsByMonth }: Snapshot,
   isIncluded: (transaction: Transaction) => boolean,
 ): OutflowGroup[] {
-  const rows = listTransactionMonths(transactionsByMonth).flatMap(
-    (month) => transactionsByMonth[month]?.filter(isIncluded) ?? [],
-  );
+  const rows = listTransactions(transactionsByMonth).filter(isIncluded);
   return [...groupByKey(rows, (row) => row.merchant)].flatMap(([merchant, merchantRows]) =>
     [...groupByKey(merchantRows, (row) => row.accountId)].map(([accountId, outflows]) => ({
       merchant,
@@ -75,10 +71,7 @@ function createGroupDetector(snapshot: Snapshot): (group: OutflowGroup) => Subsc
     const eligibleOutflows = outflows.filter(
       (row) => isMerchantCategory(row.categoryId) && classifyFlow(row) === 'spend',
     );
-    const detectedSeries =
-      eligibleOutflows.length >= MIN_CHARGE_COUNT
-        ? findSeries({ charges: toCharges(eligibleOutflows), coverage })
-        : [];
+    const detectedSeries = findSeries(eligibleOutflows, coverage);
     const decisions = listGroupDecisions(snapshot, group, decidedIds);
     return matchDecisions(detectedSeries, decisions, { outflows, eligibleOutflows, coverage }).map(
       (entry) => toSubscription(entry, coverage),

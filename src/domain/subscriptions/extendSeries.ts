@@ -2,7 +2,7 @@ import type { DateRange } from '@/types/primitives';
 import { toEpochDay } from '@/utils/dates';
 import { isBillCategory, isDigitalCategory } from './categoryGroups';
 import {
-  areMagnitudesSimilar,
+  areWithinPercent,
   claimCharges,
   getLastCharge,
   hasFixedPrice,
@@ -21,7 +21,7 @@ import {
 } from './schedule';
 
 /** One merchant's charges on one account, and the dates that the account's statements cover. */
-export interface ChargeHistory {
+interface ChargeHistory {
   charges: readonly Charge[];
   coverage: readonly DateRange[];
 }
@@ -62,7 +62,7 @@ function findAdjacentCharge(
   const hasPlausiblePrice = (candidate: Charge): boolean =>
     haveSimilarAmounts(edge, candidate) ||
     isMonthlyBill(series) ||
-    (areMagnitudesSimilar(edge.magnitude, candidate.magnitude, MAX_PRICE_CHANGE_PERCENT) &&
+    (areWithinPercent(edge.magnitude, candidate.magnitude, MAX_PRICE_CHANGE_PERCENT) &&
       hasFixedPrice(series)) ||
     !hasOneOffCharges(series, candidate, charges);
 

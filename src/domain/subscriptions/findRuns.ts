@@ -1,12 +1,14 @@
 import type { SubscriptionCadence } from '@/types/subscriptions';
 import { isBillCategory } from './categoryGroups';
 import {
+  areWithinPercent,
   claimCharges,
   getLastCharge,
   hasFixedPrice,
   haveEqualAmounts,
   haveSimilarAmounts,
   listScheduledCharges,
+  SIMILAR_AMOUNT_PERCENT,
   type Charge,
   type Series,
 } from './charges';
@@ -91,9 +93,26 @@ function findSimilarAmountRun(
   charge: Charge,
   index: number,
 ): Series | undefined {
-  const run = findRegularCharges(
-    listRecentUnclaimedCharges(charges, index).filter((other) => haveSimilarAmounts(charge, other)),
-  );
+  // This runs for every outflow. A plain loop avoids the cost of callbacks on Hermes.
+  const cluster: Charge[] = [];
+  for (
+    let otherIndex = Math.max(0, index - LOOKBACK_CHARGE_COUNT);
+    otherIndex < index;
+    otherIndex += 1
+  ) {
+    const other = charges[otherIndex];
+    if (
+      other &&
+      !other.series &&
+      areWithinPercent(charge.magnitude, other.magnitude, SIMILAR_AMOUNT_PERCENT)
+    ) {
+      cluster.push(other);
+    }
+  }
+  if (cluster.length < MIN_CHARGE_COUNT - 1) {
+    return undefined;
+  }
+  const run = findRegularCharges([...cluster, charge]);
   return run?.charges.every((other) => haveSimilarAmounts(run.charges[0], other)) ? run : undefined;
 }
 

@@ -2,7 +2,14 @@ import findLast from 'lodash/findLast';
 import type { DateRange } from '@/types/primitives';
 import type { SubscriptionDecision } from '@/types/subscriptions';
 import type { Transaction } from '@/types/transactions';
-import { areMagnitudesSimilar, claimCharges, toCharges, toMagnitude, type Series } from './charges';
+import {
+  areWithinPercent,
+  claimCharges,
+  SIMILAR_AMOUNT_PERCENT,
+  toCharges,
+  toMagnitude,
+  type Series,
+} from './charges';
 import { appendLaterCharges, isMonthlyBill, prependEarlierCharges } from './extendSeries';
 
 export interface DecidedSeries {
@@ -39,7 +46,9 @@ function findByPrice(
     candidates.find(
       ({ series }) =>
         (isMonthlyBill(series) && entries.length === 1) ||
-        series.charges.some((charge) => areMagnitudesSimilar(charge.magnitude, magnitude)),
+        series.charges.some((charge) =>
+          areWithinPercent(charge.magnitude, magnitude, SIMILAR_AMOUNT_PERCENT),
+        ),
     )
   );
 }

@@ -8,7 +8,7 @@ export const SCHEDULE_TOLERANCE_DAYS = 4;
 /** A series lapses after this many missed dates. */
 export const MAX_MISSED_DATES = 2;
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
 /** Adds calendar weeks, months or years. `periodCount` can be negative. */

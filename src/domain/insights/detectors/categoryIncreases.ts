@@ -1,10 +1,10 @@
+import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import { CATEGORY_IDS } from '@/constants/categories';
-import { calculateMonthlyTotals, calculateTotals } from '@/domain/cash-flow/totals';
+import { calculateMonthlyTotals } from '@/domain/cash-flow/totals';
 import type { Insight } from '@/types/insights';
 import type { IsoMonth } from '@/types/primitives';
-import type { Transaction } from '@/types/transactions';
 import { getMonthOfDate } from '@/utils/dates';
 import { formatMonth } from '@/utils/formatDate';
 import { formatPercent } from '@/utils/formatMoney';
@@ -24,16 +24,35 @@ const BASELINE_MONTH_COUNT = 3;
 const MIN_INCREASE_RATIO = '0.3';
 const MIN_SHARE_OF_MONTHLY_SPEND = '0.02';
 
-/** Lists the second charges of monthly series whose date crossed a month boundary. */
-function listShiftedCharges(
-  { snapshot }: InsightContext,
-  rows: readonly Transaction[],
-): Transaction[] {
-  return snapshot.subscriptions
-    .filter(({ cadence }) => cadence === 'monthly')
-    .flatMap(({ merchant, transactionIds }) =>
-      rows.filter((row) => row.merchant === merchant && transactionIds.includes(row.id)).slice(1),
-    );
+/**
+ * Returns the part of a category's increase that is only a matter of dates. A monthly charge near
+ * a month boundary can fall twice in one month and not at all in another.
+ */
+function calculateTimingEffect(
+  { snapshot, toHomeAmount }: InsightContext,
+  categoryId: string,
+  month: IsoMonth,
+  baselineMonths: readonly IsoMonth[],
+): Decimal {
+  const ongoingSeries = snapshot.subscriptions.filter(
+    (item) =>
+      item.categoryId === categoryId &&
+      item.cadence === 'monthly' &&
+      baselineMonths.every((other) => getMonthOfDate(item.firstDate) <= other),
+  );
+  return sumAmounts(
+    ongoingSeries.map(({ merchant, transactionIds, typicalAmount, currency }) => {
+      const countCharges = (chargeMonth: IsoMonth): number =>
+        (snapshot.transactionsByMonth[chargeMonth] ?? []).filter(
+          (row) => row.merchant === merchant && transactionIds.includes(row.id),
+        ).length;
+      const extraCount =
+        countCharges(month) * BASELINE_MONTH_COUNT - sumBy(baselineMonths, countCharges);
+      return toHomeAmount(typicalAmount, currency)
+        .times(Math.max(0, extraCount))
+        .dividedBy(BASELINE_MONTH_COUNT);
+    }),
+  );
 }
 
 function listIncreases(context: InsightContext, month: IsoMonth): CategoryIncrease[] {
@@ -53,15 +72,15 @@ function listIncreases(context: InsightContext, month: IsoMonth): CategoryIncrea
       baselines.map((item) => item.spendByCategory.get(categoryId) ?? ZERO),
     );
     const averageSpend = Decimal.max(baselineSpend.dividedBy(BASELINE_MONTH_COUNT), ZERO);
-    const rows = monthRows.filter((row) => row.categoryId === categoryId);
-    const shiftedSpend = calculateTotals(snapshot, listShiftedCharges(context, rows)).spend;
-    const increase = spend.minus(shiftedSpend).minus(averageSpend);
+    const timingEffect = calculateTimingEffect(context, categoryId, month, baselineMonths);
+    const increase = spend.minus(averageSpend).minus(timingEffect);
+    const rowCount = monthRows.filter((row) => row.categoryId === categoryId).length;
     const isFinding =
       categoryId !== CATEGORY_IDS.uncategorized &&
       increase.greaterThan(0) &&
       increase.greaterThanOrEqualTo(averageSpend.times(MIN_INCREASE_RATIO)) &&
       increase.greaterThanOrEqualTo(totals.spend.times(MIN_SHARE_OF_MONTHLY_SPEND));
-    return isFinding ? [{ categoryId, month, spend, averageSpend, rowCount: rows.length }] : [];
+    return isFinding ? [{ categoryId, month, spend, averageSpend, rowCount }] : [];
   });
 }
 

@@ -1,11 +1,10 @@
 import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 import { calculateTotals } from '@/domain/cash-flow/totals';
-import { listTransactionMonths } from '@/domain/transactions/partitions';
 import type { AccountShare, Insight } from '@/types/insights';
 import type { IsoMonth } from '@/types/primitives';
 import type { Transaction } from '@/types/transactions';
-import { getMonthOfDate } from '@/utils/dates';
+import { addMonthsToMonth, getMonthOfDate, listMonthsBetween } from '@/utils/dates';
 import { formatMonth } from '@/utils/formatDate';
 import { groupByKey } from '@/utils/groupByKey';
 import { sumAmounts } from '@/utils/money';
@@ -20,12 +19,14 @@ const MIN_MONTHLY_PURCHASE_COUNT = 8;
 const RECENT_MONTH_COUNT = 3;
 
 /** Prefers complete months, whose totals are not understated. */
-function listRecentMonths({ snapshot, completeMonths }: InsightContext): IsoMonth[] {
-  const months = listTransactionMonths(snapshot.transactionsByMonth).slice(-RECENT_MONTH_COUNT - 1);
-  const recentCompleteMonths = months.filter((month) => completeMonths.includes(month));
-  return (recentCompleteMonths.length > 0 ? recentCompleteMonths : months).slice(
-    -RECENT_MONTH_COUNT,
+function listRecentMonths({ range, completeMonths }: InsightContext): IsoMonth[] {
+  const latestMonth = getMonthOfDate(range.end);
+  const months = listMonthsBetween(
+    addMonthsToMonth(latestMonth, 1 - RECENT_MONTH_COUNT),
+    latestMonth,
   );
+  const recentCompleteMonths = months.filter((month) => completeMonths.includes(month));
+  return recentCompleteMonths.length > 0 ? recentCompleteMonths : months;
 }
 
 function isSmallSpendHabit(context: InsightContext, purchases: readonly Transaction[]): boolean {
