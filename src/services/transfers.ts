@@ -1,4 +1,4 @@
-import { recomputePatterns } from '@/domain/patterns/recomputePatterns';
+import { recomputeRowPatterns } from '@/domain/patterns/recomputePatterns';
 import type { TransferDecision } from '@/types/cashFlow';
 import type { ServiceContext } from '@/types/dependencies';
 
@@ -25,6 +25,6 @@ export function decideTransfer(
     const transferDecisions = snapshot.transferDecisions
       .filter((decision) => !isSuperseded(decision, input))
       .concat(isTransfer === undefined ? [] : [{ outflowId, inflowId, isTransfer }]);
-    return recomputePatterns({ ...snapshot, transferDecisions });
+    return recomputeRowPatterns({ ...snapshot, transferDecisions }, []);
   });
 }

@@ -1,10 +1,14 @@
+import { canAffectTransfers } from '@/domain/cash-flow/transfers/pairTransfers';
 import {
   detectSubscriptions,
   redetectMerchantSubscriptions,
 } from '@/domain/subscriptions/detectSubscriptions';
+import { listTransactions } from '@/domain/transactions/partitions';
 import type { Checkpoint } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
+import type { Transaction } from '@/types/transactions';
 import { skipCheckpoint } from '@/utils/chunks';
+import { isNegativeAmount } from '@/utils/money';
 import { applySalary, applyTransfers } from './applyPatterns';
 
 /**
@@ -32,6 +36,27 @@ function listChangedMerchants(previous: Snapshot, next: Snapshot): string[] {
   });
 }
 
+function redetectSubscriptions(
+  previous: Snapshot,
+  next: Snapshot,
+  merchants: readonly string[],
+): Snapshot {
+  const affectedMerchants = new Set([...merchants, ...listChangedMerchants(previous, next)]);
+  return { ...next, subscriptions: redetectMerchantSubscriptions(next, [...affectedMerchants]) };
+}
+
+/**
+ * Equals `recomputePatterns` after `changedRows` were added or removed, or a transfer decision
+ * changed, while the statements' periods stayed the same.
+ */
+export function recomputeRowPatterns(
+  snapshot: Snapshot,
+  changedRows: readonly Pick<Transaction, 'merchant'>[],
+): Snapshot {
+  const merchants = changedRows.map(({ merchant }) => merchant);
+  return redetectSubscriptions(snapshot, applySalary(applyTransfers(snapshot)), merchants);
+}
+
 /**
  * Equals `recomputePatterns` after the category, name or `excluded` flag of rows of `merchants`
  * changed. After a rename, `merchants` holds both names.
@@ -40,10 +65,13 @@ export function recomputeMerchantPatterns(
   snapshot: Snapshot,
   merchants: readonly string[],
 ): Snapshot {
-  const updated = applySalary(applyTransfers(snapshot));
-  const affectedMerchants = new Set([...merchants, ...listChangedMerchants(snapshot, updated)]);
-  return {
-    ...updated,
-    subscriptions: redetectMerchantSubscriptions(updated, [...affectedMerchants]),
-  };
+  const merchantSet = new Set(merchants);
+  const rows = listTransactions(snapshot.transactionsByMonth).filter((row) =>
+    merchantSet.has(row.merchant),
+  );
+  if (canAffectTransfers(snapshot, rows)) {
+    return redetectSubscriptions(snapshot, applySalary(applyTransfers(snapshot)), merchants);
+  }
+  const hasInflow = rows.some(({ amount }) => !isNegativeAmount(amount));
+  return redetectSubscriptions(snapshot, hasInflow ? applySalary(snapshot) : snapshot, merchants);
 }

@@ -3,14 +3,15 @@ import type { Salary } from '@/types/cashFlow';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
 import { countDaysBetween } from '@/utils/dates';
+import { sumAmounts } from '@/utils/money';
 import { getLatestImportedDate } from '../coverage';
 import { getCurrentPay } from './payLevel';
 import { isPayOverdue } from './paySchedules';
 import {
   createPaySeries,
   groupInflowsByPayer,
-  hasConsecutiveMonths,
   hasSalaryCategory,
+  isRecurringPay,
   type PaySeries,
 } from './paySeries';
 
@@ -23,13 +24,18 @@ interface SalaryDetection {
 /** Below this fraction of the main income, an inflow is no salary even when that income stops. */
 const MIN_SALARY_RATIO = 0.25;
 
+const MIN_INFLOW_SHARE = 0.02;
+
 /** A final payment can arrive after the next employer's first one. */
 const MAX_EMPLOYER_OVERLAP_DAYS = 35;
+
+/** Met by pay that always arrives within a few days of a payday. */
+const MIN_REGULARITY = 0.4;
 
 function compareSeries(a: PaySeries, b: PaySeries): number {
   return (
     Number(b.isUserConfirmed) - Number(a.isUserConfirmed) ||
-    Number(b.isRegular) - Number(a.isRegular) ||
+    Number(b.regularity >= MIN_REGULARITY) - Number(a.regularity >= MIN_REGULARITY) ||
     b.dailyAmount.comparedTo(a.dailyAmount) ||
     (a.payer + a.currency < b.payer + b.currency ? -1 : 1)
   );
@@ -67,6 +73,20 @@ function listEmployers(rankedSeries: readonly PaySeries[]): PaySeries[] {
   return [employer, ...listEmployers(earlierSeries)];
 }
 
+/** Monthly cashback can be the only series while the real salary has just one imported payment. */
+function isNegligible(series: PaySeries, inflows: readonly Transaction[]): boolean {
+  const { transactions, currency, firstDate } = series;
+  const inflowTotal = sumAmounts(
+    inflows
+      .filter((row) => row.currency === currency && row.date >= firstDate)
+      .map(({ amount }) => amount),
+  );
+  const total = sumAmounts(transactions.map(({ amount }) => amount));
+  return (
+    !transactions.some(hasSalaryCategory) && total.lessThan(inflowTotal.times(MIN_INFLOW_SHARE))
+  );
+}
+
 function toSalary(series: PaySeries): Salary {
   const { payer, currency, cadence, lastPayment, nextExpected } = series;
   return {
@@ -84,11 +104,11 @@ function toSalary(series: PaySeries): Salary {
 export function detectSalary(snapshot: Snapshot): SalaryDetection {
   const payerInflows = groupInflowsByPayer(snapshot);
   const recurringSeries = payerInflows
-    .filter(hasConsecutiveMonths)
+    .filter(isRecurringPay)
     .flatMap((inflows) => createPaySeries(snapshot, inflows) ?? []);
   const employers = listEmployers(dropMinorSeries(recurringSeries).sort(compareSeries));
   const [employer] = employers;
-  if (!employer) {
+  if (!employer || isNegligible(employer, payerInflows.flat())) {
     return { salary: null, transactions: [] };
   }
   // After a missed payday, a new payer whose pay is labelled as salary needs no second month.

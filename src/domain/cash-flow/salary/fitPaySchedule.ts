@@ -18,8 +18,8 @@ export interface ScheduleFit {
   regularPayments: Payment[];
   lastPayment: Payment;
   nextExpected: IsoDate;
-  /** False when even the best schedule explains few of the payments. */
-  isRegular: boolean;
+  /** 1 when every recent payment is on a payday and none is missed, and less otherwise. */
+  regularity: number;
 }
 
 interface PaydayMatch {
@@ -35,8 +35,7 @@ const FITTED_PAYMENT_COUNT = 8;
 const MAX_HOLIDAY_OFFSET_DAYS = 4;
 const MAX_WEEKEND_OFFSET_DAYS = 2;
 
-const MATCH_SCORES = { onPayday: 10, nearPayday: 6, farFromPayday: 3, afterMissedPayday: -10 };
-const MIN_REGULAR_MEAN_SCORE = 7;
+const MATCH_SCORES = { onPayday: 10, nearPayday: 4, farFromPayday: 2, afterMissedPayday: -10 };
 
 /** Days from a Saturday (6) or a Sunday (0) to the adjacent working days. */
 const WEEKEND_OFFSET_DAYS = new Map([
@@ -139,7 +138,7 @@ export function fitPaySchedule(
     regularPayments: matches.map(({ payment }) => payment),
     lastPayment: lastMatch.payment,
     nextExpected: adjustForWeekend(schedule.getNextPayday(lastMatch.payday), matches),
-    isRegular: scoreSchedule(schedule, sample) >= MIN_REGULAR_MEAN_SCORE * sample.length,
+    regularity: scoreSchedule(schedule, sample) / (MATCH_SCORES.onPayday * sample.length),
   };
   // The usual amount after a missed payday means that the payer has changed its schedule.
   const laterFit = fitPaySchedule(
@@ -150,5 +149,5 @@ export function fitPaySchedule(
     return fit;
   }
   const regularPayments = [...fit.regularPayments, ...laterFit.regularPayments];
-  return { ...laterFit, regularPayments, isRegular: fit.isRegular };
+  return { ...laterFit, regularPayments, regularity: fit.regularity };
 }

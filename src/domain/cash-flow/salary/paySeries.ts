@@ -34,6 +34,7 @@ export interface PaySeries extends ScheduleFit {
 
 /** An employer can also be a known shop, whose inflows are refunds unless they look like pay. */
 const MIN_MERCHANT_PAYMENT_COUNT = 3;
+const MIN_MERCHANT_REGULARITY = 0.85;
 
 const isInterest = memoizeByIdentity((inflow: Transaction): boolean =>
   interestPhrases.some((phrase) => hasPhrase(inflow, phrase)),
@@ -56,20 +57,35 @@ export function hasSalaryCategory(inflow: Transaction): boolean {
   return getBaseCategory(inflow).categoryId === CATEGORY_IDS.salary;
 }
 
-/** Groups the inflows that could be pay. Transfers and interest are left out. */
+/** Groups the inflows that could be pay. Transfers are left out. */
 export function groupInflowsByPayer(snapshot: Snapshot): PayerInflows[] {
   const inflows = listInflows(snapshot.transactionsByMonth).filter((inflow) =>
     canBeSalary(snapshot, inflow),
   );
-  return [...groupByKey(inflows, ({ currency, merchant }) => currency + merchant).values()].filter(
-    (group) => group.some((inflow) => hasSalaryCategory(inflow) || !isInterest(inflow)),
-  );
+  return [...groupByKey(inflows, ({ currency, merchant }) => currency + merchant).values()];
 }
 
-export function hasConsecutiveMonths(inflows: PayerInflows): boolean {
+function hasConsecutiveMonths(inflows: PayerInflows): boolean {
   const months = new Set(inflows.map(({ date }) => getMonthOfDate(date)));
   return [...months].some((month) => months.has(getMonthOfDate(addDaysToDate(`${month}-01`, -1))));
 }
+
+export function isRecurringPay(inflows: PayerInflows): boolean {
+  return (
+    inflows.length > 1 &&
+    hasConsecutiveMonths(inflows) &&
+    inflows.some((inflow) => hasSalaryCategory(inflow) || !isInterest(inflow))
+  );
+}
+
+function isEstablished({ regularity, regularPayments }: ScheduleFit): boolean {
+  return (
+    regularity >= MIN_MERCHANT_REGULARITY && regularPayments.length >= MIN_MERCHANT_PAYMENT_COUNT
+  );
+}
+
+/** Fitting is the slow step, and a commit changes the rows of few payers. */
+const fitInflows = memoizeByItems((inflows: PayerInflows) => fitPaySchedule(listPayments(inflows)));
 
 /** Returns null when `inflows` are refunds. */
 export function createPaySeries(
@@ -77,18 +93,15 @@ export function createPaySeries(
   inflows: PayerInflows,
   expectedCadence?: PayCadence,
 ): PaySeries | null {
-  const payments = listPayments(inflows);
-  const fit = fitPaySchedule(payments, expectedCadence);
-  if (!fit) {
-    return null;
-  }
   const incomeRows = inflows.filter((inflow) => getBaseKind(snapshot, inflow) === 'income');
-  const isEstablished = fit.isRegular && fit.regularPayments.length >= MIN_MERCHANT_PAYMENT_COUNT;
-  if (incomeRows.length === 0 && !isEstablished) {
+  const fit = expectedCadence
+    ? fitPaySchedule(listPayments(inflows), expectedCadence)
+    : fitInflows(inflows);
+  if (!fit || (incomeRows.length === 0 && !isEstablished(fit))) {
     return null;
   }
   const { merchant: payer, currency, date: firstDate } = inflows[0];
-  const dailyAmount = getUsualAmount(payments).dividedBy(PAY_INTERVAL_DAYS[fit.cadence]);
+  const dailyAmount = getUsualAmount(fit.regularPayments).dividedBy(PAY_INTERVAL_DAYS[fit.cadence]);
   const paydayRows = fit.regularPayments.flatMap(({ transactions }) => transactions);
   return {
     ...fit,

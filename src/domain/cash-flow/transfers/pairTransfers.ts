@@ -3,9 +3,16 @@ import partition from 'lodash/partition';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
 import { groupByKey } from '@/utils/groupByKey';
+import { isNegativeAmount } from '@/utils/money';
 import { getRecord } from '@/utils/records';
 import { listInflows } from '../patternRows';
-import { findDecision, listDecidedPairs, listEqualAmountCandidates } from './transferCandidates';
+import {
+  canPair,
+  findDecision,
+  listDecidedPairs,
+  listEqualAmountCandidates,
+  matchEqualAmounts,
+} from './transferCandidates';
 import type { TransferCandidate, TransferPair } from './transferEvidence';
 
 /** Describes `row` by its content, because IDs and row order depend on the order of imports. */
@@ -77,4 +84,23 @@ export function pairTransfers(snapshot: Snapshot): TransferPair[] {
     (pair) => findDecision(snapshot, pair) !== false,
   );
   return [...confirmedPairs, ...detectedPairs];
+}
+
+/** False when no category of any of `rows`, which are oldest first, has a bearing on a pair. */
+export function canAffectTransfers(snapshot: Snapshot, rows: readonly Transaction[]): boolean {
+  const decidedIds = new Set(
+    snapshot.transferDecisions.flatMap(({ outflowId, inflowId }) => [outflowId, inflowId]),
+  );
+  if (rows.some(({ id, transferCounterpart }) => transferCounterpart || decidedIds.has(id))) {
+    return true;
+  }
+  const [outflows, inflows] = partition(
+    rows.filter((row) => canPair(snapshot, row)),
+    ({ amount }) => isNegativeAmount(amount),
+  );
+  const allInflows = outflows.length > 0 ? listInflows(snapshot.transactionsByMonth) : [];
+  return [
+    ...matchEqualAmounts(snapshot, outflows, allInflows),
+    ...listEqualAmountCandidates(snapshot, inflows),
+  ].some(({ isSupported }) => isSupported);
 }

@@ -57,7 +57,26 @@ export function listRowsInWindow(
     .filter(({ accountId }) => accountId !== row.accountId);
 }
 
-/** Lists every pairing of one of `inflows` with an outflow of the same amount and currency. */
+/** Lists every pairing of equal amounts in one currency. `outflows` are oldest first. */
+export function matchEqualAmounts(
+  snapshot: Snapshot,
+  outflows: readonly Transaction[],
+  inflows: readonly Transaction[],
+): TransferCandidate[] {
+  const outflowsByAmount = groupByKey(outflows, ({ amount }) => amount);
+  return inflows.flatMap((inflow) => {
+    const equalOutflows = outflowsByAmount.get(negateAmount(inflow.amount));
+    if (!equalOutflows) {
+      return [];
+    }
+    return listRowsInWindow(equalOutflows, inflow)
+      .filter(({ currency }) => currency === inflow.currency)
+      .filter((outflow) => canPair(snapshot, outflow) && canPair(snapshot, inflow))
+      .map((outflow) => assessTransfer(snapshot, { outflow, inflow }));
+  });
+}
+
+/** Matches `inflows` against every outflow of the snapshot. */
 export function listEqualAmountCandidates(
   snapshot: Snapshot,
   inflows: readonly Transaction[],
@@ -66,21 +85,10 @@ export function listEqualAmountCandidates(
     return [];
   }
   const outflowAmounts = new Set(inflows.map(({ amount }) => negateAmount(amount)));
-  const outflowsByAmount = groupByKey(
-    listNearbyPartitions(snapshot, inflows).flatMap((partition) =>
-      partition.filter(({ amount }) => outflowAmounts.has(amount)),
-    ),
-    ({ amount }) => amount,
+  const outflows = listNearbyPartitions(snapshot, inflows).flatMap((partition) =>
+    partition.filter(({ amount }) => outflowAmounts.has(amount)),
   );
-  return inflows.flatMap((inflow) => {
-    const outflows = outflowsByAmount.get(negateAmount(inflow.amount));
-    if (!outflows || !canPair(snapshot, inflow)) {
-      return [];
-    }
-    return listRowsInWindow(outflows, inflow)
-      .filter((outflow) => outflow.currency === inflow.currency && canPair(snapshot, outflow))
-      .map((outflow) => assessTransfer(snapshot, { outflow, inflow }));
-  });
+  return matchEqualAmounts(snapshot, outflows, inflows);
 }
 
 const indexDecisions = memoizeByIdentity((decisions: Snapshot['transferDecisions']) =>

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { openTransactions } from '@/components/spending/openTransactions';
+import { Divider, Text, Touchable } from '@/components/ui';
+import { SIZES, SPACING } from '@/constants/theme';
+import type { HomeOverview } from '@/domain/cash-flow/homeOverview';
+import { useTable } from '@/hooks/useStore';
+import { formatMoney, formatPercent } from '@/utils/formatMoney';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  onPress: () => void;
+}
+
+function Figure({ label, value, onPress }: FigureProps): ReactNode {
+  return (
+    <Touchable aria-label={`${label}, ${value}`} onPress={onPress} style={styles.figure}>
+      <Text variant="caption" color="onGradientVariant">
+        {label}
+      </Text>
+      <Text variant="subheading" color="onGradient">
+        {value}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function MonthFigures({ overview }: { overview: HomeOverview }): ReactNode {
+  const { homeCurrency } = useTable('settings');
+  const { month, totals, savingsRate } = overview;
+  return (
+    <View style={styles.container}>
+      <Divider color="gradientOutline" />
+      <View style={styles.figures}>
+        <Figure
+          label="Spent"
+          value={formatMoney(totals.spend, homeCurrency)}
+          onPress={() => openTransactions('Spent', { month, flow: 'spend' })}
+        />
+        <Figure
+          label="Income"
+          value={formatMoney(totals.income, homeCurrency)}
+          onPress={() => openTransactions('Income', { month, flow: 'income' })}
+        />
+        <Figure
+          label="Savings rate"
+          value={savingsRate ? formatPercent(savingsRate) : '—'}
+          onPress={() => router.push({ pathname: '/spending', params: { month } })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.md, marginBottom: -SPACING.xs },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  figure: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget },
+});
