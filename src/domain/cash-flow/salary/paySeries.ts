@@ -8,6 +8,7 @@ import type { Transaction } from '@/types/transactions';
 import { addDaysToDate, getMonthOfDate } from '@/utils/dates';
 import { groupByKey } from '@/utils/groupByKey';
 import { memoizeByIdentity } from '@/utils/memoize';
+import { memoizeByItems } from '@/utils/memoizeByItems';
 import type { Decimal } from '@/utils/money';
 import { findRecord } from '@/utils/records';
 import { getBaseCategory, getBaseKind, isUserAssigned } from '../baseCategory';
