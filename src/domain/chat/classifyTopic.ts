@@ -1,0 +1,190 @@
+import { findRecord } from '@/utils/records';
+import type { FactContext } from './facts/factContext';
+import { getRequestedRange, resolveSelection } from './facts/resolveSelection';
+import { groupSubjects, type Measure } from './facts/selection';
+import { countMonths } from './periods';
+import { findFrequency } from './question/frequency';
+import { hasConcept, type Concept } from './question/query';
+import { listNamedSubscriptions } from './topics/subscriptionPrice';
+
+/** The properties of a query that decide its topic. */
+interface Signals {
+  has: (...concepts: Concept[]) => boolean;
+  measure: Measure;
+  hasPeriod: boolean;
+  hasPastPeriod: boolean;
+  /** The first period lies within one month. */
+  hasShortPeriod: boolean;
+  periodCount: number;
+  hasFrequency: boolean;
+  hasAmount: boolean;
+  hasPrice: boolean;
+  /** A subject other than an account, whether or not it was recognised. */
+  hasPurpose: boolean;
+  hasKnownPurpose: boolean;
+  hasMerchant: boolean;
+  hasAccount: boolean;
+  hasSavingsAccount: boolean;
+  hasAlternatives: boolean;
+  namesSubscription: boolean;
+}
+
+function readSignals(context: FactContext): Signals {
+  const { query, snapshot, today } = context;
+  const { subjects, periods, amount } = query;
+  const purposes = subjects.filter(({ kind }) => kind !== 'account');
+  const accountIds = subjects.flatMap((subject) =>
+    subject.kind === 'account' ? subject.accountIds : [],
+  );
+  return {
+    has: (...concepts) => hasConcept(query, ...concepts),
+    measure: resolveSelection(context, context.dataRange).measure,
+    hasPeriod: getRequestedRange(context) !== null,
+    hasPastPeriod: periods.some(({ end }) => end < today),
+    hasShortPeriod: periods[0] !== undefined && countMonths(periods[0]) === 1,
+    periodCount: periods.length,
+    hasFrequency: findFrequency(query) !== undefined,
+    hasAmount: amount !== null,
+    hasPrice: amount?.isMoney === true,
+    hasPurpose: purposes.length > 0,
+    hasKnownPurpose: purposes.some(({ kind }) => kind !== 'text'),
+    hasMerchant: purposes.some(({ kind }) => kind === 'merchant'),
+    hasAccount: purposes.length < subjects.length,
+    hasSavingsAccount: accountIds.some(
+      (id) => findRecord(snapshot.accounts, id)?.type === 'savings',
+    ),
+    hasAlternatives: groupSubjects(subjects).some((group) => group.length > 1),
+    namesSubscription: listNamedSubscriptions(context).length > 0,
+  };
+}
+
+function isAffordability({ has, hasAmount, hasPrice, hasPastPeriod }: Signals): boolean {
+  const isBarePrice =
+    hasPrice && !hasPastPeriod && !has('past', 'payment', 'income', 'savings', 'howMuch');
+  return (
+    has('afford') ||
+    isBarePrice ||
+    (hasAmount && has('hypothetical', 'safeToSpend', 'buy') && !has('largest'))
+  );
+}
+
+function isSubscriptionPrice({ has, hasPeriod, hasPurpose, namesSubscription }: Signals): boolean {
+  if (!namesSubscription) {
+    return (
+      has('subscriptions') && hasPurpose && !hasPeriod && !has('past', 'unused', 'change', 'trend')
+    );
+  }
+  if (has('price', 'change', 'raise') && !has('than', 'compare', 'spend')) {
+    return !hasPeriod || !has('howMuch');
+  }
+  return (
+    !hasPeriod &&
+    (has('upcoming', 'cancelled', 'unused') ||
+      !has('past', 'total', 'count', 'average', 'largest', 'smallest', 'compare', 'than'))
+  );
+}
+
+function isSalary({ has, hasPeriod, hasKnownPurpose }: Signals): boolean {
+  return (
+    has('raise') ||
+    (has('salary', 'payday') &&
+      !hasPeriod &&
+      !has('total', 'savings', 'average', 'rate') &&
+      !(hasKnownPurpose && has('spend')))
+  );
+}
+
+function isComparison({ has, periodCount, hasAlternatives, hasShortPeriod }: Signals): boolean {
+  if (periodCount > 1 || hasAlternatives) {
+    return has('compare', 'than', 'change', 'most', 'choice');
+  }
+  const comparesFlows = has('income', 'salary') && has('spend');
+  return (
+    !comparesFlows &&
+    !has('trend', 'average') &&
+    (has('compare', 'than') || (has('change') && hasShortPeriod))
+  );
+}
+
+function isRanking({ has, hasMerchant }: Signals): boolean {
+  const ranksGroups =
+    has('category', 'breakdown') ||
+    (has('largest', 'smallest') && has('merchant', 'most') && !has('payment'));
+  return ranksGroups && !hasMerchant && !has('income', 'salary', 'savings', 'trend', 'perMonth');
+}
+
+function isAverage({ has, hasPeriod, hasShortPeriod, hasFrequency }: Signals): boolean {
+  return (
+    has('average') ||
+    (hasFrequency && !(has('perMonth') && hasShortPeriod)) ||
+    (has('habit') && !hasPeriod && !has('rate', 'count'))
+  );
+}
+
+function isTotal({ has, hasPeriod, hasPurpose, hasKnownPurpose, hasAccount }: Signals): boolean {
+  return (
+    has('spend', 'income', 'salary', 'total', 'payment') ||
+    hasPeriod ||
+    hasKnownPurpose ||
+    hasAccount ||
+    (has('howMuch') && hasPurpose)
+  );
+}
+
+/** The first rule that applies wins, so a specific topic precedes a general one. */
+const TOPIC_RULES = {
+  roast: ({ has }) => has('roast'),
+  advice: ({ has }) => has('advice') && !(has('spend') && has('past')),
+  affordability: isAffordability,
+  emergencyFund: ({ has }) => has('emergencyFund'),
+  netWorth: ({ has }) => has('netWorth'),
+  duplicates: ({ has }) => has('duplicate'),
+  subscriptionPrice: isSubscriptionPrice,
+  upcomingCharges: ({ has }) => has('upcoming'),
+  safeToSpend: ({ has, hasPastPeriod }) =>
+    !hasPastPeriod &&
+    (has('safeToSpend') ||
+      (has('hypothetical') && has('spend') && !has('past', 'leaks', 'change', 'breakdown'))),
+  unusedSubscriptions: ({ has }) => has('unused'),
+  leaks: ({ has, hasKnownPurpose }) => has('leaks') && !hasKnownPurpose,
+  cancelledSubscriptions: ({ has }) => has('cancelled'),
+  priceIncreases: ({ has, periodCount }) =>
+    has('subscriptions', 'price') &&
+    has('change', 'trend', 'raise') &&
+    !has('howMuch') &&
+    periodCount < 2,
+  subscriptions: ({ has, hasPeriod }) => has('subscriptions') && !hasPeriod,
+  salary: isSalary,
+  transfers: ({ has, hasPurpose, hasSavingsAccount, hasPeriod }) =>
+    !hasPurpose &&
+    (has('transfer') || (hasSavingsAccount && hasPeriod && !has('income', 'balance', 'spend'))),
+  balance: ({ has, hasKnownPurpose, hasAccount, hasPeriod }) =>
+    has('debt', 'balance') ||
+    (hasAccount &&
+      !hasKnownPurpose &&
+      !hasPeriod &&
+      !has('spend', 'income', 'payment', 'total', 'past', 'largest', 'compare')),
+  comparison: isComparison,
+  extremeMonth: ({ has }) =>
+    has('largest', 'smallest', 'best', 'worst') &&
+    (has('whichMonth') || (has('when') && has('most'))),
+  ranking: isRanking,
+  largestPayment: ({ has }) => has('largest', 'smallest'),
+  refunds: ({ has }) => has('refund') && !has('spend'),
+  trend: ({ has }) =>
+    has('trend') || (has('change', 'than') && !(has('income', 'salary') && has('spend'))),
+  average: isAverage,
+  latestPayment: ({ has }) => has('latest', 'when'),
+  periodSum: ({ periodCount }) => periodCount > 1,
+  savings: ({ measure }) => measure === 'savings',
+  total: (signals) => isTotal(signals) && !signals.has('overview'),
+  greeting: ({ has, hasPurpose }) => has('greeting') && !has('overview') && !hasPurpose,
+} satisfies Record<string, (signals: Signals) => boolean>;
+
+export type Topic = keyof typeof TOPIC_RULES | 'overview';
+
+export function classifyTopic(context: FactContext): Topic {
+  const signals = readSignals(context);
+  const topics = Object.keys(TOPIC_RULES) as (keyof typeof TOPIC_RULES)[];
+  return topics.find((topic) => TOPIC_RULES[topic](signals)) ?? 'overview';
+}

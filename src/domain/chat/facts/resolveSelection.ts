@@ -1,0 +1,87 @@
+import { CATEGORY_IDS } from '@/constants/categories';
+import { getPayCycle } from '@/domain/cash-flow/payCycle';
+import type { DateRange } from '@/types/primitives';
+import { findRecord, getRecord } from '@/utils/records';
+import { toCategorySubject } from '../question/findCategories';
+import { getMerchantIndex } from '../question/merchantIndex';
+import { hasConcept, type Subject } from '../question/query';
+import { getLatestMonthRange, type FactContext } from './factContext';
+import type { Measure, Selection } from './selection';
+
+function listSubjects({ query, snapshot }: FactContext): Subject[] {
+  if (query.subjects.some(({ kind }) => kind !== 'account')) {
+    return query.subjects;
+  }
+  if (hasConcept(query, 'subscriptions')) {
+    return [{ kind: 'subscriptions', name: 'subscriptions' }, ...query.subjects];
+  }
+  if (hasConcept(query, 'salary') && !hasConcept(query, 'income', 'spend', 'savings')) {
+    return [
+      toCategorySubject([getRecord(snapshot.categories, CATEGORY_IDS.salary)]),
+      ...query.subjects,
+    ];
+  }
+  return query.subjects;
+}
+
+function listCategoryIds({ snapshot }: FactContext, subject: Subject): string[] {
+  if (subject.kind === 'category') {
+    return subject.categoryIds;
+  }
+  const { latestByMerchant } = getMerchantIndex(snapshot.transactionsByMonth);
+  return 'merchants' in subject
+    ? subject.merchants.flatMap((name) => latestByMerchant.get(name)?.categoryId ?? [])
+    : [];
+}
+
+function resolveMeasure(context: FactContext, subjects: readonly Subject[]): Measure {
+  const { query, snapshot } = context;
+  const kinds = subjects
+    .flatMap((subject) => listCategoryIds(context, subject))
+    .map((id) => findRecord(snapshot.categories, id)?.kind);
+  if (kinds.length > 0 && kinds.every((kind) => kind === 'income')) {
+    return 'income';
+  }
+  const isIncome = hasConcept(query, 'income', 'salary');
+  const isSpend = hasConcept(query, 'spend', 'refund');
+  if (
+    subjects.length === 0 &&
+    (hasConcept(query, 'savings', 'safeToSpend') || (isIncome && isSpend))
+  ) {
+    return 'savings';
+  }
+  // `Did I make` is about income, except in `what payments did I make`.
+  const isAboutPayments = hasConcept(query, 'payment') && hasConcept(query, 'make');
+  const hasOnlyExpenses =
+    kinds.length > 0 &&
+    !kinds.includes('income') &&
+    subjects.every(({ kind }) => kind === 'category');
+  return isIncome && !isSpend && !isAboutPayments && !hasOnlyExpenses ? 'income' : 'spend';
+}
+
+/** Returns null when the question names no period. */
+export function getRequestedRange({ query, snapshot, dataRange }: FactContext): DateRange | null {
+  if (hasConcept(query, 'payCycle')) {
+    return { start: getPayCycle(snapshot, dataRange.end).range.start, end: dataRange.end };
+  }
+  return query.periods[0] ?? (hasConcept(query, 'allTime') ? dataRange : null);
+}
+
+/**
+ * Without a period or `defaultRange`, a question about a subject or a total covers all the data,
+ * and any other question covers the latest month.
+ */
+export function resolveSelection(context: FactContext, defaultRange?: DateRange): Selection {
+  const { query, dataRange } = context;
+  const subjects = listSubjects(context);
+  const coversAllData = subjects.length > 0 || hasConcept(query, 'total');
+  return {
+    measure: resolveMeasure(context, subjects),
+    subjects,
+    excludedSubjects: query.excludedSubjects,
+    range:
+      getRequestedRange(context) ??
+      defaultRange ??
+      (coversAllData ? dataRange : getLatestMonthRange(context)),
+  };
+}

@@ -1,0 +1,113 @@
+import grammar from '@/data/chat/grammar.json';
+import type { DateRange } from '@/types/primitives';
+import { getPrecedingPeriod } from '../periods';
+import { indexPhraseLists, matchPhraseAt } from '../text/phraseIndex';
+import { splitWords } from '../text/words';
+import { hasConcept, type Concept, type Query } from './query';
+
+const MEASURE_CONCEPTS: Concept[] = [
+  'spend',
+  'income',
+  'savings',
+  'salary',
+  'subscriptions',
+  'netWorth',
+];
+
+/** A question with one of these says what it is about without the previous question. */
+const TOPIC_CONCEPTS: Concept[] = [
+  ...MEASURE_CONCEPTS,
+  'roast',
+  'advice',
+  'afford',
+  'safeToSpend',
+  'leaks',
+  'emergencyFund',
+  'debt',
+  'balance',
+  'payday',
+  'overview',
+];
+
+/** These do not change what is asked. */
+const NEUTRAL_CONCEPTS: Concept[] = [
+  'conjunction',
+  'howMuch',
+  'past',
+  'reference',
+  'previousPeriod',
+  'exclusion',
+  'hypothetical',
+  'greeting',
+  'payCycle',
+  'allTime',
+];
+
+const PERIOD_CONCEPTS: Concept[] = ['previousPeriod', 'payCycle', 'allTime'];
+
+function isFragment({ concepts }: Query): boolean {
+  return [...concepts].every((concept) => NEUTRAL_CONCEPTS.includes(concept));
+}
+
+function isFollowUp(question: string, query: Query): boolean {
+  const openers = indexPhraseLists({ opener: grammar.followUpOpeners });
+  if (matchPhraseAt(openers, splitWords(question), 0)) {
+    return true;
+  }
+  const hasDetail =
+    query.periods.length > 0 || query.amount !== null || hasConcept(query, ...PERIOD_CONCEPTS);
+  return (
+    hasConcept(query, 'reference') ||
+    (query.subjects.length === 0 && hasDetail && isFragment(query))
+  );
+}
+
+function mergeConcepts(query: Query, previous: Query): ReadonlySet<Concept> {
+  if (hasConcept(query, ...TOPIC_CONCEPTS)) {
+    return query.concepts;
+  }
+  const inheritedConcepts = [...previous.concepts].filter((concept) =>
+    isFragment(query) ? !PERIOD_CONCEPTS.includes(concept) : MEASURE_CONCEPTS.includes(concept),
+  );
+  return new Set([...inheritedConcepts, ...query.concepts]);
+}
+
+function mergePeriods(query: Query, previous: Query): DateRange[] {
+  const [previousPeriod] = previous.periods;
+  if (!previousPeriod || hasConcept(query, 'average', 'trend', 'allTime', 'payCycle')) {
+    return query.periods;
+  }
+  const periods = hasConcept(query, 'previousPeriod')
+    ? [getPrecedingPeriod(previousPeriod)]
+    : query.periods;
+  if (periods.length === 1 && hasConcept(query, 'compare', 'than')) {
+    return [previousPeriod, ...periods];
+  }
+  return periods.length > 0 ? periods : previous.periods;
+}
+
+/** Fills what a follow-up such as `and in July?` leaves out from the `previous` query. */
+export function resolveFollowUp(
+  question: string,
+  query: Query,
+  getPrevious: () => Query | null,
+): Query {
+  const previous = isFollowUp(question, query) ? getPrevious() : null;
+  if (!previous) {
+    return query;
+  }
+  const keepsSubjects =
+    query.subjects.length === 0 &&
+    (hasConcept(query, 'reference') || !hasConcept(query, ...TOPIC_CONCEPTS));
+  return {
+    ...query,
+    concepts: mergeConcepts(query, previous),
+    subjects: keepsSubjects ? previous.subjects : query.subjects,
+    excludedSubjects: [
+      ...(keepsSubjects ? previous.excludedSubjects : []),
+      ...query.excludedSubjects,
+    ],
+    periods: mergePeriods(query, previous),
+    amount: query.amount ?? (hasConcept(query, 'afford') ? previous.amount : null),
+  };
+}
