@@ -11,6 +11,12 @@ export interface ColumnMapping {
   feeIndex?: number;
   statusIndex?: number;
   currencyIndex?: number;
+  /** The user's own account, in a file that may hold several. */
+  accountIndex?: number;
+  /** The counterparty's name. It applies only while it is one of `descriptionIndexes`. */
+  payeeIndex?: number;
+  /** Replaces `payeeIndex` for an inflow, in a file that names both parties. */
+  payerIndex?: number;
 }
 
 /** One CSV column as the column mapping screen lists it. */

@@ -43,6 +43,8 @@ export interface ParsedAccount {
   closingBalance: DecimalString | null;
   /** Non-empty, oldest first. */
   rows: StatementRow[];
+  /** True when the file lists `rows` in reverse. */
+  isNewestFirst?: boolean;
   reconciliation: Reconciliation;
 }
 

@@ -1,4 +1,5 @@
 import type { BankProfile } from '@/types/banks';
 import banks from './banks.json';
 
-export const BANK_PROFILES: readonly BankProfile[] = banks;
+/** A test checks the file against a schema, so that startup does not have to. */
+export const BANK_PROFILES = banks as readonly BankProfile[];

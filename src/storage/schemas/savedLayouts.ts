@@ -4,7 +4,7 @@ import type { SavedLayout } from '@/types/parsedStatement';
 
 const columnIndexSchema = z.int().nonnegative();
 
-const columnMappingSchema: z.ZodType<ColumnMapping> = z.strictObject({
+export const columnMappingSchema: z.ZodType<ColumnMapping> = z.strictObject({
   dateIndex: columnIndexSchema,
   descriptionIndexes: z.array(columnIndexSchema),
   amountIndex: columnIndexSchema.optional(),
@@ -15,6 +15,9 @@ const columnMappingSchema: z.ZodType<ColumnMapping> = z.strictObject({
   feeIndex: columnIndexSchema.optional(),
   statusIndex: columnIndexSchema.optional(),
   currencyIndex: columnIndexSchema.optional(),
+  accountIndex: columnIndexSchema.optional(),
+  payeeIndex: columnIndexSchema.optional(),
+  payerIndex: columnIndexSchema.optional(),
 });
 
 export const savedLayoutSchema: z.ZodType<SavedLayout> = z.strictObject({

@@ -52,6 +52,11 @@ const getMonthsByName = once(
 
 const getIgnoredWords = once(() => new Set(dateWords.ignoredWords.split(' ')));
 
+/** `word` must be normalized. */
+export function isMonthName(word: string): boolean {
+  return getMonthsByName().has(word);
+}
+
 function isPossibleDay(month: number, day: number): boolean {
   return day >= 1 && day <= (MAX_DAYS_BY_MONTH[month - 1] ?? 0);
 }

@@ -21,3 +21,14 @@ export function findPhrase(normalizedText: string, phrase: string): number {
 export function containsPhrase(normalizedText: string, phrase: string): boolean {
   return findPhrase(normalizedText, phrase) !== -1;
 }
+
+/** Lists each run of up to `maxWordCount` consecutive `words`, longest runs first. */
+export function listPhrases(words: readonly string[], maxWordCount: number): string[] {
+  const phrases: string[] = [];
+  for (let wordCount = maxWordCount; wordCount >= 1; wordCount -= 1) {
+    for (let start = 0; start + wordCount <= words.length; start += 1) {
+      phrases.push(words.slice(start, start + wordCount).join(' '));
+    }
+  }
+  return phrases;
+}

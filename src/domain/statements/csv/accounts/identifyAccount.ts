@@ -1,0 +1,87 @@
+import type { AccountType } from '@/types/accounts';
+import type { ParsedAccount } from '@/types/parsedStatement';
+import type { CurrencyCode } from '@/types/primitives';
+import { isNegativeAmount } from '@/utils/money';
+import {
+  findAccountType,
+  findLastFourDigits,
+  getLastFourDigits,
+} from '../../values/accountDetails';
+import { findCurrency } from '../../values/currencyText';
+import type { MappedTable } from '../mapping/chooseMapping';
+import type { CsvEntry } from '../rows/readEntries';
+import { hasCardHeader, hasCardRepayment } from '../rows/signConvention';
+import { getCell, joinRows } from '../table/cells';
+import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
+import { hasRole } from '../table/headerRoles';
+
+type AccountIdentity = Pick<ParsedAccount, 'currency' | 'accountType' | 'lastFourDigits'>;
+
+/** Returns the type of the file as a whole. The signs of `entries` must be final. */
+export function findFileAccountType(
+  entries: readonly CsvEntry[],
+  mappedTable: MappedTable,
+  isInverted: boolean,
+): AccountType | null {
+  const { table, layout, mapping } = mappedTable;
+  // Banks export savings accounts and cards in the layout of their current accounts too.
+  const layoutType = layout?.accountType === 'current' ? undefined : layout?.accountType;
+  const statedType = layoutType ?? findAccountType(table.preambleText);
+  if (statedType) {
+    return statedType;
+  }
+  const isCard =
+    (isInverted && mapping.balanceIndex === undefined) ||
+    (!layout && hasCardHeader(mappedTable)) ||
+    hasCardRepayment(entries.filter(({ amount }) => !isNegativeAmount(amount)));
+  return isCard ? 'credit_card' : (layout?.accountType ?? null);
+}
+
+/** Returns null when the rows have several numbers, as an account with two cardholders does. */
+function findColumnDigits(entries: readonly CsvEntry[], index: number | undefined): string | null {
+  const firstValue = getCell(entries.find(({ row }) => getCell(row, index))?.row ?? [], index);
+  const isConstant =
+    firstValue !== '' &&
+    entries.every(({ row }) => (getCell(row, index) || firstValue) === firstValue);
+  return isConstant ? getLastFourDigits(firstValue) : null;
+}
+
+function findEntryCurrency(
+  entries: readonly CsvEntry[],
+  { mapping }: MappedTable,
+): CurrencyCode | null {
+  const sampleEntries = entries.slice(0, SAMPLE_ROW_COUNT);
+  const texts = sampleEntries.map(
+    ({ currency, row }) =>
+      currency ?? `${getCell(row, mapping.debitIndex)} ${getCell(row, mapping.creditIndex)}`,
+  );
+  return findCurrency(texts.join('\n'));
+}
+
+export function identifyAccount(
+  entries: readonly CsvEntry[],
+  mappedTable: MappedTable,
+  fileAccountType: AccountType | null,
+): AccountIdentity {
+  const { table, mapping } = mappedTable;
+  const { row = [], sectionHeading = '' } = entries[0] ?? {};
+  const accountNames = table.columns
+    .filter((column) => hasRole(column, 'account'))
+    .map(({ index }) => getCell(row, index));
+  const accountType =
+    fileAccountType === 'credit_card' && !sectionHeading
+      ? fileAccountType
+      : (findAccountType(`${sectionHeading} ${joinRows([accountNames])}`) ?? fileAccountType);
+  const cardIndex = table.columns.find((column) => hasRole(column, 'cardNumber'))?.index;
+  return {
+    accountType,
+    currency:
+      findEntryCurrency(entries, mappedTable) ??
+      findCurrency(sectionHeading) ??
+      findCurrency(table.preambleText),
+    lastFourDigits:
+      findColumnDigits(entries, mapping.accountIndex) ??
+      findLastFourDigits(sectionHeading || table.preambleText) ??
+      (accountType === 'credit_card' ? findColumnDigits(entries, cardIndex) : null),
+  };
+}

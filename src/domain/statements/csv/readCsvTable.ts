@@ -1,0 +1,68 @@
+import type { Checkpoint } from '@/types/primitives';
+import { digestText } from '@/utils/digestText';
+import { StatementImportError } from '../StatementImportError';
+import { joinRows, type CsvRow } from './table/cells';
+import { decodeLines } from './table/decodeLines';
+import { describeColumns, selectSampleRows, type CsvColumn } from './table/describeColumns';
+import { detectDelimiter } from './table/detectDelimiter';
+import { toHeaderKey } from './table/headerRoles';
+import { locateTable, type TableParts } from './table/locateTable';
+import { assertRawRowCount, assertRowCount } from './table/rowLimit';
+import { splitRows } from './table/splitRows';
+
+export interface CsvTable extends TableParts {
+  /** Equal for files with the same columns. It holds no text from the file. */
+  layoutKey: string;
+  rowCount: number;
+  columns: CsvColumn[];
+  /** The transactions from which the columns are inferred. */
+  sampleRows: CsvRow[];
+  preambleText: string;
+}
+
+function createLayoutKey(columns: readonly CsvColumn[], delimiter: string): string {
+  // Which other columns are empty varies between the files of one layout.
+  const parts = columns.map(({ header, kind }) =>
+    header === null ? `${delimiter}${kind === 'date'}` : toHeaderKey(header),
+  );
+  const firstTextIndex = columns.findIndex(
+    ({ header, kind }) => header === null && kind === 'text',
+  );
+  return `csv:${digestText([firstTextIndex, ...parts].join('|'))}`;
+}
+
+/** Keeps the first `maxRowCount` rows, for a preview. */
+export function truncateCsvTable(table: CsvTable, maxRowCount: number): CsvTable {
+  const rows = table.rows.slice(0, maxRowCount);
+  return { ...table, rows, rowCount: rows.length };
+}
+
+/** Splits a CSV file into its preamble, header and rows. The result is independent of the bank. */
+export async function readCsvTable(bytes: Uint8Array, checkpoint: Checkpoint): Promise<CsvTable> {
+  await assertRawRowCount(bytes, checkpoint);
+  const lines = await decodeLines(bytes, checkpoint);
+  // A workbook or another binary file that is named `.csv`.
+  if (lines.slice(0, 3).some((line) => line.includes('\0\0'))) {
+    throw new StatementImportError('corrupt-file');
+  }
+  const delimiter = await detectDelimiter(lines, checkpoint);
+  const allRows = await splitRows(lines, delimiter, checkpoint);
+  const parts = locateTable(allRows);
+  const rowCount = parts.rows.length;
+  if (rowCount === 0) {
+    throw new StatementImportError(allRows.length === 0 ? 'empty-file' : 'no-rows');
+  }
+  assertRowCount(rowCount);
+  const sampleRows = selectSampleRows(parts.rows);
+  const columns = await describeColumns(parts.headerRow, sampleRows, () =>
+    checkpoint(allRows.length),
+  );
+  return {
+    ...parts,
+    layoutKey: createLayoutKey(columns, delimiter),
+    rowCount,
+    columns,
+    sampleRows,
+    preambleText: joinRows(parts.preambleRows),
+  };
+}

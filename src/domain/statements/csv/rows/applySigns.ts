@@ -1,0 +1,142 @@
+import type { DecimalString } from '@/types/primitives';
+import { isNegativeAmount, negateAmount } from '@/utils/money';
+import type { Direction } from '../../values/amountText';
+import { isNewestFirst, toThousandths } from '../accounts/balanceChain';
+import type { MappedTable } from '../mapping/chooseMapping';
+import { joinRows } from '../table/cells';
+import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
+import type { CsvEntry } from './readEntries';
+import { inferSignConvention, type SignConvention } from './signConvention';
+import { getWordingSign } from './wording';
+
+/** The share of rows that must agree for their indicators or balances to decide the signs. */
+const MIN_AGREEMENT_RATIO = 0.9;
+
+function negateEntries(entries: readonly CsvEntry[]): void {
+  entries.forEach((entry) => {
+    entry.amount = negateAmount(entry.amount);
+  });
+}
+
+function guessDirection({ row }: CsvEntry): Direction {
+  return getWordingSign(joinRows([row])) > 0 ? 'credit' : 'debit';
+}
+
+/** Sets each direction from the change in the balance, if that explains the unsigned amounts. */
+function setDirectionsFromBalances(
+  entries: readonly CsvEntry[],
+  openingBalance: DecimalString | null,
+): void {
+  const oldestFirst = isNewestFirst(entries) ? [...entries].reverse() : entries;
+  const directions = oldestFirst.map(({ amount, balance }, index): Direction | null => {
+    const previousBalance = index === 0 ? openingBalance : oldestFirst[index - 1]?.balance;
+    const change =
+      balance && previousBalance ? toThousandths(balance) - toThousandths(previousBalance) : NaN;
+    if (Math.abs(change) !== toThousandths(amount)) {
+      return null;
+    }
+    return change < 0 ? 'debit' : 'credit';
+  });
+  const explainedCount = directions.filter(Boolean).length;
+  if (
+    directions.includes('debit') &&
+    explainedCount >= (entries.length - 1) * MIN_AGREEMENT_RATIO
+  ) {
+    oldestFirst.forEach((entry, index) => {
+      entry.direction = directions[index] ?? null;
+    });
+  }
+}
+
+/** Negates the debits. Returns whether any row's direction had to be guessed from its wording. */
+function applyDirections(
+  entries: readonly CsvEntry[],
+  defaultDirection: Direction | null,
+): boolean {
+  negateEntries(
+    entries.filter(
+      (entry) => (entry.direction ?? defaultDirection ?? guessDirection(entry)) === 'debit',
+    ),
+  );
+  return defaultDirection === null && entries.some(({ direction }) => direction === null);
+}
+
+/** Some files mark one direction only, such as `CR` on a card, and leave the other blank. */
+function findUnmarkedDirection(
+  entries: readonly CsvEntry[],
+  indicatorIndex = -1,
+): Direction | null {
+  const directions = new Set(entries.map(({ direction }) => direction));
+  const hasUnknownIndicator = entries.some(
+    ({ direction, row }) => !direction && row[indicatorIndex],
+  );
+  if (hasUnknownIndicator || (directions.has('debit') && directions.has('credit'))) {
+    return null;
+  }
+  return directions.has('credit') ? 'debit' : 'credit';
+}
+
+function chooseConvention(entries: readonly CsvEntry[], mappedTable: MappedTable): SignConvention {
+  const { layout, mapping } = mappedTable;
+  const markedEntries =
+    mapping.indicatorIndex === undefined ? [] : entries.filter(({ direction }) => direction);
+  const opposedCount = markedEntries.filter(
+    ({ amount, direction }) => isNegativeAmount(amount) !== (direction === 'debit'),
+  ).length;
+  const isUnanimous =
+    markedEntries.some(({ direction }) => direction === 'debit') &&
+    Math.max(opposedCount, markedEntries.length - opposedCount) >=
+      markedEntries.length * MIN_AGREEMENT_RATIO;
+  if (layout) {
+    return { isInverted: layout.hasPositivePurchases ?? false, isAssumed: false };
+  }
+  return isUnanimous
+    ? { isInverted: opposedCount * 2 > markedEntries.length, isAssumed: false }
+    : inferSignConvention(entries, mappedTable);
+}
+
+/** Whether all-positive rows include both income and spending, so that no one sign is right. */
+function hasMixedWording(entries: readonly CsvEntry[]): boolean {
+  const signs = entries
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(({ row }) => getWordingSign(joinRows([row])));
+  return signs.includes(1) && signs.includes(-1);
+}
+
+/** Updates each entry's amount so that money leaving the user is negative. */
+export function applySigns(
+  entries: readonly CsvEntry[],
+  mappedTable: MappedTable,
+  openingBalance: DecimalString | null,
+): SignConvention {
+  const { amountIndex, indicatorIndex } = mappedTable.mapping;
+  if (amountIndex === undefined) {
+    return { isInverted: false, isAssumed: false };
+  }
+  const negativeCount = entries.filter(({ amount }) => isNegativeAmount(amount)).length;
+  const countPositive = (direction: Direction): number =>
+    entries.filter((entry) => entry.direction === direction && !isNegativeAmount(entry.amount))
+      .length;
+  const [debitCount, creditCount] = [countPositive('debit'), countPositive('credit')];
+  // A few negative amounts among unsigned debits and credits are reversals.
+  const isUnsigned =
+    negativeCount === 0
+      ? debitCount + creditCount > 0
+      : Math.min(debitCount, creditCount) >= negativeCount;
+  if (isUnsigned) {
+    const hasGuess = applyDirections(entries, findUnmarkedDirection(entries, indicatorIndex));
+    return { isInverted: false, isAssumed: hasGuess || negativeCount > 0 };
+  }
+  const mayBeUnsigned = negativeCount === 0 && !mappedTable.layout;
+  if (mayBeUnsigned) {
+    setDirectionsFromBalances(entries, openingBalance);
+    if (entries.some(({ direction }) => direction)) {
+      return { isInverted: false, isAssumed: applyDirections(entries, null) };
+    }
+  }
+  const { isInverted, isAssumed } = chooseConvention(entries, mappedTable);
+  if (isInverted) {
+    negateEntries(entries);
+  }
+  return { isInverted, isAssumed: isAssumed || (mayBeUnsigned && hasMixedWording(entries)) };
+}

@@ -1,0 +1,113 @@
+import type { SkippedRow } from '@/types/parsedStatement';
+import type { IsoDate } from '@/types/primitives';
+import { memoizeByValue } from '@/utils/memoize';
+import type { MappedTable } from '../mapping/chooseMapping';
+import {
+  getCell,
+  hasDateAndAmount,
+  isAmountCell,
+  listFilledCells,
+  type CsvRow,
+} from '../table/cells';
+import { hasRole } from '../table/headerRoles';
+import type { MoneyReader, RowAmount } from './createMoneyReader';
+import type { DateColumnReading } from './readDateColumn';
+import { findDatedSummaryLine, findSummaryLine, type SummaryLine } from './summaryLines';
+import { findStatus } from './wording';
+
+type RowClass =
+  /** `date` is null when the date cell is empty. */
+  | { kind: 'transaction'; date: IsoDate | null; rowAmount: RowAmount }
+  | { kind: 'summary'; line: SummaryLine }
+  | { kind: SkippedRow['reason'] | 'continuation' | 'note' };
+
+/** Matches a digit: the `3` of `31/02/2026`. */
+const DIGIT_PATTERN = /\d/;
+
+/** Matches a date, a delimiter and later an amount inside one cell: `31/01/2026;Rent;-950.00`. */
+const UNSPLIT_ROW_PATTERN = /^"?\d{1,4}[-./]\w{1,3}[-./]\d{2,4}"?[,;|\t].{0,300}\d/;
+
+export function createRowClassifier(
+  { table: { columns }, mapping }: MappedTable,
+  { readDate }: DateColumnReading,
+  moneyReader: MoneyReader,
+): (row: CsvRow) => RowClass {
+  const { dateIndex, statusIndex, balanceIndex, descriptionIndexes } = mapping;
+  const isPendingText = memoizeByValue((cell: string) => findStatus(cell) === 'pending');
+  const dateColumns = columns.filter(({ kind }) => kind === 'date');
+  const bookingDateIndex = dateColumns.find((column) =>
+    column.header === null
+      ? column.index !== dateIndex && balanceIndex !== undefined
+      : hasRole(column, 'bookingDate'),
+  )?.index;
+
+  /** Without a status, a pending row is one that has neither a booking date nor a balance yet. */
+  function isPending(row: CsvRow): boolean {
+    const status = getCell(row, statusIndex);
+    if (status !== '') {
+      return isPendingText(status);
+    }
+    return (
+      bookingDateIndex !== undefined &&
+      getCell(row, balanceIndex) === '' &&
+      !DIGIT_PATTERN.test(getCell(row, bookingDateIndex))
+    );
+  }
+
+  function readAnyDate(row: CsvRow): IsoDate | null {
+    return dateColumns.map(({ index }) => readDate(getCell(row, index))).find(Boolean) ?? null;
+  }
+
+  function classifyUndatedAmount(row: CsvRow, rowAmount: RowAmount): RowClass {
+    if (row.some(isPendingText)) {
+      return { kind: 'pending' };
+    }
+    if (getCell(row, dateIndex) !== '') {
+      return { kind: 'unreadable' };
+    }
+    return listFilledCells(row).every(isAmountCell)
+      ? { kind: 'summary', line: { kind: 'total', row, labelIndex: -1 } }
+      : { kind: 'transaction', date: null, rowAmount };
+  }
+
+  function classifyWithoutAmount(row: CsvRow, date: IsoDate | null): RowClass {
+    const hasAmountText = moneyReader.hasAmountText(row);
+    if (date) {
+      const isNotice =
+        !hasAmountText && (getCell(row, balanceIndex) !== '' || listFilledCells(row).length === 1);
+      if (isNotice) {
+        return { kind: 'note' };
+      }
+      return { kind: isPending(row) ? 'pending' : 'unreadable' };
+    }
+    const dateCell = getCell(row, dateIndex);
+    if (dateCell === '' && !hasAmountText && descriptionIndexes.some((index) => row[index])) {
+      return { kind: 'continuation' };
+    }
+    const resemblesTransaction =
+      (hasAmountText && DIGIT_PATTERN.test(dateCell) && row.length >= columns.length) ||
+      hasDateAndAmount(row) ||
+      UNSPLIT_ROW_PATTERN.test(row.join(','));
+    return { kind: resemblesTransaction ? 'unreadable' : 'note' };
+  }
+
+  return (row) => {
+    const dateCell = getCell(row, dateIndex);
+    const date = dateCell === '' ? readAnyDate(row) : readDate(dateCell);
+    const rowAmount = moneyReader.readAmount(row);
+    const line =
+      date && moneyReader.hasAmountText(row)
+        ? findDatedSummaryLine(row, descriptionIndexes)
+        : findSummaryLine(row);
+    if (line) {
+      return { kind: 'summary', line };
+    }
+    if (!rowAmount) {
+      return classifyWithoutAmount(row, date);
+    }
+    if (!date) {
+      return classifyUndatedAmount(row, rowAmount);
+    }
+    return isPending(row) ? { kind: 'pending' } : { kind: 'transaction', date, rowAmount };
+  };
+}

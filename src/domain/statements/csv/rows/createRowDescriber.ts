@@ -1,0 +1,69 @@
+import once from 'lodash/once';
+import type { StatementRow } from '@/types/parsedStatement';
+import type { MappedTable } from '../mapping/chooseMapping';
+import { rankTextColumns } from '../mapping/descriptionColumns';
+import { rankColumns } from '../mapping/rankColumns';
+import { getCell, type CsvRow } from '../table/cells';
+
+export type DescribeRow = (
+  row: CsvRow,
+  isInflow: boolean,
+  continuationText?: string,
+) => Pick<StatementRow, 'description' | 'payee'>;
+
+export const MAX_DESCRIPTION_LENGTH = 500;
+
+/** Matches whitespace other than a single space: a tab, a line break, padding. */
+const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
+
+function cleanText(text: string): string {
+  return text.slice(0, MAX_DESCRIPTION_LENGTH).replace(IRREGULAR_SPACE_PATTERN, ' ');
+}
+
+/** Joins two parts, unless one of them repeats the other as whole words. */
+function joinParts(text: string, part: string): string {
+  if (text === '' || part === '' || text === part) {
+    return text || part;
+  }
+  const paddedText = ` ${text.toLowerCase()} `;
+  const paddedPart = ` ${part.toLowerCase()} `;
+  if (paddedPart.includes(paddedText)) {
+    return part;
+  }
+  return paddedText.includes(paddedPart) ? text : `${text} ${part}`;
+}
+
+export function createRowDescriber({ table: { columns }, mapping }: MappedTable): DescribeRow {
+  const { descriptionIndexes } = mapping;
+  const [payeeIndex, payerIndex] = [mapping.payeeIndex, mapping.payerIndex].map((partyIndex) =>
+    descriptionIndexes.find((index) => index === partyIndex),
+  );
+  const getFallbackColumns = once(() => [
+    ...(['description', 'memo', 'type'] as const).flatMap((role) =>
+      rankColumns(columns, role, ['text']),
+    ),
+    ...rankTextColumns(columns).filter(({ header }) => !header),
+  ]);
+
+  return (row, isInflow, continuationText = '') => {
+    const usesPayer = isInflow && getCell(row, payerIndex) !== '';
+    const ownNameIndex = usesPayer ? payeeIndex : payerIndex;
+    const mappedText = descriptionIndexes.reduce(
+      (text, index) =>
+        index === ownNameIndex ? text : joinParts(text, cleanText(getCell(row, index))),
+      '',
+    );
+    const text =
+      mappedText ||
+      cleanText(
+        getFallbackColumns()
+          .map(({ index }) => getCell(row, index))
+          .find(Boolean) ?? '',
+      );
+    const description = continuationText
+      ? joinParts(text, cleanText(continuationText.trim()))
+      : text;
+    const payee = getCell(row, usesPayer ? payerIndex : payeeIndex);
+    return payee ? { description, payee: cleanText(payee) } : { description };
+  };
+}

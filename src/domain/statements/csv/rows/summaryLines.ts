@@ -1,0 +1,84 @@
+import dropRightWhile from 'lodash/dropRightWhile';
+import once from 'lodash/once';
+import rowWords from '@/data/statements/rowWords.json';
+import { foldText } from '@/utils/text';
+import { isCurrencyText } from '../../values/currencyText';
+import { isMonthName } from '../../values/dateText';
+import { splitWords } from '../../values/words';
+import type { CsvRow } from '../table/cells';
+import { createPhraseLookup } from './wording';
+
+/** `current` is the balance on the day of the export, which can be after the last row. */
+export type SummaryKind = keyof typeof rowWords.summaryLabels;
+
+/** A row that states a balance or a total. */
+export interface SummaryLine {
+  kind: SummaryKind;
+  row: CsvRow;
+  labelIndex: number;
+}
+
+const MAX_LABEL_LENGTH = 80;
+const LABEL_PREFIX_LENGTH = 3;
+
+const lookUpLabel = createPhraseLookup(rowWords.summaryLabels);
+
+const getLabelPrefixes = once(
+  () =>
+    new Set(
+      Object.values(rowWords.summaryLabels)
+        .flat()
+        .map((label) => label.slice(0, LABEL_PREFIX_LENGTH)),
+    ),
+);
+
+function isQualifier(word: string): boolean {
+  return (
+    !Number.isNaN(Number(word)) ||
+    rowWords.labelQualifiers.includes(word) ||
+    isMonthName(word) ||
+    isCurrencyText(word.toUpperCase())
+  );
+}
+
+/** Drops the date and currency after a label: `Balance as of 31 May (EUR)` gives `balance`. */
+function extractLabel(cell: string): string {
+  return cell.length > MAX_LABEL_LENGTH
+    ? ''
+    : dropRightWhile(splitWords(cell), isQualifier).join(' ');
+}
+
+/** Reads a row that has no date, or no amount, and so cannot be a transaction. */
+export function findSummaryLine(row: CsvRow): SummaryLine | null {
+  for (const [labelIndex, cell] of row.entries()) {
+    const label = cell && extractLabel(cell);
+    const isTotal = lookUpLabel(label.split(' ')[0] ?? '') === 'total';
+    const kind = lookUpLabel(label) ?? (isTotal ? 'total' : null);
+    if (kind) {
+      return { kind, row, labelIndex };
+    }
+  }
+  return null;
+}
+
+/** A cheap test that spares most transactions from being split into words. */
+function mayStartWithLabel(cell: string): boolean {
+  return cell !== '' && getLabelPrefixes().has(foldText(cell.slice(0, LABEL_PREFIX_LENGTH)));
+}
+
+/** Reads a row with a date and an amount, where `Total` and `New Balance` are merchants. */
+export function findDatedSummaryLine(
+  row: CsvRow,
+  descriptionIndexes: readonly number[],
+): SummaryLine | null {
+  // A label in a later description column is the memo of a payment to the counterparty before it.
+  const labelIndex =
+    descriptionIndexes.find((index) => row[index]) ?? row.findIndex(mayStartWithLabel);
+  const cell = row[labelIndex] ?? '';
+  if (!mayStartWithLabel(cell)) {
+    return null;
+  }
+  const label = extractLabel(cell);
+  const kind = rowWords.merchantLikeLabels.includes(label) ? null : lookUpLabel(label);
+  return kind && kind !== 'total' ? { kind, row, labelIndex } : null;
+}

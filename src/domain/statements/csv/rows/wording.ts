@@ -1,0 +1,72 @@
+import once from 'lodash/once';
+import rowWords from '@/data/statements/rowWords.json';
+import type { Direction } from '../../values/amountText';
+import { listPhrases, normalizePhrase, splitWords } from '../../values/words';
+
+const MAX_LABEL_LENGTH = 40;
+const MAX_DESCRIPTION_LENGTH = 120;
+const MAX_PHRASE_WORD_COUNT = 3;
+
+/** Returns a function that finds the key whose list has a normalized phrase. It indexes lazily. */
+export function createPhraseLookup<Key extends string>(
+  phrasesByKey: Record<Key, string[]>,
+): (phrase: string) => Key | null {
+  const getIndex = once(() => {
+    const keys = Object.keys(phrasesByKey) as Key[];
+    return new Map(
+      keys.flatMap((key) => phrasesByKey[key].map((phrase) => [phrase, key] as const)),
+    );
+  });
+  return (phrase) => getIndex().get(phrase) ?? null;
+}
+
+const lookUpIndicator = createPhraseLookup(rowWords.indicators);
+const lookUpStatus = createPhraseLookup(rowWords.statuses);
+const lookUpDescription = createPhraseLookup(rowWords.descriptions);
+
+function normalizeLabel(cell: string): string {
+  return cell.length > MAX_LABEL_LENGTH ? '' : normalizePhrase(cell);
+}
+
+/** Reads a cell that holds only a direction: `DR`, `Bij`, `+`. */
+export function findExactIndicator(cell: string): Direction | null {
+  if (cell === '+' || cell === '-') {
+    return cell === '+' ? 'credit' : 'debit';
+  }
+  return lookUpIndicator(normalizeLabel(cell));
+}
+
+/** Also reads a transaction type that contains a direction: `ACH_CREDIT`, `ATM withdrawal`. */
+export function findIndicator(cell: string): Direction | null {
+  const longWords = normalizeLabel(cell)
+    .split(' ')
+    .filter((word) => word.length > 2);
+  return (
+    findExactIndicator(cell) ??
+    listPhrases(longWords, MAX_PHRASE_WORD_COUNT).map(lookUpIndicator).find(Boolean) ??
+    null
+  );
+}
+
+/** `pending` also covers declined and reverted rows. */
+export function findStatus(cell: string): 'pending' | 'booked' | null {
+  return lookUpStatus(normalizeLabel(cell));
+}
+
+/** Returns what `description` says about a row. A refund from a shop is an inflow. */
+export function classifyWording(description: string): keyof typeof rowWords.descriptions | null {
+  const words = splitWords(description.slice(0, MAX_DESCRIPTION_LENGTH));
+  const kinds = listPhrases(words, MAX_PHRASE_WORD_COUNT).map(lookUpDescription);
+  return (
+    (['cardRepayment', 'inflow', 'outflow'] as const).find((kind) => kinds.includes(kind)) ?? null
+  );
+}
+
+/** Returns 1 for the wording of an inflow, -1 for that of an outflow, else 0. */
+export function getWordingSign(description: string): number {
+  const kind = classifyWording(description);
+  if (kind === null) {
+    return 0;
+  }
+  return kind === 'outflow' ? -1 : 1;
+}
