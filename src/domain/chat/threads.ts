@@ -1,10 +1,15 @@
-import type { ChatMessage, ChatThread } from '@/types/chat';
+import type { AnswerFacts, ChatMessage, ChatThread } from '@/types/chat';
 import type { Snapshot } from '@/types/store';
 import { groupByKey } from '@/utils/groupByKey';
 
 type ChatTables = Pick<Snapshot, 'chatThreads' | 'chatMessages'>;
 
-export interface ThreadSummary {
+export interface Exchange {
+  question: ChatMessage;
+  answer: { text: string; facts: AnswerFacts } | null;
+}
+
+interface ThreadSummary {
   thread: ChatThread;
   /** The first question. */
   title: string;
@@ -40,4 +45,14 @@ export function listPastThreads({ chatThreads, chatMessages }: ChatTables): Thre
         : [];
     })
     .reverse();
+}
+
+/** Pairs each question of one thread with the answer that follows it. */
+export function listExchanges(messages: readonly ChatMessage[]): Exchange[] {
+  return messages.flatMap((question, index) => {
+    const next = messages[index + 1];
+    return question.role === 'user'
+      ? { question, answer: next?.facts ? { text: next.text, facts: next.facts } : null }
+      : [];
+  });
 }

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { openSubscription } from '@/components/subscriptions/openSubscription';
+import { Button, Divider, Sheet, ValueRow, type SheetVisibilityProps } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
+import type { AnswerFacts, FigureLink } from '@/types/chat';
+import { formatNearbyDate } from '@/utils/formatNearbyDate';
+
+interface BasedOnSheetProps extends SheetVisibilityProps {
+  facts: AnswerFacts;
+}
+
+function openLink(link: FigureLink, title: string): void {
+  if (link.screen === 'transactions') {
+    router.push({ pathname: '/transactions/filtered', params: { ...link.filter, title } });
+  } else if (link.screen === 'subscription') {
+    openSubscription(link.id);
+  } else {
+    router.navigate(`/${link.screen}`);
+  }
+}
+
+export function BasedOnSheet({
+  facts: { figures, asOfDate },
+  isVisible,
+  onClose,
+}: BasedOnSheetProps): ReactNode {
+  const today = useToday();
+  const sourceText = asOfDate ? ` from statements up to ${formatNearbyDate(asOfDate, today)}` : '';
+
+  function followLink(link: FigureLink, title: string): void {
+    onClose();
+    openLink(link, title);
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title="Based on"
+      message={`Worked out on this phone${sourceText}`}
+      footer={<Button label="Close" variant="secondary" onPress={onClose} />}
+    >
+      <View>
+        {figures.map(({ link, ...figure }, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <ValueRow {...figure} onPress={link && (() => followLink(link, figure.label))} />
+          </Fragment>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
