@@ -21,7 +21,7 @@ function SubscriptionDetail({ subscription }: { subscription: Subscription }): R
       <SubscriptionFacts subscription={subscription} charges={charges} />
       <SubscriptionActions subscription={subscription} />
       <PriceHistory charges={charges} currency={currency} />
-      <ChargeHistory merchant={merchant} charges={charges} />
+      <ChargeHistory subscription={subscription} charges={charges} />
     </Screen>
   );
 }

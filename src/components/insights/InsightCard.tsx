@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { openTransactions } from '@/components/spending/openTransactions';
 import { Text, TextButton, Touchable } from '@/components/ui';
 import { SIZES } from '@/constants/theme';
 import { useStartImport } from '@/hooks/useImportQueue';
@@ -24,9 +24,7 @@ function InsightLinkButton({ link }: { link: InsightLink }): ReactNode {
   return (
     <TextButton
       label={`See ${formatCount(count, 'transaction')}`}
-      onPress={() =>
-        router.push({ pathname: '/transactions/filtered', params: { ...filter, title } })
-      }
+      onPress={() => openTransactions(title, filter)}
     />
   );
 }

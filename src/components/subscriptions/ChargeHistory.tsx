@@ -1,42 +1,44 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { openTransactions } from '@/components/spending/openTransactions';
 import { ListCard, Section, ValueRow } from '@/components/ui';
 import { useTable } from '@/hooks/useStore';
+import type { Subscription } from '@/types/subscriptions';
 import type { Transaction } from '@/types/transactions';
 import { formatDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
+import { ChargeChart } from './ChargeChart';
 
 interface ChargeHistoryProps {
-  merchant: string;
+  subscription: Subscription;
   /** Oldest first. */
   charges: readonly Transaction[];
 }
 
 const MAX_CHARGE_COUNT = 6;
 
-export function ChargeHistory({ merchant, charges }: ChargeHistoryProps): ReactNode {
+export function ChargeHistory({ subscription, charges }: ChargeHistoryProps): ReactNode {
+  const { merchant, cadence, currency, transactionIds } = subscription;
   const { homeCurrency } = useTable('settings');
-
-  function openAllCharges(): void {
-    const ids = charges.map(({ id }) => id).join(',');
-    router.push({ pathname: '/transactions/filtered', params: { ids, title: merchant } });
-  }
-
-  const action = { label: `See all ${charges.length}`, onPress: openAllCharges };
+  const recentCharges = charges.slice(-MAX_CHARGE_COUNT).reverse();
+  const hasVaryingAmounts = new Set(recentCharges.map(({ amount }) => amount)).size > 1;
+  const hasChart = hasVaryingAmounts && cadence === 'monthly' && currency === homeCurrency;
+  const action = {
+    label: `See all ${charges.length}`,
+    onPress: () => openTransactions(merchant, { ids: transactionIds.join(',') }),
+  };
   return (
     <Section title="Charges" action={charges.length > MAX_CHARGE_COUNT ? action : undefined}>
       <ListCard>
-        {charges
-          .slice(-MAX_CHARGE_COUNT)
-          .reverse()
-          .map(({ id, date, amount, currency }) => (
-            <ValueRow
-              key={id}
-              label={formatDate(date, 'dayMonthYear')}
-              value={formatMoney(amount, currency, { homeCurrency })}
-              onPress={() => router.push({ pathname: '/transactions/[id]', params: { id, date } })}
-            />
-          ))}
+        {hasChart && <ChargeChart subscription={subscription} charges={charges} />}
+        {recentCharges.map(({ id, date, amount }) => (
+          <ValueRow
+            key={id}
+            label={formatDate(date, 'dayMonthYear')}
+            value={formatMoney(amount, currency, { homeCurrency })}
+            onPress={() => router.push({ pathname: '/transactions/[id]', params: { id, date } })}
+          />
+        ))}
       </ListCard>
     </Section>
   );

@@ -3,6 +3,7 @@ import type { DecimalString, IsoDate } from '@/types/primitives';
 import type { SubscriptionCadence } from '@/types/subscriptions';
 import type { Transaction } from '@/types/transactions';
 import { toEpochDay } from '@/utils/dates';
+import { isBillCategory } from './categoryGroups';
 import { SCHEDULE_TOLERANCE_DAYS } from './schedule';
 
 /** An outflow, with the working state of one detection pass. */
@@ -117,4 +118,10 @@ export function countPriceChanges(
 export function hasFixedPrice(series: Series): boolean {
   const pairCount = series.charges.length - 1;
   return pairCount > 0 && countPriceChanges(series, haveEqualAmounts) * 2 <= pairCount;
+}
+
+export function isMonthlyBill(series: Series): boolean {
+  return (
+    series.cadence === 'monthly' && isBillCategory(getLastCharge(series).transaction.categoryId)
+  );
 }

@@ -142,6 +142,24 @@ describe('a merchant with mostly one-off purchases', () => {
   });
 });
 
+describe('a habit at one price', () => {
+  function buildVisits(dayOffsets, categoryId) {
+    return dayOffsets.map((offset) =>
+      buildCharge(addDaysToDate('2026-08-01', offset), { categoryId }),
+    );
+  }
+
+  it('is ignored when its weekday keeps changing', () => {
+    expect(listSubscriptions(buildVisits([0, 7, 14, 18, 28, 31, 41], 'eating-out'))).toEqual([]);
+  });
+
+  it('is ignored in Entertainment when many visits are off schedule', () => {
+    expect(listSubscriptions(buildVisits([0, 1, 40, 47, 54, 100, 101], 'entertainment'))).toEqual(
+      [],
+    );
+  });
+});
+
 describe('an established series', () => {
   it('continues at a new price', () => {
     const charges = buildCharges({ amounts: ['-9.99', '-9.99', '-9.99', '-24.99'] });

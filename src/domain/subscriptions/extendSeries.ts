@@ -1,6 +1,6 @@
 import type { DateRange } from '@/types/primitives';
 import { toEpochDay } from '@/utils/dates';
-import { isBillCategory, isDigitalCategory } from './categoryGroups';
+import { isDigitalCategory } from './categoryGroups';
 import {
   areWithinPercent,
   claimCharges,
@@ -8,6 +8,7 @@ import {
   hasFixedPrice,
   haveEqualAmounts,
   haveSimilarAmounts,
+  isMonthlyBill,
   listChargesBetween,
   listScheduledCharges,
   type Charge,
@@ -28,12 +29,6 @@ interface ChargeHistory {
 
 /** Beyond this, a charge at a merchant that also has one-off purchases is not a new price. */
 const MAX_PRICE_CHANGE_PERCENT = 50;
-
-export function isMonthlyBill(series: Series): boolean {
-  return (
-    series.cadence === 'monthly' && isBillCategory(getLastCharge(series).transaction.categoryId)
-  );
-}
 
 function hasOneOffCharges(series: Series, candidate: Charge, charges: readonly Charge[]): boolean {
   return listChargesBetween(

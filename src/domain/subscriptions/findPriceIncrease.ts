@@ -7,9 +7,9 @@ import {
   hasFixedPrice,
   haveEqualAmounts,
   haveSimilarAmounts,
+  isMonthlyBill,
   type Series,
 } from './charges';
-import { isMonthlyBill } from './extendSeries';
 
 /**
  * Returns the latest price change of `series` when it is an increase. Exchange rate movements, a

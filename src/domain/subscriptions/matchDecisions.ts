@@ -5,12 +5,13 @@ import type { Transaction } from '@/types/transactions';
 import {
   areWithinPercent,
   claimCharges,
+  isMonthlyBill,
   SIMILAR_AMOUNT_PERCENT,
   toCharges,
   toMagnitude,
   type Series,
 } from './charges';
-import { appendLaterCharges, isMonthlyBill, prependEarlierCharges } from './extendSeries';
+import { appendLaterCharges, prependEarlierCharges } from './extendSeries';
 
 export interface DecidedSeries {
   series: Series;
