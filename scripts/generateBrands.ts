@@ -1,22 +1,22 @@
 /** Writes the bundled brand list and its licence notice from name-suggestion-index. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import countBy from 'lodash/countBy';
-import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
-import { WHOLE_NAME_MARKER, WORLDWIDE } from '@/domain/categorization/merchantEntries';
-import { splitWords, toPhraseKey } from '@/domain/categorization/words';
-import type { MerchantsByRegion } from '@/types/categorization';
+import {
+  MIN_DISTINCTIVE_LENGTH,
+  WHOLE_NAME_MARKER,
+  WORLDWIDE,
+} from '@/domain/categorization/merchantEntries';
+import { MAX_PHRASE_WORD_COUNT, splitWords, toPhraseKey } from '@/domain/categorization/words';
+import { groupByKey } from '@/utils/groupByKey';
 import tagsByCategory from './brandTagsByCategory.json';
+import ordinaryWordBrands from './ordinaryWordBrands.json';
 
 const SOURCE_DIRECTORY = 'node_modules/name-suggestion-index';
 const OUTPUT_DIRECTORY = 'src/data/generated';
 
 const MIN_KEY_LENGTH = 3;
-const MAX_WORD_COUNT = 5;
-
-/** A shorter name is too likely to be the start of an unrelated business's name. */
-const MIN_DISTINCTIVE_KEY_LENGTH = 5;
 
 /** A word is ordinary when it occurs in this many names, other than as their first word. */
 const MIN_ORDINARY_WORD_COUNT = 2;
@@ -42,6 +42,7 @@ interface SourceItem {
 type SourceIndex = Record<string, { items: SourceItem[] }>;
 
 interface Brand {
+  key: string;
   name: string;
   regionCode: string;
   categoryId: string;
@@ -68,7 +69,7 @@ function findName({ tags }: SourceItem): string | undefined {
       name !== undefined &&
       LATIN_NAME_PATTERN.test(name) &&
       toPhraseKey(name).length >= MIN_KEY_LENGTH &&
-      splitWords(name).length <= MAX_WORD_COUNT,
+      splitWords(name).length <= MAX_PHRASE_WORD_COUNT,
   );
 }
 
@@ -81,46 +82,49 @@ function listBrands(source: SourceIndex): Brand[] {
       .flatMap((item) => {
         const name = findName(item);
         return name
-          ? listRegionCodes(item).map((regionCode) => ({ name, regionCode, categoryId }))
+          ? listRegionCodes(item).map((regionCode) => ({
+              key: toPhraseKey(name),
+              name,
+              regionCode,
+              categoryId,
+            }))
           : [];
       }),
   );
-  return uniqBy(brands, ({ name, regionCode }) => `${regionCode} ${toPhraseKey(name)}`);
+  return uniqBy(brands, ({ key, regionCode }) => `${key} ${regionCode}`);
 }
 
-/** The source's names of shops, schools and councils hold common words, surnames and towns. */
+/**
+ * The source's names of shops, schools and councils hold many common words, surnames and towns.
+ * `ordinaryWordBrands` is a model-labelled list of the brands that this count misses.
+ */
 function findOrdinaryWords(source: SourceIndex): Set<string> {
   const names = uniq(
     Object.values(source).flatMap(({ items }) => items.map(({ displayName }) => displayName)),
   );
   const laterWords = names.flatMap((name) => splitWords(name).slice(1));
-  return new Set(
-    Object.entries(countBy(laterWords, 'key'))
-      .filter(([, count]) => count >= MIN_ORDINARY_WORD_COUNT)
-      .map(([key]) => key),
-  );
+  const frequentWords = Object.entries(countBy(laterWords, 'key'))
+    .filter(([, count]) => count >= MIN_ORDINARY_WORD_COUNT)
+    .map(([key]) => key);
+  return new Set([...frequentWords, ...ordinaryWordBrands]);
 }
 
-function groupBrands(brands: readonly Brand[], ordinaryWords: Set<string>): MerchantsByRegion {
-  const brandsByRegion: MerchantsByRegion = {};
-  for (const { name, regionCode, categoryId } of sortBy(brands, [
-    'regionCode',
-    'categoryId',
-    'name',
-  ])) {
-    const key = toPhraseKey(name);
-    const isOrdinary = key.length < MIN_DISTINCTIVE_KEY_LENGTH || ordinaryWords.has(key);
-    const entriesByCategory = (brandsByRegion[regionCode] ??= {});
-    (entriesByCategory[categoryId] ??= []).push(isOrdinary ? WHOLE_NAME_MARKER + name : name);
-  }
-  return brandsByRegion;
+/** Formats one brand in all of its regions, as `domain/categorization/brands.ts` reads it. */
+function formatRecord(brands: [Brand, ...Brand[]], ordinaryWords: Set<string>): string {
+  const [{ key, name, categoryId }] = brands;
+  const isOrdinary = key.length < MIN_DISTINCTIVE_LENGTH || ordinaryWords.has(key);
+  const regionCodes = brands.map(({ regionCode }) => regionCode).sort();
+  return [key, isOrdinary ? WHOLE_NAME_MARKER + name : name, categoryId, ...regionCodes].join('|');
 }
 
-function writeBrands(brandsByRegion: MerchantsByRegion): void {
-  const lines = Object.entries(brandsByRegion).map(
-    ([regionCode, entriesByCategory]) => `"${regionCode}":${JSON.stringify(entriesByCategory)}`,
-  );
-  writeFileSync(`${OUTPUT_DIRECTORY}/brands.json`, `{\n${lines.join(',\n')}\n}\n`);
+function writeBrands(source: SourceIndex): void {
+  const brands = listBrands(source);
+  const ordinaryWords = findOrdinaryWords(source);
+  const groups = groupByKey(brands, ({ key, categoryId }) => `${key} ${categoryId}`);
+  const records = [...groups.values()].map((group) => formatRecord(group, ordinaryWords));
+  const lines = records.sort().map((record) => JSON.stringify(record));
+  writeFileSync(`${OUTPUT_DIRECTORY}/brands.json`, `[\n${lines.join(',\n')}\n]\n`);
+  console.log(`Wrote ${uniqBy(brands, 'key').length} brands`);
 }
 
 function writeLicenseNotice(): void {
@@ -136,7 +140,5 @@ function writeLicenseNotice(): void {
 }
 
 const source: SourceIndex = JSON.parse(readSourceFile('dist/json/nsi.min.json')).nsi;
-const brands = listBrands(source);
-writeBrands(groupBrands(brands, findOrdinaryWords(source)));
+writeBrands(source);
 writeLicenseNotice();
-console.log(`Wrote ${uniqBy(brands, ({ name }) => toPhraseKey(name)).length} distinct brands`);

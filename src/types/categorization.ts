@@ -2,23 +2,39 @@
 export type WordingRole =
   /** Bank boilerplate before the merchant: `card payment`. */
   | 'prefix'
+  /** Boilerplate only when more boilerplate follows: `online`. */
+  | 'qualifier'
   /** Links a prefix to the merchant: `to`. */
   | 'preposition'
   /** A payment processor or wallet before the merchant: `sumup`. */
   | 'processor'
+  /** A merchant that also bills for other merchants: `google`. */
+  | 'platform'
+  /** Starts a memo that comes before the counterparty: `receipt ref`. */
+  | 'leadingMemo'
+  /** Ends a `leadingMemo`: `from`. */
+  | 'memoEnd'
   /** Labels the merchant's field in a structured description: `naam`. */
   | 'nameLabel'
   /** Starts the details after the merchant: `ref`. */
   | 'terminator'
   /** `ltd`. */
   | 'legalForm'
+  /** Stays upper case in a name: `atm`. */
+  | 'acronym'
   /** Stays lower case inside a name, and never ends one: `of`. */
   | 'particle'
   /** Ends a business name and says nothing about its trade: `house`. */
   | 'businessNoun'
   /** Follows a chain's name without making it another business: `store`. */
   | 'outlet'
+  /** A trade that changes a chain's category: `fuel` at a supermarket. */
+  | 'department'
+  /** What was paid for, before or after the merchant: `rent`. */
+  | 'purpose'
   | 'month'
+  /** Makes the previous word an address: `road`. */
+  | 'street'
   | 'city'
   /** A country or state: `gbr`, `ny`. */
   | 'territory'
@@ -38,6 +54,8 @@ export type WordingRole =
   | 'transfer'
   /** A transfer between the user's accounts: `internal transfer`. */
   | 'ownTransfer'
+  /** An own transfer on an inflow, but only the paying account on an outflow: `from checking`. */
+  | 'sourceAccount'
   /** The user's account when the description also has `transfer` wording: `pot`. */
   | 'ownAccount'
   /** A credit card repayment, as either account prints it: `payment thank you`. */

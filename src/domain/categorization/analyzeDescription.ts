@@ -1,13 +1,15 @@
 import maxBy from 'lodash/maxBy';
 import { CATEGORY_IDS } from '@/constants/categories';
 import type { WordingRole } from '@/types/categorization';
-import { isReference } from './fields';
+import { isFieldStart, isReference } from './fields';
 import { findKnownMerchant } from './findKnownMerchant';
 import { findNameEnd } from './findNameEnd';
 import { findNameStart } from './findNameStart';
 import { formatName } from './formatName';
+import type { KnownMerchant } from './merchantEntries';
 import { getKeyLength } from './phraseIndex';
-import { scanDescription, type ScannedDescription } from './scanDescription';
+import { findWordingFrom, scanDescription, type ScannedDescription } from './scanDescription';
+import type { WordRange } from './words';
 
 const UNKNOWN_MERCHANT = 'Unknown';
 
@@ -26,36 +28,59 @@ export interface DescriptionAnalysis {
   roles: readonly WordingRole[];
 }
 
+/** The longest keyword wins, and a keyword in the name wins over those outside it. */
 function findKeywordCategory(
   { keywords }: ScannedDescription,
-  nameStart: number,
+  name: WordRange,
   isWeak: boolean,
 ): string | undefined {
-  const matches = keywords.filter(({ end, value }) => end > nameStart && value.isWeak === isWeak);
-  return maxBy(matches, getKeyLength)?.value.categoryId;
+  const matches = keywords.filter(({ value }) => value.isWeak === isWeak);
+  const nameMatches = matches.filter(({ start, end }) => end > name.start && start < name.end);
+  return maxBy(nameMatches.length > 0 ? nameMatches : matches, getKeyLength)?.value.categoryId;
 }
 
-/** Without a counterparty, the name is the processor, or else the boilerplate itself. */
-function findFallbackStart({ words, merchants }: ScannedDescription): number {
-  const firstTextIndex = words.findIndex((word) => !isReference(word));
-  return merchants[0]?.start ?? Math.max(firstTextIndex, 0);
+function findMerchantCategory(
+  scan: ScannedDescription,
+  name: WordRange,
+  { categoryId }: KnownMerchant,
+): string | undefined {
+  const department = scan.keywords.find(
+    ({ start }) =>
+      start > name.start && start <= name.end && findWordingFrom(scan, start, ['department']),
+  );
+  if (department) {
+    return department.value.categoryId;
+  }
+  return categoryId === CATEGORY_IDS.uncategorized ? undefined : categoryId;
+}
+
+/** Without a counterparty, the name is the processor, or else the first field of boilerplate. */
+function findFallbackName({ words, merchants }: ScannedDescription): WordRange {
+  const start =
+    merchants[0]?.start ??
+    Math.max(
+      words.findIndex((word) => !isReference(word)),
+      0,
+    );
+  const end = words.findIndex(
+    (word, index) => index > start && (isReference(word) || isFieldStart(words, index)),
+  );
+  return { start, end: end === -1 ? words.length : end };
 }
 
 /** `description` is a result of `maskNumbers`. */
 export function analyzeDescription(description: string, regionCode: string): DescriptionAnalysis {
   const scan = scanDescription(description, regionCode);
-  const counterpartyStart = findNameStart(scan);
-  const start = counterpartyStart ?? findFallbackStart(scan);
-  const name = { start, end: findNameEnd(scan, start) };
+  const start = findNameStart(scan);
+  const name = start === null ? findFallbackName(scan) : { start, end: findNameEnd(scan, start) };
   const knownMerchant = findKnownMerchant(scan, name);
   const merchant = knownMerchant?.name ?? formatName(scan, name);
-  const hasCategory = knownMerchant?.categoryId !== CATEGORY_IDS.uncategorized;
   return {
     merchant: NUMBER_PATTERN.test(merchant) ? UNKNOWN_MERCHANT : merchant,
-    hasCounterparty: counterpartyStart !== null,
-    merchantCategoryId: hasCategory ? knownMerchant?.categoryId : undefined,
-    keywordCategoryId: findKeywordCategory(scan, start, false),
-    weakKeywordCategoryId: findKeywordCategory(scan, start, true),
+    hasCounterparty: start !== null,
+    merchantCategoryId: knownMerchant && findMerchantCategory(scan, name, knownMerchant),
+    keywordCategoryId: findKeywordCategory(scan, name, false),
+    weakKeywordCategoryId: findKeywordCategory(scan, name, true),
     roles: scan.wording.flatMap(({ value }) => value),
   };
 }
@@ -66,7 +91,8 @@ export function mergeAnalyses(
   description: DescriptionAnalysis,
 ): DescriptionAnalysis {
   return {
-    merchant: payee.hasCounterparty ? payee.merchant : description.merchant,
+    merchant:
+      description.hasCounterparty && !payee.hasCounterparty ? description.merchant : payee.merchant,
     hasCounterparty: payee.hasCounterparty || description.hasCounterparty,
     merchantCategoryId: payee.merchantCategoryId ?? description.merchantCategoryId,
     keywordCategoryId: payee.keywordCategoryId ?? description.keywordCategoryId,

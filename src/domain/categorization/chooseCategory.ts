@@ -19,10 +19,13 @@ export function isDebtAccount(accountType: AccountType): boolean {
   return accountType === 'credit_card' || accountType === 'loan';
 }
 
-/** Returns the category of the goods or services that the description names. */
-function getPurchaseCategory(analysis: DescriptionAnalysis): string | undefined {
-  const categoryId = analysis.merchantCategoryId ?? analysis.keywordCategoryId;
-  return categoryId && !FINANCIAL_CATEGORY_IDS.includes(categoryId) ? categoryId : undefined;
+function isPurchaseCategory(categoryId: string | undefined): boolean {
+  return categoryId !== undefined && !FINANCIAL_CATEGORY_IDS.includes(categoryId);
+}
+
+/** Whether the description names goods, services or their seller. */
+function isPurchase({ merchantCategoryId, keywordCategoryId }: DescriptionAnalysis): boolean {
+  return isPurchaseCategory(merchantCategoryId ?? keywordCategoryId);
 }
 
 function getListedCategory(analysis: DescriptionAnalysis): string | undefined {
@@ -31,36 +34,43 @@ function getListedCategory(analysis: DescriptionAnalysis): string | undefined {
   );
 }
 
-function isOwnTransfer(analysis: DescriptionAnalysis): boolean {
-  const { roles } = analysis;
+function isOwnTransfer({ roles, merchantCategoryId }: DescriptionAnalysis): boolean {
   const namesOwnAccount = roles.includes('transfer') && roles.includes('ownAccount');
-  return (roles.includes('ownTransfer') || namesOwnAccount) && !getPurchaseCategory(analysis);
+  return (
+    (roles.includes('ownTransfer') || namesOwnAccount) && !isPurchaseCategory(merchantCategoryId)
+  );
+}
+
+/** A fee belongs to what it pays for, so `SCHOOL FEES` is not a bank charge. */
+function isBankCharge(analysis: DescriptionAnalysis): boolean {
+  const { roles } = analysis;
+  return (
+    roles.includes('bankFee') ||
+    (roles.includes('interest') && !isPurchase(analysis)) ||
+    (roles.includes('fee') && !isPurchaseCategory(getListedCategory(analysis)))
+  );
 }
 
 export function chooseOutflowCategory(analysis: DescriptionAnalysis): string | undefined {
-  const { roles } = analysis;
-  const isPurchase = getPurchaseCategory(analysis) !== undefined;
-  if (roles.includes('bankFee')) {
+  if (isBankCharge(analysis)) {
     return CATEGORY_IDS.fees;
   }
-  if (!isPurchase && (roles.includes('fee') || roles.includes('interest'))) {
-    return CATEGORY_IDS.fees;
-  }
-  if (roles.includes('cash')) {
+  if (analysis.roles.includes('cash')) {
     return CATEGORY_IDS.cash;
   }
-  if (!isPurchase && roles.includes('cardRepayment')) {
+  if (analysis.roles.includes('cardRepayment') && !isPurchase(analysis)) {
     return CATEGORY_IDS.debtRepayments;
   }
   const categoryId = getListedCategory(analysis);
-  return categoryId !== CATEGORY_IDS.debtRepayments && isOwnTransfer(analysis)
-    ? CATEGORY_IDS.transfers
-    : categoryId;
+  // A transfer to the user's card or loan is a repayment until that account's row is imported.
+  const isRepayment =
+    categoryId === CATEGORY_IDS.debtRepayments && !analysis.roles.includes('ownAccount');
+  return !isRepayment && isOwnTransfer(analysis) ? CATEGORY_IDS.transfers : categoryId;
 }
 
 function isRepaymentReceived(analysis: DescriptionAnalysis, accountType: AccountType): boolean {
   const { roles } = analysis;
-  if (roles.includes('refund') || getPurchaseCategory(analysis)) {
+  if (roles.includes('refund') || isPurchase(analysis)) {
     return false;
   }
   const hasPaymentWording = roles.includes('payment') || roles.includes('transfer');
@@ -102,10 +112,15 @@ export function chooseInflowCategory(
   if (roles.includes('interest')) {
     return isDebtAccount(accountType) ? CATEGORY_IDS.fees : CATEGORY_IDS.otherIncome;
   }
-  if (roles.includes('income')) {
-    return CATEGORY_IDS.otherIncome;
+  if (
+    roles.includes('sourceAccount') ||
+    (roles.includes('transfer') && isOwnTransfer(analysis)) ||
+    isRepaymentReceived(analysis, accountType)
+  ) {
+    return CATEGORY_IDS.transfers;
   }
-  return isRepaymentReceived(analysis, accountType)
-    ? CATEGORY_IDS.transfers
+  const isShopRefund = isPurchase(analysis) && isEvidentRefund(analysis, accountType);
+  return roles.includes('income') && !isShopRefund
+    ? CATEGORY_IDS.otherIncome
     : chooseRefundCategory(analysis, accountType);
 }

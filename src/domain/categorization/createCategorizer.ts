@@ -17,8 +17,8 @@ import { WORLDWIDE } from './merchantEntries';
 import { createRuleMatcher } from './rules';
 import { maskNumbers } from './scanDescription';
 
-/** Replaces the cash machine's address or host shop, which is not who was paid. */
 const CASH_MERCHANT = 'Cash withdrawal';
+const CARD_REPAYMENT_MERCHANT = 'Card repayment';
 
 type CategorizerTables = Pick<
   Snapshot,
@@ -45,6 +45,15 @@ function createRowAnalyzer(regionCode: string): (row: CategorizerRow) => Descrip
     const analysis = analyzeText(maskNumbers(description));
     return payee ? mergeAnalyses(analyzeText(maskNumbers(payee)), analysis) : analysis;
   };
+}
+
+/** A cash machine's address and a card issuer's thanks do not name a counterparty. */
+function chooseName({ merchant, roles }: DescriptionAnalysis, categoryId?: string): string {
+  if (categoryId === CATEGORY_IDS.cash && roles.includes('cash')) {
+    return CASH_MERCHANT;
+  }
+  const isCardRepayment = categoryId === CATEGORY_IDS.transfers && roles.includes('cardRepayment');
+  return isCardRepayment ? CARD_REPAYMENT_MERCHANT : merchant;
 }
 
 /**
@@ -75,8 +84,7 @@ export function createCategorizer(
     const keywordCategoryId = isOutflow
       ? chooseOutflowCategory(analysis)
       : chooseInflowCategory(analysis, accountType);
-    const originalName =
-      keywordCategoryId === CATEGORY_IDS.cash ? CASH_MERCHANT : analysis.merchant;
+    const originalName = chooseName(analysis, keywordCategoryId);
     const merchant = aliases.get(originalName) ?? originalName;
 
     const rule = findRule(merchant);

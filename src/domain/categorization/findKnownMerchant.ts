@@ -1,37 +1,55 @@
 import maxBy from 'lodash/maxBy';
-import type { KnownMerchant } from './merchantIndex';
-import { getKeyLength, type PhraseMatch } from './phraseIndex';
+import { findBrand } from './brands';
+import { isInScope, type MerchantMatch } from './matchScope';
+import type { KnownMerchant } from './merchantEntries';
+import { findTruncatedMerchant } from './merchantIndex';
+import { getKeyLength } from './phraseIndex';
 import { findWordingFrom, type ScannedDescription } from './scanDescription';
-import type { WordRange } from './words';
+import { joinKeys, type WordRange } from './words';
 
-function isInScope(
-  scan: ScannedDescription,
-  { start, end, value: merchant }: PhraseMatch<KnownMerchant>,
-  name: WordRange,
-): boolean {
-  if (merchant.scope === 'anywhere') {
-    return end > name.start;
-  }
-  if (start !== name.start) {
-    return false;
-  }
-  if (end >= name.end) {
-    return true;
-  }
-  // The next word tells `Total Petrol` from `Total Fitness`.
-  const nextKeyword = scan.keywords.find((match) => match.start === end && !match.value.isWeak);
-  if (nextKeyword) {
-    return nextKeyword.value.categoryId === merchant.categoryId;
-  }
-  return merchant.scope === 'start' || findWordingFrom(scan, end, ['outlet', 'city']) !== undefined;
+/** The first match wins, by its longest spelling, unless it is a platform: `GOOGLE *DUOLINGO`. */
+function findListedMatch(scan: ScannedDescription, name: WordRange): MerchantMatch | undefined {
+  const matches = scan.merchants.filter((match) => isInScope(scan, match, name));
+  const first =
+    matches.find(({ start, end }) => findWordingFrom(scan, start, ['platform'])?.end !== end) ??
+    matches[0];
+  return maxBy(
+    matches.filter(({ start }) => start === first?.start),
+    getKeyLength,
+  );
 }
 
-/** Finds the first listed merchant whose scope allows its position, by its longest spelling. */
+function findBrandMatch(scan: ScannedDescription, name: WordRange): MerchantMatch | undefined {
+  return scan.phrases
+    .filter(({ start }) => start === name.start)
+    .flatMap(({ key, start, end }) => {
+      const brand = findBrand(key, scan.regionCode);
+      return brand ? [{ key, start, end, value: brand }] : [];
+    })
+    .filter((match) => isInScope(scan, match, name))
+    .pop();
+}
+
+/** A brand in the listed merchant's category is one of its shop formats: `Carrefour Bio`. */
+function isBrandPreferred(brand: MerchantMatch, listed: MerchantMatch): boolean {
+  if (brand.value.categoryId === listed.value.categoryId) {
+    return false;
+  }
+  const isSamePhrase = brand.start === listed.start && brand.end === listed.end;
+  return isSamePhrase
+    ? brand.value.isLocal && !listed.value.isLocal
+    : brand.start < listed.start || brand.end > listed.end;
+}
+
+/** `name` is the range of words that would be the merchant's name if it were unknown. */
 export function findKnownMerchant(
   scan: ScannedDescription,
   name: WordRange,
 ): KnownMerchant | undefined {
-  const matches = scan.merchants.filter((match) => isInScope(scan, match, name));
-  const firstMatches = matches.filter(({ start }) => start === matches[0]?.start);
-  return maxBy(firstMatches, getKeyLength)?.value;
+  const listed = findListedMatch(scan, name);
+  const brand = findBrandMatch(scan, name);
+  if (brand && (!listed || isBrandPreferred(brand, listed))) {
+    return brand.value;
+  }
+  return listed?.value ?? findTruncatedMerchant(joinKeys(scan.words, name), scan.regionCode);
 }

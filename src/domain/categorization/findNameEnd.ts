@@ -4,8 +4,8 @@ import { findWordingFrom, findWordingUntil, type ScannedDescription } from './sc
 
 const MAX_NAME_WORD_COUNT = 6;
 
-/** The word before a territory is taken for a town only when the name keeps this many words. */
-const MIN_WORD_COUNT_BEFORE_TOWN = 2;
+/** A word that may belong to the name is trimmed only when the name keeps this many words. */
+const MIN_KEPT_WORD_COUNT = 2;
 
 const DETAIL_ROLES: readonly WordingRole[] = [
   'terminator',
@@ -13,6 +13,7 @@ const DETAIL_ROLES: readonly WordingRole[] = [
   'salary',
   'bankCredit',
   'refund',
+  'sourceAccount',
 ];
 
 const LINKING_ROLES: readonly WordingRole[] = ['particle', 'preposition'];
@@ -22,11 +23,27 @@ function followsParticle(scan: ScannedDescription, index: number): boolean {
   return findWordingUntil(scan, index, ['particle']) !== undefined;
 }
 
+function isDetailWording(scan: ScannedDescription, index: number): boolean {
+  // In `CAR PAYMENT`, `payment` belongs to the keyword.
+  const isInsideKeyword = scan.keywords.some(({ start, end }) => start < index && index < end);
+  return !isInsideKeyword && findWordingFrom(scan, index, DETAIL_ROLES) !== undefined;
+}
+
+/** Whether the word at `index` is boilerplate that introduces a number: `CARD 1234`. */
+function isReferenceLabel(scan: ScannedDescription, index: number): boolean {
+  return (
+    isReference(scan.words[index + 1]) &&
+    !isTradeWord(scan, index) &&
+    findWordingFrom(scan, index, ['prefix']) !== undefined
+  );
+}
+
 function isDetailStart(scan: ScannedDescription, index: number): boolean {
   return (
     isFieldStart(scan.words, index) ||
     isReference(scan.words[index]) ||
-    findWordingFrom(scan, index, DETAIL_ROLES) !== undefined ||
+    isDetailWording(scan, index) ||
+    isReferenceLabel(scan, index) ||
     (findWordingFrom(scan, index, ['month']) !== undefined && !followsParticle(scan, index))
   );
 }
@@ -59,7 +76,7 @@ function trimLocation(scan: ScannedDescription, start: number, end: number): num
   const hasUnlistedTown =
     territoryStart < end &&
     cityStart === territoryStart &&
-    territoryStart - start > MIN_WORD_COUNT_BEFORE_TOWN &&
+    territoryStart - start > MIN_KEPT_WORD_COUNT &&
     !isTradeWord(scan, territoryStart - 1);
   return hasUnlistedTown ? territoryStart - 1 : cityStart;
 }
@@ -88,10 +105,16 @@ function trimBranch(scan: ScannedDescription, start: number, end: number): numbe
   return hasProperName && !isContinued ? tradeEnd : end;
 }
 
+function trimPurpose(scan: ScannedDescription, start: number, end: number): number {
+  return trimWording(scan, start + MIN_KEPT_WORD_COUNT - 1, end, ['purpose']);
+}
+
 /** Returns the index after the last word of the name that begins at word index `start`. */
 export function findNameEnd(scan: ScannedDescription, start: number): number {
   const detailStart = findDetailStart(scan, start);
   const linkStart = trimWording(scan, start, detailStart, LINKING_ROLES);
   const locationStart = trimLocation(scan, start, linkStart);
-  return trimWording(scan, start, trimBranch(scan, start, locationStart), LINKING_ROLES);
+  const branchStart = trimBranch(scan, start, locationStart);
+  const purposeStart = trimPurpose(scan, start, branchStart);
+  return trimWording(scan, start, purposeStart, LINKING_ROLES);
 }

@@ -1,5 +1,6 @@
 import type { WordingRole } from '@/types/categorization';
 import { isFieldStart, isReference } from './fields';
+import { findNameEnd } from './findNameEnd';
 import { findWordingFrom, findWordingUntil, type ScannedDescription } from './scanDescription';
 
 const BOILERPLATE_ROLES: readonly WordingRole[] = [
@@ -18,6 +19,15 @@ const CONTINUATION_ROLES: readonly WordingRole[] = [...BOILERPLATE_ROLES, 'prepo
 /** Card networks give a payment processor three characters before an asterisk: `TST*`. */
 const MAX_PROCESSOR_CODE_LENGTH = 3;
 
+/** Matches the separator after a processor's or a bank's code: `*` in `TST*`, `]` in `[PR]`. */
+const CODE_SEPARATOR_PATTERN = /[*\]]/;
+
+/** Matches a word with digits that can start a name: `5th`, `4imprint`, `parts4cars`. */
+const NUMBERED_NAME_PATTERN = /^(?:\d{1,3}(?:st|nd|rd|th)|[a-z]*\d[a-z]{4,}|[a-z]{4,}\d[a-z]+)$/;
+
+/** A purpose is dropped only before a name of this many words: `RENT OAK HOMES`, not `RENT FLAT`. */
+const MIN_WORD_COUNT_AFTER_PURPOSE = 2;
+
 /** Matches the separator after a field label: `: ` in `Naam: Acme`, `/` in `/NAME/Acme`. */
 const LABEL_SEPARATOR_PATTERN = /[:/]/;
 
@@ -28,6 +38,13 @@ function findLabeledStart({ words, wording }: ScannedDescription): number | unde
       end < words.length &&
       (end - start > 1 || LABEL_SEPARATOR_PATTERN.test(words[end]?.separator ?? '')),
   )?.end;
+}
+
+/** Finds `ACME` in `RECEIPT REF MARCH PAY FROM ACME`. */
+function findStartAfterMemo({ wording }: ScannedDescription): number | undefined {
+  return wording.some(({ value }) => value.includes('leadingMemo'))
+    ? wording.filter(({ value }) => value.includes('memoEnd')).pop()?.end
+    : undefined;
 }
 
 /** Tells the month in `12 MAY ACME` and `SALARY MAY ACME` from the name in `MAY FLOWER CAFE`. */
@@ -55,10 +72,42 @@ function isCode({ words }: ScannedDescription, index: number): boolean {
   }
   return (
     key.length <= MAX_PROCESSOR_CODE_LENGTH &&
-    nextWord.separator.includes('*') &&
+    CODE_SEPARATOR_PATTERN.test(nextWord.separator) &&
     !isReference(nextWord)
   );
 }
+
+function isLeadingReference(scan: ScannedDescription, index: number): boolean {
+  const word = scan.words[index];
+  return (
+    isReference(word) &&
+    (!NUMBERED_NAME_PATTERN.test(word?.key ?? '') || isMonthOfDate(scan, index + 1))
+  );
+}
+
+function isQualifier(scan: ScannedDescription, index: number): boolean {
+  return (
+    findWordingFrom(scan, index, ['qualifier']) !== undefined &&
+    (index === scan.words.length - 1 ||
+      findWordingFrom(scan, index + 1, BOILERPLATE_ROLES) !== undefined)
+  );
+}
+
+function isLeadingPurpose(scan: ScannedDescription, index: number): boolean {
+  return (
+    findWordingFrom(scan, index, ['purpose']) !== undefined &&
+    scan.keywords.filter(({ start }) => start === index).pop()?.end === index + 1 &&
+    findNameEnd(scan, index + 1) - (index + 1) >= MIN_WORD_COUNT_AFTER_PURPOSE
+  );
+}
+
+const SKIPPED_WORD_TESTS = [
+  isLeadingReference,
+  isCode,
+  isMonthOfDate,
+  isQualifier,
+  isLeadingPurpose,
+];
 
 /** Returns the index after the boilerplate at `index`, or `index` when the name starts there. */
 function skipBoilerplate(scan: ScannedDescription, index: number): number {
@@ -70,14 +119,12 @@ function skipBoilerplate(scan: ScannedDescription, index: number): number {
   if (boilerplateEnd > index) {
     return boilerplateEnd;
   }
-  const isSkipped =
-    isReference(scan.words[index]) || isCode(scan, index) || isMonthOfDate(scan, index);
-  return isSkipped ? index + 1 : index;
+  return SKIPPED_WORD_TESTS.some((isSkipped) => isSkipped(scan, index)) ? index + 1 : index;
 }
 
 /** Returns the index of the merchant's first word, or null when every word is boilerplate. */
 export function findNameStart(scan: ScannedDescription): number | null {
-  let index = findLabeledStart(scan) ?? 0;
+  let index = findLabeledStart(scan) ?? findStartAfterMemo(scan) ?? 0;
   while (index < scan.words.length) {
     const nextIndex = skipBoilerplate(scan, index);
     if (nextIndex === index) {

@@ -12,28 +12,29 @@ const INITIAL_PATTERN = /^(?:[odl]['’])?./;
 /** Matches a separator that belongs to a name: `-`, ` & `, `. `. */
 const NAME_SEPARATOR_PATTERN = /^(?:-|\. ?| ?[&+] ?)$/;
 
-function formatWord(text: string, isParticle: boolean): string {
-  const lowerCaseText = text.toLowerCase();
-  if (isParticle) {
-    return lowerCaseText;
+function formatWord(scan: ScannedDescription, index: number, isFirstWord: boolean): string {
+  const text = scan.words[index]?.text.toLowerCase() ?? '';
+  if (!isFirstWord && findWordingFrom(scan, index, ['particle'])) {
+    return text;
   }
-  return ACRONYM_PATTERN.test(lowerCaseText)
+  return ACRONYM_PATTERN.test(text) || findWordingFrom(scan, index, ['acronym'])
     ? text.toUpperCase()
-    : lowerCaseText.replace(INITIAL_PATTERN, (initial) => initial.toUpperCase());
+    : text.replace(INITIAL_PATTERN, (initial) => initial.toUpperCase());
+}
+
+function formatSeparator(separator: string): string {
+  return NAME_SEPARATOR_PATTERN.test(separator) ? separator : ' ';
 }
 
 /** Ignores the printed case, which differs between banks. */
 export function formatName(scan: ScannedDescription, { start, end }: WordRange): string {
   return scan.words
     .slice(start, end)
-    .map(({ text, separator }, offset) => {
-      if (offset === 0) {
-        return formatWord(text, false);
-      }
-      const isParticle = findWordingFrom(scan, start + offset, ['particle']) !== undefined;
-      const nameSeparator = NAME_SEPARATOR_PATTERN.test(separator) ? separator : ' ';
-      return nameSeparator + formatWord(text, isParticle);
-    })
+    .map(({ separator }, offset) =>
+      offset === 0
+        ? formatWord(scan, start, true)
+        : formatSeparator(separator) + formatWord(scan, start + offset, false),
+    )
     .join('')
     .slice(0, MAX_NAME_LENGTH)
     .trim();

@@ -1,6 +1,6 @@
 /**
  * An entry of a merchant list is a display name and the other spellings that banks print:
- * `Whole Foods|wholefds`. A marker before a spelling narrows its scope: `=Next|next directory`.
+ * `Whole Foods|wholefds`. A marker before a spelling sets its scope: `=Next|next directory`.
  */
 
 /**
@@ -14,25 +14,37 @@ interface Spelling {
   scope: MatchScope;
 }
 
+export interface KnownMerchant {
+  name: string;
+  categoryId: string;
+  /** The spelling that matched. */
+  spelling: string;
+  scope: MatchScope;
+  /** Whether the merchant trades in the user's region. */
+  isLocal: boolean;
+}
+
 /** The region code of merchants that trade in many countries. */
 export const WORLDWIDE = 'WORLDWIDE';
 
-export const SPELLING_SEPARATOR = '|';
+const SPELLING_SEPARATOR = '|';
 export const WHOLE_NAME_MARKER = '=';
-const START_MARKER = '^';
 
-/** A shorter spelling occurs by chance in references and addresses. */
-const MIN_DISTINCTIVE_LENGTH = 5;
+const SCOPES_BY_MARKER = new Map<string, MatchScope>([
+  [WHOLE_NAME_MARKER, 'whole'],
+  ['^', 'start'],
+  ['+', 'anywhere'],
+]);
 
-function parseSpelling(text: string): Spelling {
-  switch (text[0]) {
-    case WHOLE_NAME_MARKER:
-      return { text: text.slice(1), scope: 'whole' };
-    case START_MARKER:
-      return { text: text.slice(1), scope: 'start' };
-    default:
-      return { text, scope: text.length < MIN_DISTINCTIVE_LENGTH ? 'start' : 'anywhere' };
+/** A shorter spelling occurs by chance in references, addresses and other names. */
+export const MIN_DISTINCTIVE_LENGTH = 5;
+
+export function parseSpelling(text: string): Spelling {
+  const markedScope = SCOPES_BY_MARKER.get(text.charAt(0));
+  if (markedScope) {
+    return { text: text.slice(1), scope: markedScope };
   }
+  return { text, scope: text.length < MIN_DISTINCTIVE_LENGTH ? 'start' : 'anywhere' };
 }
 
 export function parseMerchantEntry(entry: string): { name: string; spellings: Spelling[] } {

@@ -1,76 +1,73 @@
-import omit from 'lodash/omit';
+import without from 'lodash/without';
 import { LISTED_MERCHANTS } from '@/data/categorization/merchants';
-import generatedBrands from '@/data/generated/brands.json';
-import type { EntriesByCategory, MerchantsByRegion } from '@/types/categorization';
+import { appendToGroup } from '@/utils/appendToGroup';
 import { memoizeByValue } from '@/utils/memoize';
-import { type MatchScope, parseMerchantEntry, WORLDWIDE } from './merchantEntries';
+import {
+  type KnownMerchant,
+  type MatchScope,
+  parseMerchantEntry,
+  WORLDWIDE,
+} from './merchantEntries';
 import { addEntry, createPhraseIndex, type PhraseIndex } from './phraseIndex';
+import { listPhrases, splitWords } from './words';
 
-const GENERATED_BRANDS: MerchantsByRegion = generatedBrands;
+/** A shorter spelling often has another meaning in other regions: `Dirk`, `Kiwi`, `NS`. */
+const MIN_FOREIGN_SPELLING_LENGTH = 7;
 
-/** A spelling of at most this length is an acronym, which has other meanings in other regions. */
-const MAX_ACRONYM_LENGTH = 3;
+/** A shorter beginning of a name does not identify a merchant. */
+const MIN_TRUNCATED_KEY_LENGTH = 9;
 
-/** A shorter generated brand of another region is more likely to be a local namesake. */
-const MIN_FOREIGN_BRAND_LENGTH = 8;
-
-export interface KnownMerchant {
-  name: string;
-  categoryId: string;
-  scope: MatchScope;
+interface MerchantIndex extends PhraseIndex<KnownMerchant> {
+  /** The keys of the long spellings, by their first `MIN_TRUNCATED_KEY_LENGTH` characters. */
+  keysByBeginning: Map<string, string[]>;
 }
 
-export type MerchantIndex = PhraseIndex<KnownMerchant>;
+function getForeignScope(spelling: string, scope: MatchScope): MatchScope {
+  return scope === 'anywhere' && spelling.length >= MIN_FOREIGN_SPELLING_LENGTH ? 'start' : 'whole';
+}
 
-/** Returns the scope that a spelling has in the user's region, or null to leave it out. */
-type AdjustScope = (scope: MatchScope, spelling: string) => MatchScope | null;
-
-const keepScope: AdjustScope = (scope) => scope;
-
-const limitToStart: AdjustScope = (scope) => (scope === 'whole' ? 'whole' : 'start');
-
-const limitForeignMerchant: AdjustScope = (scope, spelling) =>
-  spelling.length <= MAX_ACRONYM_LENGTH ? 'whole' : limitToStart(scope, spelling);
-
-const limitForeignBrand: AdjustScope = (scope, spelling) =>
-  scope === 'whole' || spelling.length < MIN_FOREIGN_BRAND_LENGTH ? null : 'whole';
-
-function addMerchants(
-  index: MerchantIndex,
-  entriesByCategory: EntriesByCategory,
-  adjustScope: AdjustScope,
-): void {
-  for (const [categoryId, entries] of Object.entries(entriesByCategory)) {
+function addRegion(index: MerchantIndex, regionCode: string, isLocal: boolean): void {
+  for (const [categoryId, entries] of Object.entries(LISTED_MERCHANTS[regionCode] ?? {})) {
     entries.map(parseMerchantEntry).forEach(({ name, spellings }) => {
-      spellings.forEach((spelling) => {
-        const scope = adjustScope(spelling.scope, spelling.text);
-        if (scope) {
-          addEntry(index, spelling.text, { name, categoryId, scope });
-        }
+      spellings.forEach(({ text: spelling, scope: localScope }) => {
+        const scope = isLocal ? localScope : getForeignScope(spelling, localScope);
+        addEntry(index, spelling, { name, categoryId, spelling, scope, isLocal });
       });
     });
   }
 }
 
-function listLocal(merchants: MerchantsByRegion, regionCode: string): EntriesByCategory[] {
-  return [merchants[WORLDWIDE] ?? {}, merchants[regionCode] ?? {}];
-}
-
-function listForeign(merchants: MerchantsByRegion, regionCode: string): EntriesByCategory[] {
-  return Object.values(omit(merchants, WORLDWIDE, regionCode));
-}
-
+/** The region's own merchants override the worldwide ones, which override other regions'. */
 export const getMerchantIndex = memoizeByValue((regionCode: string): MerchantIndex => {
-  const index = createPhraseIndex<KnownMerchant>();
-  // A later source overrides an earlier one.
-  const sources: [EntriesByCategory[], AdjustScope][] = [
-    [listForeign(GENERATED_BRANDS, regionCode), limitForeignBrand],
-    [listForeign(LISTED_MERCHANTS, regionCode), limitForeignMerchant],
-    [listLocal(GENERATED_BRANDS, regionCode), limitToStart],
-    [listLocal(LISTED_MERCHANTS, regionCode), keepScope],
-  ];
-  for (const [lists, adjustScope] of sources) {
-    lists.forEach((entriesByCategory) => addMerchants(index, entriesByCategory, adjustScope));
-  }
+  const index: MerchantIndex = { ...createPhraseIndex(), keysByBeginning: new Map() };
+  const localCodes = [WORLDWIDE, regionCode];
+  const foreignCodes = without(Object.keys(LISTED_MERCHANTS), ...localCodes);
+  foreignCodes.forEach((code) => addRegion(index, code, false));
+  localCodes.forEach((code) => addRegion(index, code, true));
+  index.valuesByKey.forEach(({ scope }, key) => {
+    if (scope === 'anywhere' && key.length > MIN_TRUNCATED_KEY_LENGTH) {
+      appendToGroup(index.keysByBeginning, key.slice(0, MIN_TRUNCATED_KEY_LENGTH), key);
+    }
+  });
   return index;
 });
+
+/**
+ * Finds the only merchant whose spelling a bank has cut off inside a word: `GROCERY OUTL`. A name
+ * that ends with a whole word is complete, so `YORKSHIRE` is not Yorkshire Water.
+ */
+export function findTruncatedMerchant(
+  nameKey: string,
+  regionCode: string,
+): KnownMerchant | undefined {
+  const { keysByBeginning, valuesByKey } = getMerchantIndex(regionCode);
+  const merchants = (keysByBeginning.get(nameKey.slice(0, MIN_TRUNCATED_KEY_LENGTH)) ?? [])
+    .filter((key) => key.startsWith(nameKey))
+    .flatMap((key) => valuesByKey.get(key) ?? []);
+  const isIdentified = merchants.every(
+    ({ name, spelling }) =>
+      name === merchants[0]?.name &&
+      !listPhrases(splitWords(spelling)).some(({ key }) => key === nameKey),
+  );
+  return isIdentified ? merchants[0] : undefined;
+}

@@ -1,11 +1,15 @@
 import type { WordingRole } from '@/types/categorization';
-import { getMerchantIndex, type KnownMerchant } from './merchantIndex';
+import type { KnownMerchant } from './merchantEntries';
+import { getMerchantIndex } from './merchantIndex';
 import { findMatches, type PhraseMatch } from './phraseIndex';
 import { getVocabulary, type Keyword } from './vocabulary';
-import { listPhrases, splitWords, type Word, type WordRange } from './words';
+import { listPhrases, type Phrase, splitWords, type Word, type WordRange } from './words';
 
 /** Bounds the work per description. The merchant and the payment's purpose come earlier. */
 const MAX_SCANNED_LENGTH = 300;
+
+/** A merchant and a street's name come before `RD`, so an earlier `RD` is not an address. */
+const MIN_STREET_TYPE_INDEX = 2;
 
 /** Matches a reference or card number: `4402918`. */
 const LONG_NUMBER_PATTERN = /\d{5,}/g;
@@ -16,9 +20,14 @@ const DATE_PATTERN = /\b\d{1,4}(?:-\d\d-\d{2,4}|[./:]\d\d?(?:[./:]\d{2,4})?)\b/g
 /** Matches a name that is joined to its store number: `TESCO3297`. */
 const JOINED_NUMBER_PATTERN = /\b([a-z]{5,}(?=\d{2,}\b)|[a-z]{4}(?=\d{2,4}\b))/gi;
 
+/** Matches an upper-case word that is joined to a capitalised one: `ACME` in `ACMEDebit`. */
+const JOINED_WORD_PATTERN = /\b([A-Z]{3,})(?=[A-Z][a-z]{3})/g;
+
 /** A description's words, and every word list entry that occurs in them, ordered by position. */
 export interface ScannedDescription {
+  regionCode: string;
   words: Word[];
+  phrases: Phrase[];
   wording: PhraseMatch<readonly WordingRole[]>[];
   keywords: PhraseMatch<Keyword>[];
   merchants: PhraseMatch<KnownMerchant>[];
@@ -46,19 +55,36 @@ function removeCovered<Match extends WordRange>(matches: Match[], covers: WordRa
     : matches.filter((match) => !covers.some((cover) => isStrictlyInside(match, cover)));
 }
 
+function separateWords(description: string): string {
+  return description
+    .replaceAll('&amp;', '&')
+    .replace(JOINED_NUMBER_PATTERN, '$1 ')
+    .replace(JOINED_WORD_PATTERN, '$1 ');
+}
+
+/** Lists the phrases whose words say nothing about the merchant: `INTEREST FREE`, `CHURCH RD`. */
+function listNeutralRanges(wording: ScannedDescription['wording']): WordRange[] {
+  const streets = wording
+    .filter(({ start, value }) => value.includes('street') && start >= MIN_STREET_TYPE_INDEX)
+    .map(({ start, end }) => ({ start: start - 1, end }));
+  return [...wording.filter(({ value }) => value.includes('neutral')), ...streets];
+}
+
 export function scanDescription(description: string, regionCode: string): ScannedDescription {
   const vocabulary = getVocabulary(regionCode);
-  const words = splitWords(description.replace(JOINED_NUMBER_PATTERN, '$1 '));
+  const words = splitWords(separateWords(description));
   const phrases = listPhrases(words);
   const wording = findMatches(vocabulary.wording, phrases);
-  const neutralPhrases = wording.filter(({ value }) => value.includes('neutral'));
+  const neutralRanges = listNeutralRanges(wording);
   const merchants = findMatches(getMerchantIndex(regionCode), phrases);
   return {
+    regionCode,
     words,
+    phrases,
     // In `CARD FACTORY`, `card` is not boilerplate.
-    wording: removeCovered(wording, [...neutralPhrases, ...merchants]),
-    keywords: removeCovered(findMatches(vocabulary.keywords, phrases), neutralPhrases),
-    merchants: removeCovered(merchants, neutralPhrases),
+    wording: removeCovered(wording, neutralRanges.concat(merchants)),
+    keywords: removeCovered(findMatches(vocabulary.keywords, phrases), neutralRanges),
+    merchants: removeCovered(merchants, neutralRanges),
   };
 }
 

@@ -19,7 +19,7 @@ export interface Phrase extends WordRange {
   key: string;
 }
 
-const MAX_PHRASE_WORD_COUNT = 5;
+export const MAX_PHRASE_WORD_COUNT = 5;
 
 /** Letters and digits of every script. The gaps in the ranges are punctuation and symbols. */
 const WORD_CHARACTERS = 'A-Za-z0-9\\u00c0-\\u1fff\\u3003-\\uffff';
@@ -58,4 +58,11 @@ export function listPhrases(words: readonly Word[]): Phrase[] {
     }
   }
   return phrases;
+}
+
+export function joinKeys(words: readonly Word[], { start, end }: WordRange): string {
+  return words
+    .slice(start, end)
+    .map(({ key }) => key)
+    .join('');
 }

@@ -1,4 +1,5 @@
 import type { LanguageData, WordingLists } from '@/types/categorization';
+import americanEnglish from './americanEnglish.json';
 import dutch from './dutch.json';
 import english from './english.json';
 import finnish from './finnish.json';
@@ -18,6 +19,7 @@ export const INTERNATIONAL_WORDING: WordingLists = international;
 export const ENGLISH: LanguageData = english;
 
 export const LANGUAGES: readonly LanguageData[] = [
+  americanEnglish,
   dutch,
   finnish,
   french,
