@@ -1,0 +1,102 @@
+import sumBy from 'lodash/sumBy';
+import { groupByKey } from '@/utils/groupByKey';
+import type { Direction } from '../../values/amountText';
+import { classifyWording, getWordingSign } from '../../values/wording';
+import type { CandidateRow } from '../types';
+
+export type Sign = 1 | -1;
+
+export interface SignConvention {
+  isCard: boolean;
+  /** Whether a minus marks money in, as on most card statements. */
+  isInverted: boolean;
+  usesSections: boolean;
+}
+
+/** `layout` is a column, a marker or a section. `wording` is only a guess. */
+export type SignSource = 'layout' | 'printed-sign' | 'wording';
+
+export interface RowSign {
+  sign: Sign;
+  source: SignSource;
+}
+
+const MAX_WORDING_SAMPLE_SIZE = 200;
+
+function hasMinus({ amount }: CandidateRow): boolean {
+  return amount.sign === '-';
+}
+
+function toSign(isCredit: boolean): Sign {
+  return isCredit ? 1 : -1;
+}
+
+function getSectionDirection({ table }: CandidateRow, isCard: boolean): Direction | null {
+  const kind = table.section?.kind;
+  if (kind === 'payments') {
+    return isCard ? 'credit' : 'debit';
+  }
+  return kind === 'debit' || kind === 'credit' ? kind : null;
+}
+
+/** Whether a card's repayments, or else the minority of its rows, are the ones with a minus. */
+export function printsCreditsAsNegative(rows: readonly CandidateRow[]): boolean {
+  const sample = rows.slice(0, MAX_WORDING_SAMPLE_SIZE);
+  const repayments = sample.filter(
+    ({ description }) => classifyWording(description) === 'cardRepayment',
+  );
+  const repaymentLead = sumBy(repayments, (row) => (hasMinus(row) ? 1 : -1));
+  const minusCount = rows.filter(hasMinus).length;
+  return repaymentLead !== 0 && minusCount > 0 ? repaymentLead > 0 : minusCount * 2 <= rows.length;
+}
+
+/** An unmarked amount has the opposite direction to the only one that the file marks. */
+function findUnmarkedSign(rows: readonly CandidateRow[], isInverted: boolean): Sign | null {
+  const markers = new Set(rows.flatMap(({ amount }) => amount.marker ?? []));
+  if (markers.size === 1) {
+    return toSign(markers.has('debit'));
+  }
+  if (rows.some(hasMinus)) {
+    return toSign(!isInverted);
+  }
+  return rows.some(({ amount }) => amount.sign === '+') ? -1 : null;
+}
+
+/**
+ * Signs each row by its column, else its marker, its section, its printed sign, its wording. In a
+ * column or a section, a row whose minus differs from most others is a reversal.
+ */
+export function assignSigns(
+  rows: readonly CandidateRow[],
+  { isCard, isInverted, usesSections }: SignConvention,
+): RowSign[] {
+  const getGroupDirection = (row: CandidateRow): Direction | null =>
+    row.columnDirection ??
+    (usesSections && !row.amount.marker ? getSectionDirection(row, isCard) : null);
+  const groups = groupByKey(rows, getGroupDirection);
+  const isMinusUsual = (direction: Direction): boolean => {
+    const group = groups.get(direction) ?? [];
+    return group.filter(hasMinus).length * 2 > group.length;
+  };
+  const usualMinus = { debit: isMinusUsual('debit'), credit: isMinusUsual('credit') };
+  const unmarkedSign = findUnmarkedSign(rows, isInverted);
+  const usesMinus = rows.some(hasMinus);
+
+  return rows.map((row) => {
+    const { marker, sign } = row.amount;
+    const direction = getGroupDirection(row);
+    if (direction) {
+      const isReversal = hasMinus(row) !== usualMinus[direction];
+      return { sign: toSign((direction === 'credit') !== isReversal), source: 'layout' };
+    }
+    if (marker) {
+      return { sign: toSign(marker === 'credit'), source: 'layout' };
+    }
+    const printedSign = sign
+      ? toSign(sign === '-' ? isInverted : !(isInverted && usesMinus))
+      : unmarkedSign;
+    return printedSign
+      ? { sign: printedSign, source: 'printed-sign' }
+      : { sign: toSign(getWordingSign(row.description) > 0), source: 'wording' };
+  });
+}

@@ -1,0 +1,110 @@
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import type { ParsedAccount, SkippedRow } from '@/types/parsedStatement';
+import type { DecimalString } from '@/types/primitives';
+import { negateAmount } from '@/utils/money';
+import { fromThousandths, toThousandths } from '../../balanceChain';
+import { classifyWording } from '../../values/wording';
+import { joinTexts } from '../geometry';
+import type { CandidateRow, DatedRow, StatementPart } from '../types';
+import { chooseReading, type CheckedReading } from './chooseReading';
+import { identifyAccount } from './identifyAccount';
+import type { Calendar } from './readCalendar';
+
+export interface AccountResult {
+  /** Null when every row is skipped. */
+  account: ParsedAccount | null;
+  skippedRows: SkippedRow[];
+  isUnverified: boolean;
+}
+
+function skipRows(rows: readonly CandidateRow[], reason: SkippedRow['reason']): SkippedRow[] {
+  return rows
+    .filter(({ confidence }) => confidence !== 'unlikely')
+    .map(({ lines }) => ({ reason, text: joinTexts(lines) }));
+}
+
+/** Recognizes a card that no text names, by a repayment marked as the exception among purchases. */
+function hasCardRows(rows: readonly CandidateRow[]): boolean {
+  const markedRows = rows.filter(({ amount }) => amount.sign === '-' || amount.marker === 'credit');
+  return (
+    markedRows.length * 2 < rows.length &&
+    markedRows.some(({ description }) => classifyWording(description) === 'cardRepayment')
+  );
+}
+
+/** A dropped table that only repeats other rows, such as a cheque summary, hides nothing. */
+function listDroppedRows(allRows: readonly DatedRow[], keptRows: readonly DatedRow[]): DatedRow[] {
+  const getKey = ({ date, size }: DatedRow): string => `${date} ${size}`;
+  const keptKeys = new Set(keptRows.map(getKey));
+  return allRows.filter((row) => row.confidence === 'certain' && !keptKeys.has(getKey(row)));
+}
+
+function toAmountText({ size, amount }: DatedRow, signedSize: number): DecimalString {
+  if (Math.abs(signedSize) !== size) {
+    return fromThousandths(signedSize);
+  }
+  return signedSize < 0 ? negateAmount(amount.magnitude) : amount.magnitude;
+}
+
+function toFigures(
+  reading: CheckedReading,
+): Pick<ParsedAccount, 'rows' | 'openingBalance' | 'closingBalance' | 'reconciliation'> {
+  const { amounts, opening, closing, difference, evidence } = reading;
+  const rows = reading.rows
+    .map((row, index) => ({
+      date: row.date,
+      description: row.description,
+      amount: toAmountText(row, amounts[index] ?? 0),
+    }))
+    .filter(({ amount }) => amount !== '0.00');
+  return {
+    rows: sortBy(reading.isReversed ? rows.reverse() : rows, 'date'),
+    openingBalance: opening === null ? null : fromThousandths(opening),
+    closingBalance: closing === null ? null : fromThousandths(closing),
+    reconciliation: difference
+      ? { status: 'mismatched', difference: fromThousandths(difference) }
+      : { status: evidence ? 'matched' : 'unavailable' },
+  };
+}
+
+/** Only an opening balance confirms the first row's sign, and a one-sided total confirms none. */
+function isConfirmed({ evidence, signSources, amounts }: CheckedReading): boolean {
+  if (evidence === 'balances' || !signSources.has('wording')) {
+    return evidence !== null;
+  }
+  return evidence === 'totals' && new Set(amounts.map(Math.sign)).size > 1;
+}
+
+export async function readAccount(
+  part: StatementPart,
+  calendar: Calendar,
+  yieldThread: () => Promise<void>,
+): Promise<AccountResult> {
+  const [pendingRows, bookedRows] = partition(part.rows, 'isPending');
+  const rows = bookedRows.flatMap((row) => {
+    const date = calendar.readDate(row.printedDate);
+    return date ? { ...row, date, size: toThousandths(row.amount.magnitude) } : [];
+  });
+  const undatedRows = bookedRows.filter(({ printedDate }) => !calendar.readDate(printedDate));
+  const skippedRows = [...skipRows(pendingRows, 'pending'), ...skipRows(undatedRows, 'unreadable')];
+  if (rows.every(({ confidence }) => confidence === 'unlikely')) {
+    return { account: null, skippedRows, isUnverified: false };
+  }
+
+  const identity = identifyAccount(part);
+  const accountType = identity.accountType ?? (hasCardRows(rows) ? 'credit_card' : null);
+  const isDebt = accountType === 'credit_card' || accountType === 'loan';
+  await yieldThread();
+  const reading = await chooseReading(rows, part.figures, isDebt, yieldThread);
+  return {
+    account: {
+      ...identity,
+      accountType: accountType ?? (reading.balanceSign === -1 ? 'credit_card' : null),
+      printedPeriod: calendar.period,
+      ...toFigures(reading),
+    },
+    skippedRows: [...skippedRows, ...skipRows(listDroppedRows(rows, reading.rows), 'unreadable')],
+    isUnverified: calendar.isYearAssumed || (!reading.difference && !isConfirmed(reading)),
+  };
+}

@@ -1,0 +1,108 @@
+import uniqBy from 'lodash/uniqBy';
+import type { ParseOptions } from '@/types/parsedStatement';
+import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
+import { memoizeByIdentity } from '@/utils/memoize';
+import {
+  getLocaleDateOrder,
+  resolveDateOrder,
+  type DateOrderDecision,
+} from '../../values/dateOrder';
+import type { PrintedDate } from '../../values/dateText';
+import type { Line, StatementPart } from '../types';
+import {
+  countDatesInPeriod,
+  findStatementDate,
+  findStatementPeriod,
+  listDateLines,
+  listFullDates,
+  resolveDateInPeriod,
+} from './findReferenceDates';
+
+export interface Calendar {
+  period: DateRange | null;
+  /** A row with no date, such as a card's interest charge, gets the statement's date. */
+  readDate: (date: PrintedDate | null) => IsoDate | null;
+  /** True when neither the rows nor any full date in the file states the year. */
+  isYearAssumed: boolean;
+}
+
+/** Captures the first letter of a printed date format: `M` in `MM/DD/YYYY`, `T` in `TT.MM.JJ`. */
+const DATE_FORMAT_PATTERN = /\b(?:(m)m[-./]dd|(?:dd|tt|jj)[-./]mm)\b/i;
+
+function listRowDates({ rows }: StatementPart): PrintedDate[] {
+  return rows.flatMap(({ printedDate, confidence }) =>
+    printedDate && confidence !== 'unlikely' ? printedDate : [],
+  );
+}
+
+/** Returns the only order in which the rows fall inside the printed period. */
+function findOrderByPeriod(
+  dateLines: readonly Line[],
+  dates: readonly PrintedDate[],
+  today: IsoDate,
+): DateOrder | undefined {
+  const orders = (['day-first', 'month-first'] as const).filter((order) => {
+    const period = findStatementPeriod(dateLines, dates, order, today);
+    return period && countDatesInPeriod(dates, order, period) === dates.length;
+  });
+  return orders.length === 1 ? orders[0] : undefined;
+}
+
+function findStatedOrder(lines: readonly Line[]): DateOrder | undefined {
+  const line = lines.find(({ text }) => DATE_FORMAT_PATTERN.test(text));
+  return line && (DATE_FORMAT_PATTERN.exec(line.text)?.[1] ? 'month-first' : 'day-first');
+}
+
+/** Decides the one order of day and month for the whole file. */
+export function chooseDateOrder(
+  part: StatementPart,
+  { locale, today, overrides }: ParseOptions,
+): DateOrderDecision {
+  const dates = listRowDates(part);
+  const dateLines = listDateLines(part.otherLines);
+  const sources = {
+    overrideOrder: overrides.dateOrder,
+    localeOrder: getLocaleDateOrder(locale),
+    referenceDate: today,
+    otherDates: listFullDates(dateLines),
+  };
+  const decision = resolveDateOrder(dates, sources);
+  if (decision.dateReading === null) {
+    return decision;
+  }
+  const profileOrder =
+    findOrderByPeriod(dateLines, uniqBy(dates, 'text'), today) ?? findStatedOrder(part.otherLines);
+  return resolveDateOrder(dates, { ...sources, profileOrder });
+}
+
+export function readCalendar(
+  part: StatementPart,
+  documentLines: readonly Line[],
+  order: DateOrder,
+  today: IsoDate,
+): Calendar {
+  const allDates = listRowDates(part);
+  // Where most rows print no year, the `76` of `15 Jan 76 GAS` is not one either.
+  const omitsYears = allDates.filter(({ year }) => year === null).length * 2 > allDates.length;
+  const dropFalseYear = (date: PrintedDate): PrintedDate =>
+    omitsYears && date.year !== null && date.year < 100 ? { ...date, year: null } : date;
+  const dates = uniqBy(allDates, 'text').map(dropFalseYear);
+  const dateLines = listDateLines([...new Set([...part.otherLines, ...documentLines])]);
+  const period = findStatementPeriod(dateLines, dates, order, today);
+  const statementDate = period
+    ? { date: period.end, isAssumed: false }
+    : findStatementDate(dateLines, dates, order, today);
+  const referenceDate = omitsYears ? statementDate.date : today;
+  const resolveRowDate = memoizeByIdentity((date: PrintedDate) =>
+    resolveDateInPeriod(
+      dropFalseYear(date),
+      order,
+      period ?? { start: referenceDate, end: referenceDate },
+    ),
+  );
+  return {
+    period,
+    readDate: (date) => (date ? resolveRowDate(date) : statementDate.date),
+    isYearAssumed: omitsYears && statementDate.isAssumed,
+  };
+}

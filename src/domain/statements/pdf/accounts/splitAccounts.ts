@@ -1,0 +1,159 @@
+import sortedLastIndex from 'lodash/sortedLastIndex';
+import { groupByKey } from '@/utils/groupByKey';
+import { toThousandths } from '../../balanceChain';
+import type { CandidateRow, Figure, Line, StatementPart } from '../types';
+import { getRowCurrency, readIdentity, type AccountIdentity } from './identifyAccount';
+
+/** What is printed between two consecutive rows. */
+interface Interval {
+  previousRow: CandidateRow;
+  nextRow: CandidateRow;
+  lines: Line[];
+  figures: Figure[];
+}
+
+const MAX_HEADING_TOKEN_COUNT = 14;
+
+/** How many lines above a table are searched for the name of its account. */
+const MAX_HEADING_LINE_DISTANCE = 40;
+
+const IDENTITY_FIELDS = ['accountType', 'currency', 'lastFourDigits'] as const;
+
+function listAccountHeadings(lines: readonly Line[]): { line: Line; identity: AccountIdentity }[] {
+  return lines
+    .slice(-MAX_HEADING_LINE_DISTANCE)
+    .filter(
+      ({ tokens }) =>
+        tokens.length <= MAX_HEADING_TOKEN_COUNT && tokens.every(({ amount }) => !amount),
+    )
+    .map((line) => ({ line, identity: readIdentity(line.text) }))
+    .filter(({ identity }) => IDENTITY_FIELDS.some((field) => identity[field]));
+}
+
+function namesOtherAccount(lines: readonly Line[], accountLines: readonly Line[]): boolean {
+  const [headings, accountHeadings] = [
+    listAccountHeadings(lines),
+    listAccountHeadings(accountLines),
+  ];
+  return IDENTITY_FIELDS.some((field) => {
+    const value = headings.findLast(({ identity, line }) => identity[field] && !line.isPageMargin)
+      ?.identity[field];
+    return value && accountHeadings.every(({ identity }) => identity[field] !== value);
+  });
+}
+
+/** Whether the two balances differ by neither row's amount, whatever the signs and the row order. */
+function breaksRunningBalance({ previousRow, nextRow }: Interval): boolean {
+  if (!previousRow.balance || !nextRow.balance) {
+    return false;
+  }
+  const previousBalance = toThousandths(previousRow.balance.magnitude);
+  const nextBalance = toThousandths(nextRow.balance.magnitude);
+  const changes = [Math.abs(nextBalance - previousBalance), nextBalance + previousBalance];
+  return [previousRow, nextRow].every(
+    ({ amount }) => !changes.includes(toThousandths(amount.magnitude)),
+  );
+}
+
+/** Finds an opening balance that neither repeats the account's own nor carries its balance on. */
+function findNewOpening(
+  { previousRow, figures }: Interval,
+  accountFigures: readonly Figure[],
+): Figure | undefined {
+  const knownBalances = new Set(
+    accountFigures
+      .filter(({ kind }) => kind === 'opening')
+      .slice(-1)
+      .map(({ amount }) => amount.magnitude),
+  );
+  const opening = figures.findLast(({ kind }) => kind === 'opening');
+  if (opening) {
+    return knownBalances.has(opening.amount.magnitude) ? undefined : opening;
+  }
+  const forward = figures.findLast(({ kind }) => kind === 'forward');
+  const carriedBalances = [
+    previousRow.balance,
+    ...figures
+      .filter((figure) => figure.lineIndex !== forward?.lineIndex)
+      .map(({ amount }) => amount),
+  ];
+  const isCarried = carriedBalances.some(
+    (balance) => balance?.magnitude === forward?.amount.magnitude,
+  );
+  return previousRow.balance && !isCarried ? forward : undefined;
+}
+
+/** The new account starts at its heading, after the previous account's closing figures. */
+function findStartIndex(
+  { nextRow, lines, figures }: Interval,
+  opening: Figure | undefined,
+): number {
+  const firstOpening = figures.find(
+    ({ kind, amount }) => kind === opening?.kind && amount.magnitude === opening.amount.magnitude,
+  );
+  const latestIndex = firstOpening?.lineIndex ?? nextRow.lineIndex;
+  const closingIndex =
+    figures.find(({ kind, lineIndex }) => kind === 'closing' && lineIndex < latestIndex)
+      ?.lineIndex ?? -1;
+  const headings = listAccountHeadings(
+    lines.filter(({ index }) => index > closingIndex && index < latestIndex),
+  );
+  return (
+    headings.find(
+      ({ line }) => line.pageIndex === headings.at(-1)?.line.pageIndex && !line.isPageMargin,
+    )?.line.index ?? latestIndex
+  );
+}
+
+function groupByRange<Item>(
+  items: readonly Item[],
+  getIndex: (item: Item) => number,
+  starts: readonly number[],
+): Map<number, Item[]> {
+  return groupByKey(items, (item) => sortedLastIndex(starts, getIndex(item)));
+}
+
+function findAccountStarts({ rows: allRows, figures, otherLines }: StatementPart): number[] {
+  const rows = allRows
+    .filter(({ confidence }) => confidence !== 'unlikely')
+    .sort((first, second) => first.lineIndex - second.lineIndex);
+  const rowIndexes = rows.map(({ lineIndex }) => lineIndex);
+  const linesByInterval = groupByRange(otherLines, ({ index }) => index, rowIndexes);
+  const figuresByInterval = groupByRange(figures, ({ lineIndex }) => lineIndex, rowIndexes);
+  const starts: number[] = [];
+  let accountInterval = 0;
+  rows.forEach((nextRow, index) => {
+    const previousRow = rows[index - 1];
+    const lines = linesByInterval.get(index);
+    if (!previousRow || !lines) {
+      return;
+    }
+    const interval = { previousRow, nextRow, lines, figures: figuresByInterval.get(index) ?? [] };
+    const opening = findNewOpening(interval, figuresByInterval.get(accountInterval) ?? []);
+    const currencies = new Set([previousRow, nextRow].map(getRowCurrency));
+    const isOtherAccount =
+      previousRow.table !== nextRow.table &&
+      ((currencies.size > 1 && !currencies.has(null)) ||
+        (breaksRunningBalance(interval) &&
+          namesOtherAccount(lines, linesByInterval.get(accountInterval) ?? [])));
+    if (opening || isOtherAccount) {
+      starts.push(findStartIndex(interval, opening));
+      accountInterval = index;
+    }
+  });
+  return starts;
+}
+
+/** Splits at each new opening balance, currency or account heading. Returns at least one part. */
+export function splitAccounts(document: StatementPart): StatementPart[] {
+  const starts = findAccountStarts(document);
+  const figures = groupByRange(document.figures, ({ lineIndex }) => lineIndex, starts);
+  const lines = groupByRange(document.otherLines, ({ index }) => index, starts);
+  return [...groupByRange(document.rows, ({ lineIndex }) => lineIndex, starts)].map(
+    ([partIndex, rows]) => ({
+      rows,
+      figures: figures.get(partIndex) ?? [],
+      otherLines: lines.get(partIndex) ?? [],
+    }),
+  );
+}

@@ -1,0 +1,113 @@
+import { memoizeByValue } from '@/utils/memoize';
+import type { DecimalSeparator } from '../../values/amountText';
+import { parseDateText, type PrintedDate } from '../../values/dateText';
+import { joinTexts } from '../geometry';
+import type { Word, WordLine } from '../types';
+
+export interface DateMatch {
+  date: PrintedDate;
+  wordCount: number;
+}
+
+/** As in `lunes 5 de enero de 2026`. */
+const MAX_DATE_WORD_COUNT = 6;
+
+/** A right-aligned day leaves a gap wider than a space: `Jan   5`. */
+const MAX_DAY_GAP_EM = 1.6;
+
+/** Matches a word that can start a date of several words: `5`, `5th`, `05-Jan`, `2026`. */
+const LEADING_NUMBER_PATTERN = /^(?:\d\d?(?:[-./]?[A-Za-z]{2,9})?|20\d\d)[.,]?$/;
+
+/** Matches a word that has no place in a date: the time `09:30`, the amount `12.50`, a dash. */
+const NON_DATE_WORD_PATTERN = /:|\d[.,]\d\d\D*$|^[-–—+]/;
+
+/** Matches a two-digit number: `26`. */
+const TWO_DIGITS_PATTERN = /^\d\d$/;
+
+/** Matches digits that are a date only by coincidence: `20260105`, `1.5`, `12.05`. */
+const PLAIN_NUMBER_PATTERN = /^\d+(?:\.\d+)?$/;
+
+/** Matches a day and month that is also an amount: `12.05`. */
+const DOTTED_DAY_PATTERN = /^\d\d\.\d\d$/;
+
+/** Matches a month-first date whose last number starts the description: `Jan 5 24`. */
+const UNPUNCTUATED_YEAR_PATTERN = /^\D+\d\d? \d\d$/;
+
+/** Matches a digit: `5`. */
+const DIGIT_PATTERN = /\d/;
+
+function countAdjacentWords({ words, height }: WordLine, start: number): number {
+  let count = 1;
+  for (; count < MAX_DATE_WORD_COUNT; count += 1) {
+    const word = words[start + count];
+    const gap = word && (word.left - (words[start + count - 1]?.right ?? 0)) / height;
+    const isAdjacent = !word?.startsCell || (count === 1 && Math.abs(gap ?? 0) <= MAX_DAY_GAP_EM);
+    if (!word || !isAdjacent || NON_DATE_WORD_PATTERN.test(word.text)) {
+      break;
+    }
+  }
+  return count;
+}
+
+/** Where the point is the decimal separator, `12.05` is a date only at the start of a row. */
+function startsRow(words: readonly Word[], index: number): boolean {
+  const isLeading = index === 0 || (index === 1 && DOTTED_DAY_PATTERN.test(words[0]?.text ?? ''));
+  return (
+    isLeading && words.slice(1, 3).some(({ text }) => text.length > 3 && !DIGIT_PATTERN.test(text))
+  );
+}
+
+/** The returned function finds the longest date that starts at a word. Its cache is per file. */
+export function createDateMatcher(
+  separator: DecimalSeparator,
+): (line: WordLine, start: number) => DateMatch | null {
+  const parseDate = memoizeByValue(parseDateText);
+
+  function matchSeveralWords(line: WordLine, start: number): DateMatch | null {
+    for (let wordCount = countAdjacentWords(line, start); wordCount > 1; wordCount -= 1) {
+      const end = start + wordCount;
+      const text = joinTexts(line.words.slice(start, end));
+      const date = parseDate(text);
+      if (!date || UNPUNCTUATED_YEAR_PATTERN.test(text)) {
+        continue;
+      }
+      // In `05 Jan 06 Jan`, the second number is not a year.
+      const endsInNextDate =
+        wordCount > 2 &&
+        TWO_DIGITS_PATTERN.test(line.words[end - 1]?.text ?? '') &&
+        line.words[end]?.startsCell === false &&
+        parseDate(joinTexts(line.words.slice(end - 1, end + 1))) !== null;
+      // In `05 Jan SUN CAFE`, the weekday that `parseDateText` skips starts the description.
+      const shorterDate = parseDate(joinTexts(line.words.slice(start, end - 1)));
+      if (!endsInNextDate && shorterDate?.year !== date.year) {
+        return { date, wordCount };
+      }
+    }
+    return null;
+  }
+
+  function matchOneWord(words: readonly Word[], start: number, text: string): DateMatch | null {
+    const isDottedDay =
+      DOTTED_DAY_PATTERN.test(text) && (separator === ',' || startsRow(words, start));
+    const date = isDottedDay || !PLAIN_NUMBER_PATTERN.test(text) ? parseDate(text) : null;
+    return date && { date, wordCount: 1 };
+  }
+
+  const isMonthOrWeekday = memoizeByValue(
+    (text: string) =>
+      text.length > 2 && (parseDateText(`${text} 1`) ?? parseDateText(`${text} 1 Jan`)) !== null,
+  );
+
+  return (line, start) => {
+    const { words } = line;
+    const text = words[start]?.text ?? '';
+    if (!DIGIT_PATTERN.test(text)) {
+      const precedesNumber =
+        LEADING_NUMBER_PATTERN.test(words[start + 1]?.text.slice(0, 2) ?? '') ||
+        (start === 0 && LEADING_NUMBER_PATTERN.test(words[2]?.text ?? ''));
+      return precedesNumber && isMonthOrWeekday(text) ? matchSeveralWords(line, start) : null;
+    }
+    const longMatch = LEADING_NUMBER_PATTERN.test(text) ? matchSeveralWords(line, start) : null;
+    return longMatch ?? matchOneWord(words, start, text);
+  };
+}

@@ -1,0 +1,152 @@
+import takeRightWhile from 'lodash/takeRightWhile';
+import { clusterSpans, findLargestOverlap, measureOverlap } from '../geometry';
+import type { AmountRole, Column, Line, Span, Table, Token } from '../types';
+import { isAmountRole } from './columnLabels';
+
+/** The tokens of one line, by the role of their column. */
+export type AmountCells = Partial<Record<AmountRole, Token>>;
+
+type CellReader = (line: Line) => AmountCells;
+
+const MAX_LABEL_DISTANCE_POINTS = 70;
+
+/** Columns must explain this share of the dated lines, or their positions mean nothing. */
+const MIN_EXPLAINED_RATIO = 0.6;
+
+/** A balance shares its line with an amount, except on a few opening and closing lines. */
+const MIN_PAIRED_BALANCE_RATIO = 0.6;
+
+function isWholeCell({ startsCell, endsCell }: Token): boolean {
+  return startsCell && endsCell;
+}
+
+/** An amount in the middle of a sentence is part of the description. */
+function listAmountTokens({ tokens }: Line): Token[] {
+  return tokens.filter(
+    ({ amount, startsCell, endsCell }, index) =>
+      amount && (startsCell || endsCell || tokens[index + 1]?.amount || tokens[index + 1]?.date),
+  );
+}
+
+function isRightAligned(tokens: readonly Token[]): boolean {
+  const countPositions = (edge: keyof Span): number =>
+    new Set(tokens.map((token) => Math.round(token[edge]))).size;
+  return countPositions('right') <= countPositions('left');
+}
+
+/** A short amount misses its label when the two are aligned differently. */
+function findAdjacentColumn(
+  columns: readonly Column[],
+  token: Token,
+  prefersLeft: boolean,
+): Column | undefined {
+  const leftColumn = columns.findLast(({ right }) => right <= token.left);
+  const rightColumn = columns.find(({ left }) => left >= token.right);
+  return (prefersLeft ? [leftColumn, rightColumn] : [rightColumn, leftColumn]).find(
+    (column) =>
+      column &&
+      isAmountRole(column.role) &&
+      -measureOverlap(column, token) <= MAX_LABEL_DISTANCE_POINTS,
+  );
+}
+
+function createPositionReader(columns: readonly Column[], prefersLeft: boolean): CellReader {
+  const amountColumns = columns.filter(({ role }) => isAmountRole(role));
+  return (line) => {
+    const cells: AmountCells = {};
+    const assignToken = (token: Token, column: Column | undefined): void => {
+      if (column && isAmountRole(column.role)) {
+        cells[column.role] ??= token;
+      }
+    };
+    const tokens = [...listAmountTokens(line), ...line.tokens.filter(({ integer }) => integer)];
+    const unlabelledTokens = tokens.filter((token) => {
+      const column = findLargestOverlap(token.amount ? amountColumns : columns, token);
+      assignToken(token, column);
+      return !column && isWholeCell(token) && !findLargestOverlap(columns, token);
+    });
+    const hasAmount = tokens[0]?.amount;
+    unlabelledTokens
+      .filter((token) => token.amount || (!hasAmount && token.left > (amountColumns[0]?.left ?? 0)))
+      .forEach((token) => assignToken(token, findAdjacentColumn(columns, token, prefersLeft)));
+    return cells;
+  };
+}
+
+/** Names the columns of a table with no usable header from the way its amounts line up. */
+function inferColumns(amountLines: readonly Token[][]): Column[] {
+  const clusters = clusterSpans(amountLines.flat().filter(isWholeCell));
+  const lastTokens = new Set(clusters.at(-1)?.items);
+  const pairedCount = amountLines.filter(
+    (tokens) =>
+      tokens.filter(isWholeCell).length > 1 && tokens.some((token) => lastTokens.has(token)),
+  ).length;
+  const hasBalance = pairedCount > 0 && pairedCount >= lastTokens.size * MIN_PAIRED_BALANCE_RATIO;
+  const hasTwoSides = hasBalance ? clusters.length > 2 : clusters.length > 1 && pairedCount === 0;
+  const roles: AmountRole[] = hasTwoSides ? ['debit', 'credit'] : ['amount'];
+  if (hasBalance) {
+    roles.push('balance');
+  }
+  return clusters
+    .slice(-roles.length)
+    .map(({ left, right }, index) => ({ text: '', left, right, role: roles[index] ?? null }));
+}
+
+function listLastAmounts({ tokens }: Line): Token[] {
+  const end = tokens.findLastIndex(({ amount }) => amount) + 1;
+  return takeRightWhile(
+    tokens.slice(0, end),
+    ({ amount, text }) => amount !== null || text === '-',
+  );
+}
+
+/** For rows that are plain text, where only the order of the amounts tells them apart. */
+function createOrderReader(columns: readonly Column[], datedLines: readonly Line[]): CellReader {
+  const roles = columns.map(({ role }) => role).filter(isAmountRole);
+  const listAmounts = (line: Line): Token[] => listLastAmounts(line).filter(({ amount }) => amount);
+  const pairedCount = datedLines.filter((line) => listAmounts(line).length > 1).length;
+  const hasBalance =
+    roles.includes('balance') || pairedCount >= datedLines.length * MIN_PAIRED_BALANCE_RATIO;
+  return (line) => {
+    const tokens = listLastAmounts(line);
+    if (tokens.length === roles.length) {
+      return Object.fromEntries(
+        roles.flatMap((role, index) => (tokens[index]?.amount ? [[role, tokens[index]]] : [])),
+      );
+    }
+    const amounts = listAmounts(line);
+    const balance = hasBalance && amounts.length > 1 ? amounts.pop() : undefined;
+    return { amount: amounts.findLast(({ amount }) => amount?.magnitude !== '0.00'), balance };
+  };
+}
+
+/** Returns the first reader that explains the rows: by header, by alignment, then by order. */
+export function createCellReader(
+  { columns, lines }: Table,
+  dateTokens: ReadonlySet<Token>,
+): CellReader {
+  const amountLines = lines.filter(({ tokens }) => tokens.some(({ amount }) => amount));
+  const datedLines = amountLines.filter(({ tokens }) =>
+    tokens.some((token) => dateTokens.has(token)),
+  );
+  const datedAmounts = datedLines.map(listAmountTokens);
+  const prefersLeft = isRightAligned(datedAmounts.flat().filter(isWholeCell));
+  const explainsRows = (readCells: CellReader): boolean => {
+    const explainedLines = datedLines.filter((line) => {
+      const cellCount = Object.keys(readCells(line)).length;
+      return (
+        cellCount >= Math.min(2, listLastAmounts(line).filter(({ amount }) => amount).length) ||
+        (cellCount > 0 && !columns.some(({ role }) => role === 'balance'))
+      );
+    });
+    return explainedLines.length >= datedLines.length * MIN_EXPLAINED_RATIO;
+  };
+
+  const readByHeader = createPositionReader(columns, prefersLeft);
+  if (columns.length > 0 && explainsRows(readByHeader)) {
+    return readByHeader;
+  }
+  const sampleAmounts = datedLines.length > 0 ? datedAmounts : amountLines.map(listAmountTokens);
+  const readByAlignment = createPositionReader(inferColumns(sampleAmounts), prefersLeft);
+  return explainsRows(readByAlignment) ? readByAlignment : createOrderReader(columns, datedLines);
+}

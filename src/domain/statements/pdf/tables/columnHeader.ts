@@ -1,0 +1,120 @@
+import takeWhile from 'lodash/takeWhile';
+import { findLargestOverlap, joinTexts, measurePitch, mergeSpans, splitCells } from '../geometry';
+import type { Column, Line, TextSpan } from '../types';
+import {
+  findColumnRole,
+  isAmountRole,
+  isDateRole,
+  measureKnownWordRatio,
+  splitLabels,
+} from './columnLabels';
+import { readSectionHeading } from './sectionHeading';
+
+export interface ColumnHeader {
+  columns: Column[];
+  lineCount: number;
+}
+
+const MAX_HEADER_LINE_COUNT = 5;
+const MAX_HEADER_PITCH_EM = 1.7;
+const MAX_HEADER_WORD_COUNT = 40;
+const MAX_LABEL_WORD_COUNT = 8;
+const MIN_KNOWN_RATIO = 0.5;
+
+/** A lone cell is a header line only when it is clearly not a description. */
+const MIN_LONE_CELL_KNOWN_RATIO = 0.75;
+
+/** Lines this close are cells of one table row that are centred vertically. */
+const MAX_STAGGER_PITCH_EM = 0.8;
+
+/** Returns null unless `line` can be all or part of a column header. */
+function readLabels(line: Line): TextSpan[] | null {
+  // A summary box can sit to the right of the header.
+  const tokens = takeWhile(line.tokens, ({ date, amount }) => !date && !amount);
+  if (tokens.length === 0 || tokens.length > MAX_HEADER_WORD_COUNT) {
+    return null;
+  }
+  const cells = splitCells(tokens);
+  const hasValues = tokens.length < line.tokens.length;
+  if (cells.length === 1) {
+    const isKnown = !hasValues && measureKnownWordRatio(line.text) >= MIN_LONE_CELL_KNOWN_RATIO;
+    return isKnown ? splitLabels(tokens) : null;
+  }
+  const knownCells = cells.filter(
+    (cell) => measureKnownWordRatio(joinTexts(cell)) >= MIN_KNOWN_RATIO,
+  );
+  const minKnownCount = Math.max(hasValues ? 3 : 1, Math.min(3, cells.length * MIN_KNOWN_RATIO));
+  return knownCells.length >= minKnownCount
+    ? cells
+        .flatMap(splitLabels)
+        .filter(({ text }) => text.split(' ').length <= MAX_LABEL_WORD_COUNT)
+    : null;
+}
+
+/** Joins each label to the one above it: `Money` over `out`. */
+function stackLabels(labelLines: readonly TextSpan[][]): TextSpan[] {
+  let stacks: TextSpan[] = [];
+  for (const labels of labelLines) {
+    const extendedStacks = labels.map((label) => {
+      const upperStack = findLargestOverlap(stacks, label);
+      stacks = stacks.filter((stack) => stack !== upperStack);
+      return upperStack ? mergeSpans([upperStack, label]) : label;
+    });
+    stacks.push(...extendedStacks);
+  }
+  return stacks.sort((first, second) => first.left - second.left);
+}
+
+function nameColumns(labels: readonly TextSpan[]): Column[] {
+  const roles = labels.map(({ text }) => findColumnRole(text));
+  const lacksCredit =
+    (roles.includes('debit') || roles.includes('fee')) && !roles.includes('credit');
+  const hasDebit = roles.some(
+    (role) => role === 'debit' || role === 'amount' || (role === 'payments' && !lacksCredit),
+  );
+  return labels.map((label) => {
+    const role = findColumnRole(label.text, lacksCredit);
+    return {
+      ...label,
+      role: role === 'payments' || (role === 'fee' && !hasDebit) ? 'debit' : role,
+    };
+  });
+}
+
+function isTableHeader(columns: readonly Column[]): boolean {
+  const roles = new Set(columns.flatMap(({ role }) => role ?? []));
+  return [...roles].some(isAmountRole) && ([...roles].some(isDateRole) || roles.size >= 3);
+}
+
+/** Reads the column header that starts at `lines[start]`, whose labels may wrap. */
+export function readColumnHeader(lines: readonly Line[], start: number): ColumnHeader | null {
+  const labelLines: TextSpan[][] = [];
+  for (let index = start; index < start + MAX_HEADER_LINE_COUNT; index += 1) {
+    const line = lines[index];
+    const labels = line && readLabels(line);
+    if (!line || !labels) {
+      break;
+    }
+    const neighbor = lines[index === start ? index + 1 : index - 1];
+    const pitch = neighbor ? Math.abs(measurePitch(neighbor, line)) : Infinity;
+    const isHeading =
+      pitch > MAX_STAGGER_PITCH_EM &&
+      splitCells(line.tokens).length === 1 &&
+      !isTableHeader(nameColumns(labels)) &&
+      readSectionHeading(line) !== null;
+    if (isHeading || (index > start && pitch > MAX_HEADER_PITCH_EM)) {
+      break;
+    }
+    labelLines.push(labels);
+  }
+  if (labelLines.length === 0) {
+    return null;
+  }
+  const columns = nameColumns(stackLabels(labelLines));
+  return isTableHeader(columns) ? { columns, lineCount: labelLines.length } : null;
+}
+
+/** Equal for headers with the same roles in the same order. Holds no text from the file. */
+export function getColumnsKey(columns: readonly Column[]): string {
+  return columns.map(({ role }) => role ?? 'other').join(',');
+}

@@ -1,0 +1,114 @@
+import type { Direction } from '../../values/amountText';
+import { findCurrency } from '../../values/currencyText';
+import type { PrintedDate } from '../../values/dateText';
+import { findLargestOverlap, joinTexts } from '../geometry';
+import { createFigure } from '../readFigures';
+import type { CandidateRow, Figure, Line, PdfAmount, Table, Token } from '../types';
+import type { AmountCells } from './amountColumns';
+import { isAmountRole } from './columnLabels';
+import { groupRowLines } from './groupRowLines';
+import { assessRows } from './rowConfidence';
+import { readRowText } from './rowText';
+import { readTableLines, type TableLine } from './tableLines';
+
+export interface TableContent {
+  rows: CandidateRow[];
+  /** The balances whose meaning depends on their column. */
+  figures: Figure[];
+  /** Dated lines whose amount column holds something other than an amount. */
+  unreadableLines: Line[];
+  /** The date that an undated first row of the next table has. */
+  lastDate: PrintedDate | null;
+}
+
+/** A type column says `CR` on some rows, whereas an indicator column has a value on nearly all. */
+const MIN_INDICATOR_RATIO = 0.8;
+
+/** Matches a digit: `5`. */
+const DIGIT_PATTERN = /\d/;
+
+function getAmount(token: Token | undefined): PdfAmount | null {
+  return token?.amount ?? token?.integer ?? null;
+}
+
+function isNonZero(token: Token | undefined): boolean {
+  return token !== undefined && getAmount(token)?.magnitude !== '0.00';
+}
+
+function getColumnDirection(cells: AmountCells, token: Token): Direction | null {
+  if (token === cells.amount) {
+    return null;
+  }
+  return token === cells.credit ? 'credit' : 'debit';
+}
+
+/** An unlabelled amount in the balance column is a balance, and one in the debit column is owed. */
+function readColumnFigure({ line, kind, cells, label }: TableLine): Figure | [] {
+  const balance = getAmount(cells.balance);
+  if (balance && kind !== 'amount') {
+    const isBalanceLabel =
+      label?.kind === 'opening' || label?.kind === 'closing' || label?.kind === 'forward';
+    return createFigure(
+      isBalanceLabel ? label : { kind: 'balance', isOverdrawn: false },
+      balance,
+      line,
+    );
+  }
+  const debit = getAmount(cells.debit);
+  return label && debit && !cells.credit && !balance
+    ? createFigure({ kind: label.kind, isOverdrawn: true }, debit, line)
+    : [];
+}
+
+function isUnreadable({ kind, date, textTokens }: TableLine, { columns }: Table): boolean {
+  const isBrokenAmount = (token: Token): boolean =>
+    token.startsCell &&
+    DIGIT_PATTERN.test(token.text) &&
+    isAmountRole(findLargestOverlap(columns, token)?.role ?? null);
+  return kind === 'text' && date !== null && textTokens.some(isBrokenAmount);
+}
+
+/** `previousDate` is the `lastDate` of the table that this one continues. */
+export function readTable(table: Table, previousDate: PrintedDate | null): TableContent {
+  const tableLines = readTableLines(table);
+  const currency = findCurrency(joinTexts(table.columns.filter(({ role }) => isAmountRole(role))));
+  const entries = assessRows(groupRowLines(tableLines), tableLines, previousDate).flatMap((row) => {
+    const { cells } = row.main;
+    const token = [cells.debit, cells.credit, cells.amount, cells.fee].find(isNonZero);
+    const amount = getAmount(token);
+    return token && amount
+      ? { row, token, amount, text: readRowText(row.lines, token, table) }
+      : [];
+  });
+  const certainEntries = entries.filter(({ row }) => row.confidence === 'certain');
+  const hasIndicatorColumn =
+    certainEntries.filter(({ text }) => text.indicator).length >=
+    certainEntries.length * MIN_INDICATOR_RATIO;
+
+  const rows = entries.map(({ row, token, amount, text }): CandidateRow => {
+    const { cells, line } = row.main;
+    const marker = hasIndicatorColumn || text.isIndicatorBesideAmount ? text.indicator : null;
+    return {
+      table,
+      lineIndex: line.index,
+      lines: row.lines.map((tableLine) => tableLine.line),
+      printedDate: row.date,
+      description: text.description,
+      amount: marker && !amount.marker ? { ...amount, marker } : amount,
+      columnDirection: getColumnDirection(cells, token),
+      fee: token !== cells.fee && isNonZero(cells.fee) ? getAmount(cells.fee) : null,
+      balance: getAmount(
+        cells.balance ?? row.lines.find((other) => other.cells.balance)?.cells.balance,
+      ),
+      currency,
+      confidence: row.confidence,
+      isPending: text.isPending,
+    };
+  });
+  return {
+    rows,
+    figures: tableLines.flatMap(readColumnFigure),
+    unreadableLines: tableLines.filter((line) => isUnreadable(line, table)).map(({ line }) => line),
+    lastDate: tableLines.findLast(({ date }) => date)?.date ?? previousDate,
+  };
+}
