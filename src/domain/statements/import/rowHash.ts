@@ -3,29 +3,12 @@ import type { StatementRow } from '@/types/parsedStatement';
 import type { DecimalString } from '@/types/primitives';
 import type { HashedRow } from '@/types/statementImport';
 import { toEpochDay } from '@/utils/dates';
+import { digestText } from '@/utils/digestText';
 import { memoizeByValue } from '@/utils/memoize';
 
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
-const SPACE_CODE = 0x20;
-const NO_BREAK_SPACE_CODE = 0xa0;
 const RADIX = 36;
 
 const FORMAT_PREFIXES: Record<StatementFormat, string> = { csv: 'c', pdf: 'p' };
-
-/** Returns the 32-bit FNV-1a digest of `description`, ignoring letter case and whitespace. */
-function digestDescription(description: string): string {
-  const { imul } = Math;
-  const text = description.toLowerCase();
-  let digest = FNV_OFFSET_BASIS;
-  for (let index = 0; index < text.length; index += 1) {
-    const code = text.charCodeAt(index);
-    if (code > SPACE_CODE && code !== NO_BREAK_SPACE_CODE) {
-      digest = imul(digest ^ code, FNV_PRIME);
-    }
-  }
-  return (digest >>> 0).toString(RADIX);
-}
 
 /**
  * Returns a function that hashes the rows of one statement, in order. A hash, such as
@@ -33,7 +16,7 @@ function digestDescription(description: string): string {
  * the row's occurrence index among identical rows. Hashes are stored, so a change needs a migration.
  */
 export function createRowHasher(format: StatementFormat): (row: StatementRow) => HashedRow {
-  const getDigest = memoizeByValue(digestDescription);
+  const getDigest = memoizeByValue(digestText);
   const getPrefix = memoizeByValue(
     (date: string) => FORMAT_PREFIXES[format] + toEpochDay(date).toString(RADIX),
   );

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { Banner, Button, Screen, showSuccessToast, Text } from '@/components/ui';
+import type { RowCounts } from '@/domain/statements/import/summarizePlans';
+import { useConfirmImport } from '@/hooks/useImportReview';
+import type { ImportReview } from '@/services/import/importReview';
+import { formatCount } from '@/utils/text';
+import { FooterActions } from '../FooterActions';
+import { getDiscardLabel, ImportHeader, type QueuedFileProps } from '../ImportHeader';
+import { useRevision } from '../useRevision';
+import { FirstRows } from './FirstRows';
+import { ReviewSummary } from './ReviewSummary';
+
+interface ReviewScreenProps extends QueuedFileProps {
+  review: ImportReview;
+  onConfirmed: () => void;
+}
+
+export function ReviewScreen({
+  review,
+  position,
+  onDiscard,
+  onConfirmed,
+}: ReviewScreenProps): ReactNode {
+  const revision = useRevision(review);
+  const confirmation = useConfirmImport();
+  const isAlreadyImported = review.plans.every((plan) => plan.isAlreadyImported);
+  const hasNewRows = review.plans.some(({ newTransactions }) => newTransactions.length > 0);
+  const isLastFile = position.fileNumber === position.fileCount;
+
+  function finishImport({ newRowCount }: RowCounts): void {
+    showSuccessToast(
+      newRowCount > 0 ? `${formatCount(newRowCount, 'transaction')} imported` : 'Statement saved',
+    );
+    onConfirmed();
+  }
+
+  const footer = isAlreadyImported ? (
+    <Button label={isLastFile ? 'Done' : 'Next file'} onPress={onDiscard} />
+  ) : (
+    <>
+      {confirmation.isError && (
+        <Text role="alert" variant="caption" color="error" align="center">
+          Nothing was saved. Tap Confirm to try again.
+        </Text>
+      )}
+      <FooterActions
+        secondary={{ label: getDiscardLabel(position), onPress: onDiscard }}
+        primary={{
+          label: 'Confirm',
+          isLoading: revision.isPending || confirmation.isPending || confirmation.isSuccess,
+          onPress: () => confirmation.submit(review, finishImport),
+        }}
+      />
+    </>
+  );
+  return (
+    <Screen header={<ImportHeader title="Review" position={position} />} footer={footer}>
+      {position.fileCount > 1 && (
+        <Banner tone="neutral" icon="document-text" title={review.draft.fileName} />
+      )}
+      {!hasNewRows && (
+        <Banner
+          tone="primary"
+          title="Nothing new in this file"
+          message={
+            isAlreadyImported
+              ? 'You have already imported this statement.'
+              : 'You already have every row. Confirm to record the statement and its dates.'
+          }
+        />
+      )}
+      <ReviewSummary review={review} onRevise={revision.submit} />
+      <FirstRows review={review} />
+    </Screen>
+  );
+}
