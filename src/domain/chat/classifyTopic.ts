@@ -1,3 +1,4 @@
+import { CATEGORY_IDS } from '@/constants/categories';
 import { findRecord } from '@/utils/records';
 import type { FactContext } from './facts/factContext';
 import { getRequestedRange, resolveSelection } from './facts/resolveSelection';
@@ -27,6 +28,7 @@ interface Signals {
   hasSavingsAccount: boolean;
   hasAlternatives: boolean;
   namesSubscription: boolean;
+  namesBillsCategory: boolean;
 }
 
 function readSignals(context: FactContext): Signals {
@@ -54,6 +56,9 @@ function readSignals(context: FactContext): Signals {
       (id) => findRecord(snapshot.accounts, id)?.type === 'savings',
     ),
     hasAlternatives: groupSubjects(subjects).some((group) => group.length > 1),
+    namesBillsCategory: subjects.some(
+      (subject) => subject.kind === 'category' && subject.categoryIds.includes(CATEGORY_IDS.bills),
+    ),
     namesSubscription: listNamedSubscriptions(context).length > 0,
   };
 }
@@ -80,7 +85,7 @@ function isSubscriptionPrice({ has, hasPeriod, hasPurpose, namesSubscription }: 
   return (
     !hasPeriod &&
     (has('upcoming', 'cancelled', 'unused') ||
-      !has('past', 'total', 'count', 'average', 'largest', 'smallest', 'compare', 'than'))
+      !has('past', 'rate', 'total', 'count', 'average', 'largest', 'smallest', 'compare', 'than'))
   );
 }
 
@@ -94,13 +99,19 @@ function isSalary({ has, hasPeriod, hasKnownPurpose }: Signals): boolean {
   );
 }
 
-function isComparison({ has, periodCount, hasAlternatives, hasShortPeriod }: Signals): boolean {
+/** `More than I earned` and `more than £500` compare no periods. */
+function hasFixedBaseline({ has, hasAmount }: Signals): boolean {
+  return hasAmount || (has('income', 'salary') && has('spend'));
+}
+
+function isComparison(signals: Signals): boolean {
+  const { has, periodCount, hasAlternatives, hasShortPeriod } = signals;
   if (periodCount > 1 || hasAlternatives) {
     return has('compare', 'than', 'change', 'most', 'choice');
   }
-  const comparesFlows = has('income', 'salary') && has('spend');
+
   return (
-    !comparesFlows &&
+    !hasFixedBaseline(signals) &&
     !has('trend', 'average') &&
     (has('compare', 'than') || (has('change') && hasShortPeriod))
   );
@@ -133,7 +144,7 @@ function isTotal({ has, hasPeriod, hasPurpose, hasKnownPurpose, hasAccount }: Si
 
 /** The first rule that applies wins, so a specific topic precedes a general one. */
 const TOPIC_RULES = {
-  roast: ({ has }) => has('roast'),
+  roast: ({ has }) => has('roast') && !has('afford'),
   advice: ({ has }) => has('advice') && !(has('spend') && has('past')),
   affordability: isAffordability,
   emergencyFund: ({ has }) => has('emergencyFund'),
@@ -142,9 +153,10 @@ const TOPIC_RULES = {
   subscriptionPrice: isSubscriptionPrice,
   upcomingCharges: ({ has }) => has('upcoming'),
   safeToSpend: ({ has, hasPastPeriod }) =>
-    !hasPastPeriod &&
-    (has('safeToSpend') ||
-      (has('hypothetical') && has('spend') && !has('past', 'leaks', 'change', 'breakdown'))),
+    (has('safeToSpend') && !hasPastPeriod) ||
+    (has('hypothetical') &&
+      has('spend') &&
+      !has('past', 'leaks', 'change', 'breakdown', 'request')),
   unusedSubscriptions: ({ has }) => has('unused'),
   leaks: ({ has, hasKnownPurpose }) => has('leaks') && !hasKnownPurpose,
   cancelledSubscriptions: ({ has }) => has('cancelled'),
@@ -154,6 +166,8 @@ const TOPIC_RULES = {
     !has('howMuch') &&
     periodCount < 2,
   subscriptions: ({ has, hasPeriod }) => has('subscriptions') && !hasPeriod,
+  bills: ({ has, hasPeriod, namesBillsCategory, hasPurpose }) =>
+    has('bills') && !hasPeriod && !has('past') && (namesBillsCategory || !hasPurpose),
   salary: isSalary,
   transfers: ({ has, hasPurpose, hasSavingsAccount, hasPeriod }) =>
     !hasPurpose &&
@@ -171,8 +185,8 @@ const TOPIC_RULES = {
   ranking: isRanking,
   largestPayment: ({ has }) => has('largest', 'smallest'),
   refunds: ({ has }) => has('refund') && !has('spend'),
-  trend: ({ has }) =>
-    has('trend') || (has('change', 'than') && !(has('income', 'salary') && has('spend'))),
+  trend: (signals) =>
+    signals.has('trend') || (signals.has('change', 'than') && !hasFixedBaseline(signals)),
   average: isAverage,
   latestPayment: ({ has }) => has('latest', 'when'),
   periodSum: ({ periodCount }) => periodCount > 1,

@@ -46,7 +46,8 @@ function resolveMeasure(context: FactContext, subjects: readonly Subject[]): Mea
   const isSpend = hasConcept(query, 'spend', 'refund');
   if (
     subjects.length === 0 &&
-    (hasConcept(query, 'savings', 'safeToSpend') || (isIncome && isSpend))
+    (hasConcept(query, 'savings', 'safeToSpend') ||
+      (isIncome && isSpend && hasConcept(query, 'than', 'compare', 'conjunction', 'minus')))
   ) {
     return 'savings';
   }

@@ -13,9 +13,6 @@ export const MEASURE_WORDING: Record<Measure, { verb: string; noun: string }> = 
 };
 
 function getPreposition({ kind }: Subject, measure: Measure): string {
-  if (kind === 'size') {
-    return 'in';
-  }
   if (measure === 'income') {
     return kind === 'merchant' || kind === 'text' ? 'from' : 'in';
   }
@@ -45,10 +42,10 @@ export function getSelectionLabel({ subjects, measure }: Selection): string {
   return upperFirst(subjects.map(({ name }) => name).join(', ') || MEASURE_WORDING[measure].noun);
 }
 
-/** Returns `£404.37 on “Groceries”` or `£1,978.32 spent`. */
-export function formatAmountTitle(amountText: string, selection: Selection): string {
+/** Returns `£404.37 on “Groceries”` or `£1,978.32 spent a month`. */
+export function formatAmountTitle(amountText: string, selection: Selection, unitText = ''): string {
   const verb = selection.subjects.length > 0 ? '' : ` ${MEASURE_WORDING[selection.measure].verb}`;
-  return amountText + verb + describeSubjects(selection);
+  return amountText + verb + (unitText && ` ${unitText}`) + describeSubjects(selection);
 }
 
 /** Returns `You spent £404.37 on “Groceries” in October 2026`, with no full stop. */

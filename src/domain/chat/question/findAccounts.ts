@@ -18,7 +18,7 @@ function listNamePhrases(name: string, merchantIndex: MerchantIndex): string[] {
   const shortNames = isDistinctive(firstStem) ? [firstStem] : [];
   return [
     ...[fullName, ...shortNames].flatMap((phrase) => [`${phrase} account`, `${phrase} card`]),
-    ...(stems.some(isDistinctive) ? [fullName] : []),
+    ...(stems.length > 1 || isDistinctive(firstStem) ? [fullName] : []),
     ...shortNames.filter((stem) => !merchantIndex.byPrefix.has(stem)),
     ...listNicknames(stems),
   ];

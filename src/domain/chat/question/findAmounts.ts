@@ -18,7 +18,7 @@ export function findSizeLimits(
     if (!limit) {
       return [];
     }
-    const name = `payments ${relation} ${formatMoney(limit, homeCurrency)}`;
+    const name = `items ${relation} ${formatMoney(limit, homeCurrency)}`;
     return {
       start,
       length: length + 1,

@@ -1,9 +1,10 @@
 import once from 'lodash/once';
+import grammar from '@/data/chat/grammar.json';
 import subjectWords from '@/data/chat/subjects.json';
 import { formatList } from '@/utils/text';
 import { listStems, scanTokens, type Token } from '../text/tokenize';
 import { getVocabularyStems } from '../text/vocabulary';
-import { splitWords } from '../text/words';
+import { includesStem, splitWords } from '../text/words';
 import { isOptionalNameWord, type IndexedMerchant, type MerchantIndex } from './merchantIndex';
 import type { SubjectMatch } from './query';
 
@@ -11,7 +12,7 @@ const MAX_NAME_WORD_COUNT = 6;
 const MAX_LISTED_NAME_COUNT = 2;
 
 /** A shorter word inside a name, or at the start of a longer word, matches by coincidence. */
-const MIN_PARTIAL_MATCH_LENGTH = 5;
+const MIN_PARTIAL_MATCH_LENGTH = 4;
 
 const MERCHANT_PREPOSITIONS = ['at', 'with'];
 
@@ -64,10 +65,12 @@ function matchSpan(
   ) {
     return [];
   }
-  // `Next` and `Three` are merchants only after a preposition, and `Best Buy` only in full.
+  // `Next` is a merchant only after a preposition.
+  // `Whole Foods` begins a name, but `transport for` does not.
   if (span.every(isCommonWord)) {
     const canBeName = span.length > 1 || MERCHANT_PREPOSITIONS.includes(previousStem);
-    return canBeName ? lookUpMerchants(index, stems, true) : [];
+    const requiresWholeName = span.length === 1 || includesStem(grammar.fillerWords, stems.at(-1));
+    return canBeName ? lookUpMerchants(index, stems, requiresWholeName) : [];
   }
   const merchants = lookUpMerchants(index, stems, false);
   if (merchants.length > 0 || span.length > 1 || firstStem.length < MIN_PARTIAL_MATCH_LENGTH) {

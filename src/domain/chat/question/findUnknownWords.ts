@@ -13,8 +13,11 @@ interface UnknownWords extends SubjectMatch {
 /** After these, even a common word is what the money went on: `on work`. */
 const STRONG_PREPOSITIONS = ['on', 'at'];
 
-/** After these, an unknown word is a subject beside a known one: `Tesco or Lidl`. */
-const SECOND_SUBJECT_LEADERS = ['at', 'on', 'from', 'and', 'or', 'vs', 'versus', 'than'];
+/** Next to these, an unknown word is a subject beside a known one: `Tesco or Lidl`. */
+const LIST_WORDS = ['and', 'or', 'vs', 'versus', 'than'];
+
+/** Matches the ending of an adverb or a past tense: `roughly`, `frittered`. */
+const VERB_OR_ADVERB_PATTERN = /(ly|ed)$/;
 
 const getFillerStems = once(
   () =>
@@ -77,9 +80,11 @@ export function findUnknownWords(
       length += 1;
     }
     const isVerbOrAdverb =
-      includesStem(grammar.verbLeaders, tokens[start - 1]?.stem) || token.stem.endsWith('ly');
+      includesStem(grammar.verbLeaders, tokens[start - 1]?.stem) ||
+      VERB_OR_ADVERB_PATTERN.test(token.stem);
     const isSubject = hasKnownSubject
-      ? includesStem(SECOND_SUBJECT_LEADERS, leadingStem)
+      ? includesStem([...STRONG_PREPOSITIONS, 'from', ...LIST_WORDS], leadingStem) ||
+        includesStem(LIST_WORDS, tokens[start + length]?.stem)
       : includesStem(grammar.subjectPrepositions, leadingStem) || !isVerbOrAdverb;
     const name = tokens
       .slice(start, start + length)

@@ -21,6 +21,9 @@ import { resolveFollowUp } from './resolveFollowUp';
 
 export const MAX_QUESTION_LENGTH = 300;
 
+/** Their phrases can contain a subject, as `tax return` and `my bills` do, which masks them. */
+const SUBJECT_BEARING_CONCEPTS: Concept[] = ['advice', 'bills'];
+
 const getConceptIndex = once(() => indexPhraseLists(conceptPhrases));
 
 function findConcepts(tokens: readonly Token[]): PhraseMatch<Concept>[] {
@@ -94,10 +97,9 @@ function parseStandaloneQuestion(question: string, inputs: ChatInputs): Query {
   );
 
   const concepts = new Set(conceptMatches.flatMap(({ values }) => values));
-  // An advice phrase can contain a subject, as `tax return` and `get a mortgage` do.
-  if (findConcept(unmaskedConcepts, 'advice')) {
-    concepts.add('advice');
-  }
+  SUBJECT_BEARING_CONCEPTS.filter((concept) => findConcept(unmaskedConcepts, concept)).forEach(
+    (concept) => concepts.add(concept),
+  );
   const exclusionStart = findConcept(conceptMatches, 'exclusion')?.start ?? Infinity;
   const baselineStart = findConcept(conceptMatches, 'than')?.start ?? Infinity;
   const isList = findConcept(conceptMatches, 'conjunction', 'compare', 'than') !== undefined;

@@ -39,11 +39,16 @@ const NEUTRAL_CONCEPTS: Concept[] = [
   'exclusion',
   'hypothetical',
   'greeting',
+  'idiom',
+  'request',
   'payCycle',
   'allTime',
 ];
 
 const PERIOD_CONCEPTS: Concept[] = ['previousPeriod', 'payCycle', 'allTime'];
+
+/** A longer question with no known topic is a sentence in unknown words, not a follow-up. */
+const MAX_FRAGMENT_WORD_COUNT = 5;
 
 function isFragment({ concepts }: Query): boolean {
   return [...concepts].every((concept) => NEUTRAL_CONCEPTS.includes(concept));
@@ -51,14 +56,18 @@ function isFragment({ concepts }: Query): boolean {
 
 function isFollowUp(question: string, query: Query): boolean {
   const openers = indexPhraseLists({ opener: grammar.followUpOpeners });
-  if (matchPhraseAt(openers, splitWords(question), 0)) {
+  const stems = splitWords(question);
+  if (matchPhraseAt(openers, stems, 0)) {
     return true;
   }
   const hasDetail =
     query.periods.length > 0 || query.amount !== null || hasConcept(query, ...PERIOD_CONCEPTS);
   return (
     hasConcept(query, 'reference') ||
-    (query.subjects.length === 0 && hasDetail && isFragment(query))
+    (query.subjects.length === 0 &&
+      hasDetail &&
+      isFragment(query) &&
+      stems.length <= MAX_FRAGMENT_WORD_COUNT)
   );
 }
 

@@ -26,11 +26,15 @@ const VERDICT_INSTRUCTIONS = {
   down: 'The figure went down.',
 };
 
+function formatFactLine(sentence: string): string {
+  return `- ${sentence}`;
+}
+
 /** Returns the leading `sentences` that fit the target length. No sentence is cut. */
 export function selectPromptFacts(sentences: readonly string[]): string[] {
   let length = 0;
   return sentences.filter((sentence) => {
-    length += sentence.length;
+    length += formatFactLine(sentence).length + 1;
     return length <= TARGET_FACTS_LENGTH;
   });
 }
@@ -45,7 +49,7 @@ export function buildPrompt(
     verdict ? VERDICT_INSTRUCTIONS[verdict] : 'Do not answer with yes or no.',
     '',
     'Facts, most relevant first:',
-    ...selectPromptFacts(sentences).map((sentence) => `- ${sentence}`),
+    ...selectPromptFacts(sentences).map(formatFactLine),
     '',
     `Question: ${quoteText(question, MAX_QUESTION_LENGTH)}`,
     'Answer:',

@@ -5,6 +5,15 @@ import { createPhraseIndex, findPhrases } from '../text/phraseIndex';
 import type { ParsedNumber } from '../text/readNumber';
 import { listStems, tokenize, type Token } from '../text/tokenize';
 import { findMonthNumber, getVocabularyStems } from '../text/vocabulary';
+import { includesStem } from '../text/words';
+
+export interface ComparedTexts {
+  reply: string;
+  factText: string;
+  question: string;
+  /** The words of the names in the facts. */
+  nameStems: ReadonlySet<string>;
+}
 
 /** Something that a text says about a number, such as the month `10` or the measure `spend`. */
 export interface Attribute {
@@ -25,7 +34,7 @@ export interface Claim {
 const SENTENCE_BOUNDARY_PATTERN = /[.!?]+(?: |$)/;
 
 /** Matches the boundary between two clauses: `, ` or ` and `. */
-export const CLAUSE_BOUNDARY_PATTERN = /[,;:] |[()—]| (?:and|but|while|against|versus|compared) /;
+const CLAUSE_BOUNDARY_PATTERN = /[,;:] |[()—]| (?:and|but|while|against|versus|compared) /;
 
 /** Matches a word that begins with a capital letter: `Tesco`. */
 const CAPITALIZED_PATTERN = /^[A-Z]/;
@@ -50,25 +59,40 @@ export function splitSentences(text: string): string[] {
   return text.split(SENTENCE_BOUNDARY_PATTERN).filter((sentence) => sentence.trim() !== '');
 }
 
-/** A name is a capitalised word, or one of `nameStems`, that is not part of the vocabulary. */
-export function isName({ text, stem, number }: Token, nameStems: ReadonlySet<string>): boolean {
-  return (
-    !number &&
-    !getVocabularyStems().has(stem) &&
-    (CAPITALIZED_PATTERN.test(text) || nameStems.has(stem))
+export function splitClauses(sentence: string): string[] {
+  return sentence.split(CLAUSE_BOUNDARY_PATTERN);
+}
+
+export function includesAttribute(
+  attributes: readonly Attribute[],
+  { dimension, value }: Attribute,
+): boolean {
+  return attributes.some(
+    (attribute) => attribute.dimension === dimension && attribute.value === value,
   );
+}
+
+function isUncommonWord({ stem, number }: Token): boolean {
+  return !number && !getVocabularyStems().has(stem);
+}
+
+export function isCapitalizedName(token: Token): boolean {
+  return isUncommonWord(token) && CAPITALIZED_PATTERN.test(token.text);
 }
 
 export function readAttributes(
   tokens: readonly Token[],
   nameStems: ReadonlySet<string>,
 ): Attribute[] {
-  const wordAttributes = tokens.flatMap((token) => {
+  const wordAttributes = tokens.flatMap((token, index) => {
     const month = token.text === 'may' ? undefined : findMonthNumber(token.stem);
     if (month) {
       return { dimension: 'month', value: String(month) };
     }
-    return isName(token, nameStems) ? { dimension: 'subject', value: token.stem } : [];
+    const isInNamePosition =
+      nameStems.has(token.stem) || includesStem(['on', 'at'], tokens[index - 1]?.stem);
+    const isName = isCapitalizedName(token) || (isUncommonWord(token) && isInNamePosition);
+    return isName ? { dimension: 'subject', value: token.stem } : [];
   });
   const phraseMatches = findPhrases(getAttributeIndex(), listStems(tokens));
   return [...wordAttributes, ...phraseMatches.flatMap(({ values }) => values)];
@@ -111,9 +135,7 @@ function isDatePart(tokens: readonly Token[], token: Token): boolean {
 /** Lists every number in `text`, in digits or in words, with what the text says about it. */
 export function readClaims(text: string, nameStems: ReadonlySet<string>): Claim[] {
   return splitSentences(text).flatMap((sentence) => {
-    const clauses = groupClauses(
-      sentence.split(CLAUSE_BOUNDARY_PATTERN).map((clause) => tokenize(clause)),
-    );
+    const clauses = groupClauses(splitClauses(sentence).map((clause) => tokenize(clause)));
     const sentenceAttributes = clauses.flatMap((clause) => readAttributes(clause, nameStems));
     return clauses.flatMap((clause) => {
       const attributes = readAttributes(clause, nameStems);

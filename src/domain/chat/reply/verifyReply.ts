@@ -4,25 +4,18 @@ import { createPhraseIndex, findPhrases } from '../text/phraseIndex';
 import { QUOTED_NAME_PATTERN, removeQuotes } from '../text/quoting';
 import { listStems, tokenize } from '../text/tokenize';
 import { splitWords } from '../text/words';
-import {
-  CLAUSE_BOUNDARY_PATTERN,
-  isName,
-  readAttributes,
-  readClaims,
-  splitSentences,
-  type Attribute,
-  type Claim,
-} from './readClaims';
-import { readOpener, readStances } from './readStances';
+import { findNumberDefect } from './findNumberDefect';
+import { isContradiction } from './isContradiction';
+import { isCapitalizedName, splitSentences } from './readClaims';
 
-export interface ReplyEvidence {
+interface ReplyEvidence {
   question: string;
   /** The fact sentences of the prompt, with their names in quotes. */
   facts: readonly string[];
   verdict?: Verdict;
 }
 
-export type ReplyDefect =
+type ReplyDefect =
   | 'empty'
   | 'refusal'
   | 'inappropriate'
@@ -54,99 +47,13 @@ function maskNames(text: string, names: readonly string[]): string {
   }, removeQuotes(text));
 }
 
-function isSameNumber(claim: Claim, fact: Claim): boolean {
-  const { value, kind, currency } = claim.number;
-  return (
-    value.equals(fact.number.value) &&
-    kind === fact.number.kind &&
-    claim.isNegative === fact.isNegative &&
-    (!currency || currency.symbol === fact.number.currency?.symbol)
-  );
-}
-
-function includesAttribute(
-  attributes: readonly Attribute[],
-  { dimension, value }: Attribute,
-): boolean {
-  return attributes.some(
-    (attribute) => attribute.dimension === dimension && attribute.value === value,
-  );
-}
-
-/** In each dimension the fact's own clause decides, then its sentence, then `sharedAttributes`. */
-function isAttributedAlike(
-  claim: Claim,
-  fact: Claim,
-  sharedAttributes: readonly Attribute[],
-): boolean {
-  return claim.attributes.every((attribute) => {
-    const decidingAttributes = [fact.attributes, fact.sentenceAttributes, sharedAttributes].find(
-      (attributes) => attributes.some(({ dimension }) => dimension === attribute.dimension),
-    );
-    return includesAttribute(decidingAttributes ?? [], attribute);
-  });
-}
-
-function findNumberDefect(
-  reply: string,
-  factText: string,
-  question: string,
-  nameStems: ReadonlySet<string>,
-): ReplyDefect | null {
-  // A price in the question is evidence only where a fact repeats it: `Did I spend £500?` is not.
-  const questionClaims = readClaims(question, nameStems).filter(
-    ({ number }) => number.kind !== 'money',
-  );
-  const facts = [...readClaims(factText, nameStems), ...questionClaims];
-  const sharedAttributes = [
-    { dimension: 'measure', value: 'spend' },
-    ...readAttributes(tokenize(question), nameStems).filter(
-      ({ dimension }) => dimension === 'relativePeriod',
-    ),
-  ];
-  for (const claim of readClaims(reply, nameStems)) {
-    const sources = facts.filter((fact) => isSameNumber(claim, fact));
-    if (sources.length === 0) {
-      return 'invented-number';
-    }
-    if (!sources.some((fact) => isAttributedAlike(claim, fact, sharedAttributes))) {
-      return 'misattributed-number';
-    }
-  }
-  return addsPhrase(replyChecks.quantities, reply, factText) ? 'invented-number' : null;
-}
-
 /** Whether `reply` capitalises, inside a sentence, a word that `knownText` lacks. */
 function addsName(reply: string, knownText: string): boolean {
   const knownStems = new Set(splitWords(knownText));
   return splitSentences(reply).some((sentence) =>
     tokenize(sentence)
       .slice(1)
-      .some((token) => isName(token, new Set()) && !knownStems.has(token.stem)),
-  );
-}
-
-/** Lists what follows `than`, which is the baseline in `more in August than in July`. */
-function readBaselines(text: string, nameStems: ReadonlySet<string>): Attribute[] {
-  return splitSentences(text)
-    .flatMap((sentence) => sentence.split(CLAUSE_BOUNDARY_PATTERN))
-    .flatMap((clause) => readAttributes(tokenize(clause.split(' than ')[1] ?? ''), nameStems))
-    .filter(({ dimension }) => dimension !== 'relativePeriod');
-}
-
-function isContradiction(
-  reply: string,
-  factText: string,
-  verdict: Verdict | undefined,
-  nameStems: ReadonlySet<string>,
-): boolean {
-  const allowedStances = verdict ? [verdict] : readStances(factText);
-  const opener = readOpener(reply);
-  const factBaselines = readBaselines(factText, nameStems);
-  return (
-    (opener !== undefined && opener !== verdict) ||
-    readStances(reply).some((stance) => !allowedStances.includes(stance)) ||
-    readBaselines(reply, nameStems).some((baseline) => !includesAttribute(factBaselines, baseline))
+      .some((token) => isCapitalizedName(token) && !knownStems.has(token.stem)),
   );
 }
 
@@ -163,7 +70,8 @@ export function findReplyDefect(
   const nameStems = new Set(names.flatMap(splitWords));
   const factText = maskNames(quotedFactText, names);
   const replyText = maskNames(reply, names);
-  const { refusals, instructionEchoes, advice, insults } = replyChecks;
+  const texts = { reply: replyText, factText, question, nameStems };
+  const { refusals, instructionEchoes, advice, insults, quantities } = replyChecks;
 
   if (splitWords(replyText).length === 0) {
     return 'empty';
@@ -174,11 +82,14 @@ export function findReplyDefect(
   if (addsPhrase([...instructionEchoes, ...advice, ...insults], replyText, factText)) {
     return 'inappropriate';
   }
-  if (isContradiction(replyText, factText, verdict, nameStems)) {
+  if (isContradiction(texts, verdict)) {
     return 'contradiction';
   }
+  if (addsPhrase(quantities, replyText, factText)) {
+    return 'invented-number';
+  }
   return (
-    findNumberDefect(replyText, factText, question, nameStems) ??
+    findNumberDefect(texts) ??
     (addsName(replyText, `${factText} ${question}`) ? 'invented-name' : null)
   );
 }

@@ -16,6 +16,7 @@ import {
 } from '../facts/monthlySeries';
 import { selectAll } from '../facts/selection';
 import { findFrequency } from '../question/frequency';
+import { quoteText } from '../text/quoting';
 import { formatFundMonths } from './emergencyFund';
 import {
   buildSafeToSpendAnswer,
@@ -93,11 +94,12 @@ function buildOneOffAnswer(
   const remainder = safeToSpend.amount.minus(cost);
   const [costText, remainderText] = [formatAmount(cost), formatAmount(remainder.abs())];
   const detail = describeCycleEnd(context, safeToSpend);
-  const itemName = query.subjects.find(({ kind }) => kind === 'text')?.name ?? 'this purchase';
+  const itemName = query.subjects.find(({ kind }) => kind === 'text')?.name;
+  const openingText = `After ${costText} for ${itemName ? `the ${quoteText(itemName)}` : 'this'}`;
   const evidence = {
     figures: [
       ...listSafeToSpendFigures(context, safeToSpend),
-      { label: upperFirst(itemName), value: formatAmount(cost.negated()) },
+      { label: upperFirst(itemName ?? 'This purchase'), value: formatAmount(cost.negated()) },
       {
         label: remainder.lessThan(0) ? 'Short by' : 'Left after',
         value: remainderText,
@@ -112,7 +114,7 @@ function buildOneOffAnswer(
       headline: { title: `Yes, with ${remainderText} to spare`, detail, tone: 'success' },
       sentences: [
         describeSafeAmount(context, safeToSpend),
-        `After ${costText} for this, you would have ${remainderText} to spare.`,
+        `${openingText}, you would have ${remainderText} to spare.`,
       ],
       verdict: 'yes',
     };
@@ -121,7 +123,7 @@ function buildOneOffAnswer(
     ...evidence,
     headline: { title: `Not right now: ${remainderText} short`, detail, tone: 'error' },
     sentences: [
-      `After ${costText} for this, you would be ${remainderText} short ${detail}.`,
+      `${openingText}, you would be ${remainderText} short.`,
       describeSafeAmount(context, safeToSpend),
     ],
     verdict: 'no',

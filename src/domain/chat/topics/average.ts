@@ -78,7 +78,7 @@ function buildMonthlyAverage(context: FactContext, selection: Selection): Comput
       : `, and ${longAverageText} over ${longSeries.length} months`;
   return {
     headline: {
-      title: `${formatAmountTitle(averageText, selection)} a month`,
+      title: formatAmountTitle(averageText, selection, 'a month'),
       detail: `on average ${phrase}${longTermText}`,
       tone: 'primary',
     },
@@ -103,7 +103,7 @@ function buildQuotientAnswer(
   const { phrase } = context.describeRange(selection.range);
   return {
     headline: {
-      title: `${formatAmountTitle(averageText, selection)} ${unitText}`,
+      title: formatAmountTitle(averageText, selection, unitText),
       detail: `on average ${phrase}`,
       tone: 'primary',
     },

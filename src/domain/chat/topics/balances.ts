@@ -66,8 +66,8 @@ export function buildBalanceAnswer(context: FactContext): ComputedAnswer {
   if (!largest) {
     const notice = buildNotice(
       'No balance recorded',
-      'for that',
-      'Your statements show no balance for it. Add one in Net Worth and I can use it.',
+      'in your statements or Net Worth',
+      'Not every statement shows a balance. Add it in Net Worth and I can use it.',
     );
     return missingCurrencies.length > 0
       ? buildMissingRateAnswer(missingCurrencies)

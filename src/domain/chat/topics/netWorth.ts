@@ -43,7 +43,7 @@ export function buildNetWorthAnswer(context: FactContext): ComputedAnswer {
   if (!latest) {
     const notice = buildNotice(
       'No net worth recorded',
-      `by ${formatDay(changeRange.end)}`,
+      changeRange.end < today ? `by ${formatDay(changeRange.end)}` : 'so far',
       'Add your accounts, property, pensions and debts in Net Worth, and I can track the total.',
     );
     return missingCurrencies.length > 0

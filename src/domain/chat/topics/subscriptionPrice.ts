@@ -75,7 +75,8 @@ export function buildSubscriptionPriceAnswer(context: FactContext): ComputedAnsw
   }
   const increaseText = describeIncrease(context, first);
   const yearlyCost = sumAmounts(plans.map((plan) => calculateHomeYearlyCost(snapshot, plan)));
-  const yearlyText = !yearlyCost.isZero() && `${formatAmount(yearlyCost)} a year`;
+  const yearlyText =
+    isActive(first) && !yearlyCost.isZero() && `${formatAmount(yearlyCost)} a year`;
   const merchantText = formatList(uniq(plans.map(({ merchant }) => merchant)));
   const details =
     plans.length > 1

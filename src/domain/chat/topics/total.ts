@@ -91,7 +91,8 @@ export function buildTotalAnswer(context: FactContext, selection: Selection): Co
   const refundRows =
     selection.measure === 'spend' ? rows.filter((row) => !isNegativeAmount(row.amount)) : [];
   const refundText = formatAmount(calculateTotals(snapshot, refundRows).spend.negated());
-  const countText = formatCount(rows.length - refundRows.length, 'payment');
+  const paymentCount = rows.length - refundRows.length;
+  const countText = formatCount(paymentCount, 'payment');
   const shareText = describeShare(context, selection, amount);
   const parts = listParts(context, selection);
   const [largestPart] = parts;
@@ -111,6 +112,8 @@ export function buildTotalAnswer(context: FactContext, selection: Selection): Co
       largestPart &&
         `The largest part was ${quoteText(largestPart.label)} at ${formatAmount(largestPart.amount)}.`,
       ...describeRunnersUp(context, parts),
+      paymentCount > 1 &&
+        `The average payment was ${formatAmount(amount.dividedBy(paymentCount))}.`,
     ]),
     chart:
       months.length >= MIN_CHARTED_MONTH_COUNT
