@@ -62,6 +62,8 @@ export type WordingRole =
   | 'cardRepayment'
   /** A repayment when it is an inflow on a card: `payment`. */
   | 'payment'
+  /** Starts a note on the amount, which cancels every later phrase: `exchange rate`. */
+  | 'footnote'
   /** Cancels the shorter phrases inside it: `interest free`. */
   | 'neutral';
 

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import { CATEGORY_IDS } from '@/constants/categories';
 import type { WordingRole } from '@/types/categorization';
-import { isFieldStart, isReference } from './fields';
+import { isFieldStart, isNumeric, isReference } from './fields';
 import { findKnownMerchant } from './findKnownMerchant';
 import { findNameEnd } from './findNameEnd';
 import { findNameStart } from './findNameStart';
@@ -9,12 +9,9 @@ import { formatName } from './formatName';
 import type { KnownMerchant } from './merchantEntries';
 import { getKeyLength } from './phraseIndex';
 import { findWordingFrom, scanDescription, type ScannedDescription } from './scanDescription';
-import type { WordRange } from './words';
+import type { Word, WordRange } from './words';
 
 const UNKNOWN_MERCHANT = 'Unknown';
-
-/** Matches a name that is empty or has only digits: `00000`. */
-const NUMBER_PATTERN = /^\d*$/;
 
 /** What a description says, whatever the amount's sign and the account. */
 export interface DescriptionAnalysis {
@@ -55,15 +52,15 @@ function findMerchantCategory(
 }
 
 /** Without a counterparty, the name is the processor, or else the first field of boilerplate. */
-function findFallbackName({ words, merchants }: ScannedDescription): WordRange {
-  const start =
-    merchants[0]?.start ??
-    Math.max(
-      words.findIndex((word) => !isReference(word)),
-      0,
-    );
+function findFallbackName(scan: ScannedDescription): WordRange {
+  const { words, merchants } = scan;
+  const isDateOrReference = (word: Word, index: number): boolean =>
+    isReference(word) || findWordingFrom(scan, index, ['month']) !== undefined;
+  const firstTextIndex = words.findIndex((word, index) => !isDateOrReference(word, index));
+  const start = merchants.find(({ value }) => value.isLocal)?.start ?? Math.max(firstTextIndex, 0);
   const end = words.findIndex(
-    (word, index) => index > start && (isReference(word) || isFieldStart(words, index)),
+    (word, index) =>
+      index > start && (isDateOrReference(word, index) || isFieldStart(words, index)),
   );
   return { start, end: end === -1 ? words.length : end };
 }
@@ -76,7 +73,7 @@ export function analyzeDescription(description: string, regionCode: string): Des
   const knownMerchant = findKnownMerchant(scan, name);
   const merchant = knownMerchant?.name ?? formatName(scan, name);
   return {
-    merchant: NUMBER_PATTERN.test(merchant) ? UNKNOWN_MERCHANT : merchant,
+    merchant: merchant === '' || isNumeric(merchant) ? UNKNOWN_MERCHANT : merchant,
     hasCounterparty: start !== null,
     merchantCategoryId: knownMerchant && findMerchantCategory(scan, name, knownMerchant),
     keywordCategoryId: findKeywordCategory(scan, name, false),
@@ -90,12 +87,14 @@ export function mergeAnalyses(
   payee: DescriptionAnalysis,
   description: DescriptionAnalysis,
 ): DescriptionAnalysis {
+  const { merchantCategoryId, keywordCategoryId } =
+    (payee.merchantCategoryId ?? payee.keywordCategoryId) ? payee : description;
   return {
     merchant:
       description.hasCounterparty && !payee.hasCounterparty ? description.merchant : payee.merchant,
     hasCounterparty: payee.hasCounterparty || description.hasCounterparty,
-    merchantCategoryId: payee.merchantCategoryId ?? description.merchantCategoryId,
-    keywordCategoryId: payee.keywordCategoryId ?? description.keywordCategoryId,
+    merchantCategoryId,
+    keywordCategoryId,
     weakKeywordCategoryId: payee.weakKeywordCategoryId ?? description.weakKeywordCategoryId,
     roles: payee.roles.concat(description.roles),
   };

@@ -6,6 +6,9 @@ const FIELD_SEPARATOR_PATTERN = /[*/\\,;:|#@()[\]<>=_"\t\n•·]|\s\s|\s[-–—
 /** Matches a digit: `7`. */
 const DIGIT_PATTERN = /\d/;
 
+/** Matches text that has only digits: `0421`. */
+const NUMERIC_PATTERN = /^\d+$/;
+
 /** A description with this many hyphens between words uses them as field separators. */
 const MIN_SEPARATING_HYPHEN_COUNT = 3;
 
@@ -15,6 +18,10 @@ export function isFieldStart(words: readonly Word[], index: number): boolean {
     return words.filter((word) => word.separator === '-').length >= MIN_SEPARATING_HYPHEN_COUNT;
   }
   return separator !== ' ' && FIELD_SEPARATOR_PATTERN.test(separator);
+}
+
+export function isNumeric(text: string): boolean {
+  return NUMERIC_PATTERN.test(text);
 }
 
 /** A word with a digit is a reference, a date, a store number or a card number. */

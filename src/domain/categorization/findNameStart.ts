@@ -14,7 +14,7 @@ const BOILERPLATE_ROLES: readonly WordingRole[] = [
 ];
 
 /** These are boilerplate only after other boilerplate: `PAYMENT TO`, but not `TO GO CAFE`. */
-const CONTINUATION_ROLES: readonly WordingRole[] = [...BOILERPLATE_ROLES, 'preposition'];
+const CONTINUATION_ROLES: readonly WordingRole[] = [...BOILERPLATE_ROLES, 'preposition', 'fee'];
 
 /** Card networks give a payment processor three characters before an asterisk: `TST*`. */
 const MAX_PROCESSOR_CODE_LENGTH = 3;
@@ -56,7 +56,8 @@ function isMonthOfDate(scan: ScannedDescription, index: number): boolean {
       isFieldStart(words, index + 1) ||
       isReference(words[index - 1]) ||
       isReference(words[index + 1]) ||
-      findWordingUntil(scan, index, ['salary']) !== undefined)
+      findWordingFrom(scan, index + 1, ['salary', 'purpose']) !== undefined ||
+      findWordingUntil(scan, index, ['salary', 'purpose']) !== undefined)
   );
 }
 
@@ -93,11 +94,16 @@ function isQualifier(scan: ScannedDescription, index: number): boolean {
   );
 }
 
+/** Only a purpose that is also a keyword is dropped: `RENT`, but not `BILL` in `BILL SMITH`. */
 function isLeadingPurpose(scan: ScannedDescription, index: number): boolean {
+  const nextIndex = index + 1;
+  const longestKeyword = scan.keywords.filter(({ start }) => start === index).pop();
+  if (longestKeyword?.end !== nextIndex || !findWordingFrom(scan, index, ['purpose'])) {
+    return false;
+  }
   return (
-    findWordingFrom(scan, index, ['purpose']) !== undefined &&
-    scan.keywords.filter(({ start }) => start === index).pop()?.end === index + 1 &&
-    findNameEnd(scan, index + 1) - (index + 1) >= MIN_WORD_COUNT_AFTER_PURPOSE
+    findWordingFrom(scan, nextIndex, ['payment']) !== undefined ||
+    findNameEnd(scan, nextIndex) - nextIndex >= MIN_WORD_COUNT_AFTER_PURPOSE
   );
 }
 
@@ -113,7 +119,11 @@ const SKIPPED_WORD_TESTS = [
 function skipBoilerplate(scan: ScannedDescription, index: number): number {
   const roles = index === 0 ? BOILERPLATE_ROLES : CONTINUATION_ROLES;
   const boilerplateEnd = findWordingFrom(scan, index, roles)?.end ?? index;
-  if (scan.merchants.some(({ start, end }) => start === index && end > boilerplateEnd)) {
+  const isMerchantStart = scan.merchants.some(
+    ({ start, end, value }) =>
+      start === index && end > boilerplateEnd && (value.isLocal || value.scope !== 'whole'),
+  );
+  if (isMerchantStart) {
     return index;
   }
   if (boilerplateEnd > index) {

@@ -4,8 +4,9 @@
  */
 
 /**
- * `anywhere`: at any position in the description. `start`: at the start of the merchant's name.
- * `whole`: only as the whole name, because the spelling is an ordinary word.
+ * `anywhere` (`+`, the default for a long spelling): at any position in the description.
+ * `start` (`^`, the default for a short one): at the start of the merchant's name.
+ * `whole` (`=`): only as the whole name, because the spelling is an ordinary word.
  */
 export type MatchScope = 'anywhere' | 'start' | 'whole';
 

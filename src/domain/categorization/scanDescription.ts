@@ -1,4 +1,5 @@
 import type { WordingRole } from '@/types/categorization';
+import { isNumeric } from './fields';
 import type { KnownMerchant } from './merchantEntries';
 import { getMerchantIndex } from './merchantIndex';
 import { findMatches, type PhraseMatch } from './phraseIndex';
@@ -18,7 +19,7 @@ const LONG_NUMBER_PATTERN = /\d{5,}/g;
 const DATE_PATTERN = /\b\d{1,4}(?:-\d\d-\d{2,4}|[./:]\d\d?(?:[./:]\d{2,4})?)\b/g;
 
 /** Matches a name that is joined to its store number: `TESCO3297`. */
-const JOINED_NUMBER_PATTERN = /\b([a-z]{5,}(?=\d{2,}\b)|[a-z]{4}(?=\d{2,4}\b))/gi;
+const JOINED_NUMBER_PATTERN = /\b([a-z]{5,}(?=\d\d(?:\d|\b))|[a-z]{4}(?=\d{2,4}\b))/gi;
 
 /** Matches an upper-case word that is joined to a capitalised one: `ACME` in `ACMEDebit`. */
 const JOINED_WORD_PATTERN = /\b([A-Z]{3,})(?=[A-Z][a-z]{3})/g;
@@ -64,10 +65,22 @@ function separateWords(description: string): string {
 
 /** Lists the phrases whose words say nothing about the merchant: `INTEREST FREE`, `CHURCH RD`. */
 function listNeutralRanges(wording: ScannedDescription['wording']): WordRange[] {
-  const streets = wording
-    .filter(({ start, value }) => value.includes('street') && start >= MIN_STREET_TYPE_INDEX)
-    .map(({ start, end }) => ({ start: start - 1, end }));
-  return [...wording.filter(({ value }) => value.includes('neutral')), ...streets];
+  const ranges: WordRange[] = [];
+  wording.forEach(({ start, end, value: roles }) => {
+    if (roles.includes('neutral')) {
+      ranges.push({ start, end });
+    } else if (roles.includes('street') && start >= MIN_STREET_TYPE_INDEX) {
+      ranges.push({ start: start - 1, end });
+    } else if (roles.includes('footnote') && start > 0) {
+      ranges.push({ start: end, end: Infinity });
+    }
+  });
+  return ranges;
+}
+
+/** The number `11` has the same key as the merchant `1&1`. */
+function isPlainNumber({ key, start, end }: Phrase): boolean {
+  return end - start === 1 && isNumeric(key);
 }
 
 export function scanDescription(description: string, regionCode: string): ScannedDescription {
@@ -76,7 +89,9 @@ export function scanDescription(description: string, regionCode: string): Scanne
   const phrases = listPhrases(words);
   const wording = findMatches(vocabulary.wording, phrases);
   const neutralRanges = listNeutralRanges(wording);
-  const merchants = findMatches(getMerchantIndex(regionCode), phrases);
+  const merchants = findMatches(getMerchantIndex(regionCode), phrases).filter(
+    (match) => !isPlainNumber(match),
+  );
   return {
     regionCode,
     words,

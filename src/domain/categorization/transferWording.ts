@@ -5,7 +5,12 @@ import { addEntry, createPhraseIndex, findMatches } from './phraseIndex';
 import { maskNumbers } from './scanDescription';
 import { listPhrases, splitWords } from './words';
 
-const TRANSFER_ROLES: readonly WordingRole[] = ['transfer', 'ownTransfer', 'cardRepayment'];
+const TRANSFER_ROLES: readonly WordingRole[] = [
+  'transfer',
+  'ownTransfer',
+  'sourceAccount',
+  'cardRepayment',
+];
 
 const getTransferIndex = once(() => {
   const index = createPhraseIndex<WordingRole>();
