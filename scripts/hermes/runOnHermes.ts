@@ -45,14 +45,28 @@ export function bundleForHermes(entryPath: string): string {
   return bundlePath;
 }
 
-/** Runs a bundle with `input` as `globalThis.hermesInput`, and returns what it printed. */
-export function runOnHermes(bundlePath: string, input: unknown = null): string {
+/** Compiles to optimised bytecode, as a release build does, with `input` as `hermesInput`. */
+export function compileForHermes(bundlePath: string, input: unknown = null): string {
   const scriptPath = `${bundlePath}.run.js`;
+  const bytecodePath = `${bundlePath}.hbc`;
   const sources = [
     `globalThis.hermesInput = ${JSON.stringify(input)};`,
     readFileSync(path.join(__dirname, 'prelude.js'), 'utf8'),
     readFileSync(bundlePath, 'utf8'),
   ];
   writeFileSync(scriptPath, sources.join('\n'));
-  return runHermes(['-lazy', scriptPath]);
+  runHermes(['-O', '-emit-binary', '-out', bytecodePath, scriptPath]);
+  return bytecodePath;
+}
+
+/** Returns the JSON on the program's last line. The VM exits with 0 even after a stalled promise. */
+export function runOnHermes(bytecodePath: string): unknown {
+  const output = runHermes([bytecodePath]).trim();
+  try {
+    return JSON.parse(output.slice(output.lastIndexOf('\n') + 1));
+  } catch (error) {
+    throw new Error(`The Hermes program did not end with a JSON line. Output:\n${output}`, {
+      cause: error,
+    });
+  }
 }

@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { filterTransactions } from '@/domain/transactions/filterTransactions';
 import { createPartitionSearch } from '@/domain/transactions/searchTransactions';
 import { addManualTransaction, type ManualTransactionInput } from '@/services/manualTransactions';
+import { buildSearchIndex } from '@/services/searchIndex';
 import {
   deleteTransaction,
   editTransaction,
@@ -26,6 +27,13 @@ export function useFilteredTransactions(filter: TransactionFilter, query = ''): 
     const search = createPartitionSearch(deferredQuery, decimalSeparator);
     return filterTransactions({ accounts, categories, transactionsByMonth }, filter, search);
   }, [accounts, categories, transactionsByMonth, filter, deferredQuery, decimalSeparator]);
+}
+
+export function useSearchIndex(): void {
+  const partitions = useTable('transactionsByMonth');
+  useEffect(() => {
+    void buildSearchIndex(partitions);
+  }, [partitions]);
 }
 
 export function useEditTransaction(): ServiceMutation<TransactionEdit> {

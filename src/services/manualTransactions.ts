@@ -1,5 +1,5 @@
 import { createCategorizer } from '@/domain/categorization/createCategorizer';
-import { recomputePatterns } from '@/domain/patterns/recomputePatterns';
+import { recomputeRowPatterns } from '@/domain/patterns/recomputePatterns';
 import { applyRules } from '@/domain/rules/applyRules';
 import { addTransactions } from '@/domain/transactions/partitions';
 import type { Account } from '@/types/accounts';
@@ -63,8 +63,7 @@ export function addManualTransaction(
     };
     const accounts = accountId ? snapshot.accounts : [...snapshot.accounts, account];
     const transactionsByMonth = addTransactions(snapshot.transactionsByMonth, [transaction]);
-    return recomputePatterns(
-      applyRules({ ...snapshot, accounts, transactionsByMonth }, regionCode),
-    );
+    const categorized = applyRules({ ...snapshot, accounts, transactionsByMonth }, regionCode);
+    return recomputeRowPatterns(categorized, [transaction]);
   });
 }

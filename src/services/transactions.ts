@@ -1,4 +1,4 @@
-import { recomputePatterns } from '@/domain/patterns/recomputePatterns';
+import { recomputeRowPatterns } from '@/domain/patterns/recomputePatterns';
 import { applyRules } from '@/domain/rules/applyRules';
 import {
   applyTransactionChanges,
@@ -38,12 +38,16 @@ export function deleteTransaction(
   { store }: StoreContext,
   transaction: Transaction,
 ): Promise<void> {
-  return store.commit((snapshot) => recomputePatterns(removeTransaction(snapshot, transaction)));
+  return store.commit((snapshot) =>
+    recomputeRowPatterns(removeTransaction(snapshot, transaction), [transaction]),
+  );
 }
 
 export function restoreTransaction(
   { store }: StoreContext,
   transaction: Transaction,
 ): Promise<void> {
-  return store.commit((snapshot) => recomputePatterns(reinsertTransaction(snapshot, transaction)));
+  return store.commit((snapshot) =>
+    recomputeRowPatterns(reinsertTransaction(snapshot, transaction), [transaction]),
+  );
 }

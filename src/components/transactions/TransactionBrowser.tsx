@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, SearchField } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useFilteredTransactions } from '@/hooks/useTransactions';
+import { useFilteredTransactions, useSearchIndex } from '@/hooks/useTransactions';
 import type { TransactionFilter } from '@/types/transactions';
 import { FilterBar } from './FilterBar';
 import { FilterTotals } from './FilterTotals';
@@ -15,6 +15,8 @@ export function TransactionBrowser(): ReactNode {
   const [isNeedsCategorySelected, setIsNeedsCategorySelected] = useState(false);
   const transactions = useFilteredTransactions(filter, query);
   const criteriaKey = [query.trim(), ...Object.values(filter)].join('');
+
+  useSearchIndex();
 
   function clearCriteria(): void {
     setQuery('');
