@@ -19,6 +19,8 @@ export interface DescriptionAnalysis {
   merchant: string;
   /** False when `merchant` is only boilerplate or a payment processor. */
   hasCounterparty: boolean;
+  /** True for a known merchant whose name is not also an ordinary word. */
+  isDistinctiveMerchant: boolean;
   merchantCategoryId: string | undefined;
   keywordCategoryId: string | undefined;
   weakKeywordCategoryId: string | undefined;
@@ -75,6 +77,7 @@ export function analyzeDescription(description: string, regionCode: string): Des
   return {
     merchant: merchant === '' || isNumeric(merchant) ? UNKNOWN_MERCHANT : merchant,
     hasCounterparty: start !== null,
+    isDistinctiveMerchant: knownMerchant !== undefined && knownMerchant.scope !== 'whole',
     merchantCategoryId: knownMerchant && findMerchantCategory(scan, name, knownMerchant),
     keywordCategoryId: findKeywordCategory(scan, name, false),
     weakKeywordCategoryId: findKeywordCategory(scan, name, true),
@@ -87,12 +90,13 @@ export function mergeAnalyses(
   payee: DescriptionAnalysis,
   description: DescriptionAnalysis,
 ): DescriptionAnalysis {
-  const { merchantCategoryId, keywordCategoryId } =
+  const { isDistinctiveMerchant, merchantCategoryId, keywordCategoryId } =
     (payee.merchantCategoryId ?? payee.keywordCategoryId) ? payee : description;
   return {
     merchant:
       description.hasCounterparty && !payee.hasCounterparty ? description.merchant : payee.merchant,
     hasCounterparty: payee.hasCounterparty || description.hasCounterparty,
+    isDistinctiveMerchant,
     merchantCategoryId,
     keywordCategoryId,
     weakKeywordCategoryId: payee.weakKeywordCategoryId ?? description.weakKeywordCategoryId,

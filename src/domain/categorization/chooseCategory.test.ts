@@ -77,15 +77,18 @@ describe('an inflow on a current account', () => {
     });
   });
 
-  it.each(['NORTHWIND LTD', 'ZORBLAX CAFE', 'BGC TESCO STORES', 'TRANSFER FROM A CUSTOMER'])(
-    '"%s" is Other income and needs a category',
-    (description) => {
-      expect(categorizeDescription(description, INFLOW)).toMatchObject({
-        categoryId: 'other-income',
-        categorySource: 'default',
-      });
-    },
-  );
+  it.each([
+    'NORTHWIND LTD',
+    'ORION LTD',
+    'ZORBLAX CAFE',
+    'BGC TESCO STORES',
+    'TRANSFER FROM A CUSTOMER',
+  ])('"%s" is Other income and needs a category', (description) => {
+    expect(categorizeDescription(description, INFLOW)).toMatchObject({
+      categoryId: 'other-income',
+      categorySource: 'default',
+    });
+  });
 });
 
 describe('an inflow on a card', () => {

@@ -95,6 +95,7 @@ function chooseRefundCategory(
     return categoryId;
   }
   const isFromKnownSeller =
+    analysis.isDistinctiveMerchant &&
     categoryId !== undefined &&
     categoryId === analysis.merchantCategoryId &&
     !RARELY_REFUNDED_CATEGORY_IDS.includes(categoryId);

@@ -94,6 +94,14 @@ function isQualifier(scan: ScannedDescription, index: number): boolean {
   );
 }
 
+function isLegalFormOfProcessor(scan: ScannedDescription, index: number): boolean {
+  return (
+    findWordingFrom(scan, index, ['legalForm']) !== undefined &&
+    findWordingUntil(scan, index, ['processor']) !== undefined &&
+    !isFieldStart(scan.words, index)
+  );
+}
+
 /** Only a purpose that is also a keyword is dropped: `RENT`, but not `BILL` in `BILL SMITH`. */
 function isLeadingPurpose(scan: ScannedDescription, index: number): boolean {
   const nextIndex = index + 1;
@@ -112,6 +120,7 @@ const SKIPPED_WORD_TESTS = [
   isCode,
   isMonthOfDate,
   isQualifier,
+  isLegalFormOfProcessor,
   isLeadingPurpose,
 ];
 
