@@ -37,7 +37,7 @@ interface Categorization extends CategoryAssignment {
   ruleId: string | null;
 }
 
-export type Categorizer = (row: CategorizerRow, accountType: AccountType) => Categorization;
+type Categorizer = (row: CategorizerRow, accountType: AccountType) => Categorization;
 
 function createRowAnalyzer(regionCode: string): (row: CategorizerRow) => DescriptionAnalysis {
   const analyzeText = memoizeByValue((text: string) => analyzeDescription(text, regionCode));
