@@ -15,7 +15,7 @@ const MIN_SHARED_NAME_COUNT_IN_REGION = 6;
 const MIN_SIMILARITY_OF_SHORT_HEADER = 0.9;
 
 function identifiesBank(
-  { layout, isExact, sharedCount, similarity }: LayoutMatch,
+  { layout, isExact, hasEveryName, sharedCount, similarity }: LayoutMatch,
   isInRegion: boolean,
 ): boolean {
   if (layout.detection === 'generic' || (layout.detection === 'regional' && !isInRegion)) {
@@ -23,6 +23,7 @@ function identifiesBank(
   }
   return (
     isExact ||
+    (hasEveryName && !layout.detection) ||
     sharedCount >= MIN_SHARED_NAME_COUNT ||
     (isInRegion &&
       sharedCount >= MIN_SHARED_NAME_COUNT_IN_REGION &&

@@ -1,10 +1,8 @@
-import compact from 'lodash/compact';
 import type {
   ParsedAccount,
   ParsedStatement,
   ParseOptions,
   SkippedRow,
-  StatementWarning,
 } from '@/types/parsedStatement';
 import { flipAccountSigns } from '../flipAccountSigns';
 import { StatementImportError, type StatementImportErrorCode } from '../StatementImportError';
@@ -13,6 +11,7 @@ import { buildAccount } from './accounts/buildAccount';
 import { groupByAccount } from './accounts/groupEntries';
 import { findFileAccountType } from './accounts/identifyAccount';
 import { NO_PRINTED_FIGURES, readPrintedFigures } from './accounts/printedFigures';
+import { listWarnings } from './listWarnings';
 import { chooseMapping } from './mapping/chooseMapping';
 import type { CsvTable } from './readCsvTable';
 import { applySigns } from './rows/applySigns';
@@ -38,13 +37,9 @@ export async function parseCsvStatement(
   const dates = await readDateColumn(mappedTable, options);
   const decimals = await chooseDecimalSeparator(mappedTable, options);
   const moneyReader = createMoneyReader(mappedTable, decimals.separator);
-  const { entries, summaryLines, skippedRows, hasInheritedDates } = await readEntries(
-    mappedTable,
-    dates,
-    moneyReader,
-    options.checkpoint,
-  );
+  const tableEntries = await readEntries(mappedTable, dates, moneyReader, options.checkpoint);
 
+  const { entries, summaryLines, skippedRows } = tableEntries;
   const printedFigures = readPrintedFigures(summaryLines, mappedTable, dates, moneyReader);
   const signs = applySigns(entries, mappedTable, printedFigures.opening);
   await yieldThread();
@@ -54,6 +49,7 @@ export async function parseCsvStatement(
     entries,
     accountType === 'credit_card' ? undefined : mappedTable.mapping.accountIndex,
   );
+  const fees = groups.map((group) => applyFees(group, mappedTable, moneyReader));
   const fileFacts = {
     mappedTable,
     accountType,
@@ -64,7 +60,6 @@ export async function parseCsvStatement(
   const accounts: ParsedAccount[] = [];
   for (const group of groups) {
     await yieldThread();
-    applyFees(group, mappedTable, moneyReader);
     const account = await buildAccount(group, fileFacts, yieldThread);
     if (account) {
       accounts.push(options.overrides.flipSigns ? flipAccountSigns(account) : account);
@@ -74,23 +69,11 @@ export async function parseCsvStatement(
     throw new StatementImportError(explainMissingRows(skippedRows));
   }
 
-  const statuses = accounts.map(({ reconciliation }) => reconciliation.status);
-  // Balances confirm the columns and the rows. They hold with every sign inverted too.
-  const needsBalances =
-    mappedTable.isMappingAssumed || moneyReader.hasReversals || hasInheritedDates;
-  const isUnverified =
-    signs.isAssumed || dates.isYearAssumed || (needsBalances && statuses.includes('unavailable'));
-  const warnings = compact<StatementWarning>([
-    statuses.includes('mismatched') && 'balance-mismatch',
-    skippedRows.some(({ reason }) => reason === 'unreadable') && 'unreadable-rows',
-    dates.isAmbiguous && 'ambiguous-date-order',
-    decimals.isAmbiguous && 'ambiguous-decimal-separator',
-    isUnverified && 'unverified',
-  ]);
+  const readings = { mappedTable, dates, decimals, moneyReader, tableEntries, signs, fees };
   return {
     accounts,
     skippedRows,
-    warnings,
+    warnings: listWarnings(accounts, readings),
     dateReading: dates.dateReading,
     columnMapping: mappedTable.mapping,
   };

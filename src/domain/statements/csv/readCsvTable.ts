@@ -53,7 +53,7 @@ export async function readCsvTable(bytes: Uint8Array, checkpoint: Checkpoint): P
     throw new StatementImportError(allRows.length === 0 ? 'empty-file' : 'no-rows');
   }
   assertRowCount(rowCount);
-  const sampleRows = selectSampleRows(parts.rows);
+  const sampleRows = selectSampleRows(parts);
   const columns = await describeColumns(parts.headerRow, sampleRows, () =>
     checkpoint(allRows.length),
   );

@@ -1,5 +1,6 @@
 import type { DeviceLocale } from '@/types/locale';
 import type { DecimalString } from '@/types/primitives';
+import { Decimal } from '@/utils/money';
 import { isCurrencyText } from './currencyText';
 
 export type DecimalSeparator = DeviceLocale['decimalSeparator'];
@@ -28,6 +29,9 @@ const MARKERS = new Map<string, Direction>([
 
 /** Matches an amount with no affix except a leading minus: `-1,234.50`. */
 const BARE_AMOUNT_PATTERN = /^-?\d(?:[\d.,]*\d)?$/;
+
+/** Captures the parts of a spreadsheet's scientific notation: `-4`, `.`, `5` and `E+01`. */
+const EXPONENT_PATTERN = /^(-?\d)(?:([.,])(\d+))?([Ee][+-]0?\d)$/;
 
 /** Captures the prefix, digits and suffix of an amount: `(£`, `1 234.50` and `) DR`. */
 const AFFIXED_AMOUNT_PATTERN = /^(\D*)(\d(?:[\d.,'’\s]*\d)?)(\D*)$/;
@@ -90,6 +94,13 @@ function parseAffixedAmount(text: string): PrintedAmount | null {
   return amount;
 }
 
+function expandExponent(text: string): string {
+  const [, integer, separator = '.', fraction = '0', exponent] = EXPONENT_PATTERN.exec(text) ?? [];
+  return integer
+    ? new Decimal(`${integer}.${fraction}${exponent}`).toFixed().replace('.', separator)
+    : text;
+}
+
 /**
  * Returns null unless the whole of `text` has the form of an amount. The grouping of its digits is
  * checked by `resolveAmount`.
@@ -99,7 +110,7 @@ export function parseAmountText(text: string): PrintedAmount | null {
     return null;
   }
   if (!BARE_AMOUNT_PATTERN.test(text)) {
-    return parseAffixedAmount(text);
+    return parseAffixedAmount(expandExponent(text));
   }
   return text[0] === '-'
     ? { digits: text.slice(1), sign: '-', marker: null, currencyText: null }

@@ -22,8 +22,12 @@ export interface DateOrderDecision {
   dateReading: ParsedStatement['dateReading'];
 }
 
-/** Fewer distinct dates than this are too few for their spacing to be evidence. */
-const MIN_DATES_FOR_SPACING = 3;
+/** The distinct dates whose spacing can confirm the locale's order, and can overrule it. */
+const MIN_DATES_TO_CONFIRM_ORDER = 3;
+const MIN_DATES_TO_OVERRULE_ORDER = 5;
+
+/** A statement can list a payment that is scheduled for the next few days. */
+const MAX_DAYS_AHEAD = 7;
 
 /** How many times longer the path through the dates must be for a reading to be rejected. */
 const MIN_PATH_LENGTH_RATIO = 3;
@@ -51,48 +55,70 @@ export function findOrderByValidity(dates: readonly PrintedDate[]): DateOrder | 
   return chooseOrder(countFits('day-first') - countFits('month-first'));
 }
 
-function listSteps(values: readonly number[]): number[] {
-  return values.slice(1).map((value, index) => Math.abs(value - (values[index] ?? value)));
+function listSteps(epochDays: readonly number[]): number[] {
+  return epochDays
+    .slice(1)
+    .map((epochDay, index) => Math.abs(epochDay - (epochDays[index] ?? epochDay)))
+    .filter((step) => step > 0);
 }
 
 /**
- * Returns the order that keeps consecutive rows much closer in time. Evenly spaced dates are no
- * evidence: `01/02`, `01/03`, `01/04` may be three days or three monthly payments.
+ * Whether consecutive rows are much closer in time as `epochDays` than as `otherEpochDays`. Evenly
+ * spaced dates are no evidence: `01/02`, `01/03`, `01/04` may be three days or three months.
  */
-function findOrderBySpacing(
-  dates: readonly PrintedDate[],
-  referenceDate: IsoDate,
-): DateOrder | null {
-  const listDaySteps = (order: DateOrder): number[] =>
-    listSteps(
-      dates.flatMap((date) => resolveDate(date, order, referenceDate) ?? []).map(toEpochDay),
-    ).filter((step) => step > 0);
-  const dayFirstSteps = listDaySteps('day-first');
-  const monthFirstSteps = listDaySteps('month-first');
-  const isMuchShorter = (steps: number[], otherSteps: number[]): boolean =>
-    steps.length >= MIN_DATES_FOR_SPACING - 1 &&
+function isMuchCloser(
+  epochDays: number[],
+  otherEpochDays: number[],
+  minDateCount: number,
+): boolean {
+  const steps = listSteps(epochDays);
+  return (
+    new Set(epochDays).size >= minDateCount &&
     new Set(steps).size > 1 &&
-    sum(steps) * MIN_PATH_LENGTH_RATIO <= sum(otherSteps);
-  if (isMuchShorter(dayFirstSteps, monthFirstSteps)) {
+    sum(steps) * MIN_PATH_LENGTH_RATIO <= sum(listSteps(otherEpochDays))
+  );
+}
+
+/** Judges by the separator, then by dates in the future, then by the spacing of the dates. */
+function findLikelyOrder(
+  dates: readonly PrintedDate[],
+  { localeOrder, referenceDate }: DateOrderSources,
+): DateOrder | null {
+  // No region writes `12.31.2026`.
+  if (dates.length > 0 && dates.every(({ text }) => text.includes('.'))) {
     return 'day-first';
   }
-  return isMuchShorter(monthFirstSteps, dayFirstSteps) ? 'month-first' : null;
+  const otherOrder = localeOrder === 'day-first' ? 'month-first' : 'day-first';
+  const listEpochDays = (order: DateOrder): number[] =>
+    dates.flatMap((date) => resolveDate(date, order, referenceDate) ?? []).map(toEpochDay);
+  const localeDays = listEpochDays(localeOrder);
+  const otherDays = listEpochDays(otherOrder);
+  const isFuture = (epochDay: number): boolean =>
+    epochDay > toEpochDay(referenceDate) + MAX_DAYS_AHEAD;
+  if (localeDays.some(isFuture) !== otherDays.some(isFuture)) {
+    return otherDays.some(isFuture) ? localeOrder : otherOrder;
+  }
+  if (isMuchCloser(localeDays, otherDays, MIN_DATES_TO_CONFIRM_ORDER)) {
+    return localeOrder;
+  }
+  return isMuchCloser(otherDays, localeDays, MIN_DATES_TO_OVERRULE_ORDER) ? otherOrder : null;
 }
 
 /**
  * Chooses one order for `dates`, which are in file order. The precedence is the user's override,
- * dates that exist in one order only, the bank profile, the spacing of the dates, the locale.
+ * dates that exist in one order only, the bank profile, the likelier reading, the locale.
  */
 export function resolveDateOrder(
   dates: readonly PrintedDate[],
-  { overrideOrder, profileOrder, localeOrder, referenceDate, otherDates = [] }: DateOrderSources,
+  sources: DateOrderSources,
 ): DateOrderDecision {
+  const { overrideOrder, profileOrder, localeOrder, referenceDate, otherDates = [] } = sources;
   const numericDates = dates.filter((date) => date.isOrderDependent);
   const provenOrder = findOrderByValidity(numericDates);
   const knownOrder =
     overrideOrder ?? provenOrder ?? findOrderByValidity(otherDates) ?? profileOrder;
-  const spacingOrder = knownOrder ? null : findOrderBySpacing(numericDates, referenceDate);
-  const order = knownOrder ?? spacingOrder ?? localeOrder;
+  const likelyOrder = knownOrder ? null : findLikelyOrder(numericDates, sources);
+  const order = knownOrder ?? likelyOrder ?? localeOrder;
 
   const sample = numericDates.find((date) => date.day !== date.month && fitsDateOrder(date, order));
   const sampleDate = sample && resolveDate(sample, order, referenceDate);
@@ -101,7 +127,7 @@ export function resolveDateOrder(
   }
   return {
     order,
-    isAmbiguous: !knownOrder && spacingOrder !== localeOrder,
+    isAmbiguous: !knownOrder && likelyOrder !== localeOrder,
     dateReading: { order, sampleText: sample.text, sampleDate },
   };
 }

@@ -68,19 +68,27 @@ export function fitsDateOrder(date: PrintedDate, order: DateOrder): boolean {
     : isPossibleDay(date.month, date.day);
 }
 
+function isFullYear(digits = ''): boolean {
+  return digits.length === 4 && !digits.startsWith('0');
+}
+
+function isYearOrMissing(digits: string | undefined): boolean {
+  return digits === undefined || digits.length === 2 || isFullYear(digits);
+}
+
 function parseNumericDate(text: string): PrintedDate | null {
   const match =
     NUMERIC_DATE_PATTERN.exec(text) ??
     COMPACT_DATE_PATTERN.exec(text) ??
     SPACED_DATE_PATTERN.exec(text);
-  if (!match) {
+  if (!match || match[1]?.startsWith('00')) {
     return null;
   }
   const [first, month, last] = [Number(match[1]), Number(match[2]), match[3]];
-  if (match[1]?.length === 4) {
+  if (isFullYear(match[1])) {
     return { text, year: first, month, day: Number(last), isOrderDependent: false };
   }
-  if (last?.length === 1) {
+  if (!isYearOrMissing(last)) {
     return null;
   }
   return { text, year: last ? Number(last) : null, month, day: first, isOrderDependent: true };
@@ -95,9 +103,8 @@ function parseDateWithWords(text: string): PrintedDate | null {
     return words.length > 0 && numbers.length === 3 ? parseNumericDate(numbers.join('/')) : null;
   }
   const month = getMonthsByName().get(monthName);
-  const [day, year] = numbers[0]?.length === 4 ? [numbers[1], numbers[0]] : numbers;
-  const hasValidYear = year === undefined || year.length === 2 || year.length === 4;
-  if (!month || !day || !hasValidYear || otherWords.length > 0 || numbers.length > 2) {
+  const [day, year] = isFullYear(numbers[0]) ? [numbers[1], numbers[0]] : numbers;
+  if (!month || !day || !isYearOrMissing(year) || otherWords.length > 0 || numbers.length > 2) {
     return null;
   }
   return {

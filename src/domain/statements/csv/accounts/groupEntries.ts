@@ -3,7 +3,7 @@ import { memoizeByValue } from '@/utils/memoize';
 import { findLastFourDigits } from '../../values/accountDetails';
 import type { CsvEntry } from '../rows/readEntries';
 import { getCell } from '../table/cells';
-import { findEntryChain } from './balanceChain';
+import { findEntryChain } from './entryChain';
 
 /** More groups than this mean that the account column holds something else. */
 const MAX_GROUP_COUNT = 60;

@@ -12,7 +12,6 @@ import type { MappedTable } from '../mapping/chooseMapping';
 import type { CsvEntry } from '../rows/readEntries';
 import { hasCardHeader, hasCardRepayment } from '../rows/signConvention';
 import { getCell, joinRows } from '../table/cells';
-import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
 import { hasRole } from '../table/headerRoles';
 
 type AccountIdentity = Pick<ParsedAccount, 'currency' | 'accountType' | 'lastFourDigits'>;
@@ -46,16 +45,12 @@ function findColumnDigits(entries: readonly CsvEntry[], index: number | undefine
   return isConstant ? getLastFourDigits(firstValue) : null;
 }
 
-function findEntryCurrency(
-  entries: readonly CsvEntry[],
-  { mapping }: MappedTable,
-): CurrencyCode | null {
-  const sampleEntries = entries.slice(0, SAMPLE_ROW_COUNT);
-  const texts = sampleEntries.map(
-    ({ currency, row }) =>
-      currency ?? `${getCell(row, mapping.debitIndex)} ${getCell(row, mapping.creditIndex)}`,
+/** Reads the symbols in the debit, credit and balance columns, which no entry records. */
+function findCellCurrency({ table, mapping }: MappedTable): CurrencyCode | null {
+  const values = [mapping.debitIndex, mapping.creditIndex, mapping.balanceIndex].flatMap(
+    (index = -1) => table.columns[index]?.values ?? [],
   );
-  return findCurrency(texts.join('\n'));
+  return findCurrency(values.join(' '));
 }
 
 export function identifyAccount(
@@ -76,7 +71,8 @@ export function identifyAccount(
   return {
     accountType,
     currency:
-      findEntryCurrency(entries, mappedTable) ??
+      entries.find(({ currency }) => currency)?.currency ??
+      findCellCurrency(mappedTable) ??
       findCurrency(sectionHeading) ??
       findCurrency(table.preambleText),
     lastFourDigits:

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import type { ParsedAccount, Reconciliation } from '@/types/parsedStatement';
 import { negateAmount } from '@/utils/money';
 import type { CsvEntry } from '../rows/readEntries';
-import { fromThousandths, toThousandths, type BalanceChain } from './balanceChain';
+import { fromThousandths, toThousandths, type BalanceChain } from '../../balanceChain';
 import { groupByDate } from './groupEntries';
 import type { PrintedFigures } from './printedFigures';
 

@@ -1,9 +1,11 @@
+import omit from 'lodash/omit';
 import orderBy from 'lodash/orderBy';
 import pickBy from 'lodash/pickBy';
 import type { CsvLayout } from '@/types/banks';
 import type { ColumnMapping } from '@/types/columnMapping';
 import type { ParseOptions } from '@/types/parsedStatement';
 import { StatementImportError } from '../../StatementImportError';
+import { findExactIndicator } from '../../values/wording';
 import type { CsvTable } from '../readCsvTable';
 import { inferDateColumn } from './dateColumns';
 import { inferDescriptionColumns } from './descriptionColumns';
@@ -56,11 +58,20 @@ function completeMapping(table: CsvTable, requiredMapping: ColumnMapping): Colum
   };
 }
 
+/** The layout knows the signs, so a type such as `Direct debit refund` must not override them. */
+function completeLayoutMapping(table: CsvTable, layoutMapping: ColumnMapping): ColumnMapping {
+  const mapping = completeMapping(table, layoutMapping);
+  const hasClearIndicator =
+    layoutMapping.indicatorIndex !== undefined ||
+    table.columns[mapping.indicatorIndex ?? -1]?.values.every(findExactIndicator);
+  return hasClearIndicator ? mapping : omit(mapping, 'indicatorIndex');
+}
+
 /** Takes the mapping from the user, else from a layout of the bank that fits, else from inference. */
 export function chooseMapping(table: CsvTable, options: ParseOptions): MappedTable {
   const match = findLayoutMatch(table, options);
   const knownMapping =
-    options.overrides.columnMapping ?? (match && completeMapping(table, match.mapping));
+    options.overrides.columnMapping ?? (match && completeLayoutMapping(table, match.mapping));
   if (knownMapping) {
     return { table, mapping: knownMapping, layout: match?.layout ?? null, isMappingAssumed: false };
   }

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import type { ColumnMapping } from '@/types/columnMapping';
 import { isCurrencyText } from '../../values/currencyText';
-import { findExactIndicator } from '../rows/wording';
+import { findExactIndicator } from '../../values/wording';
 import { countDistinctValues, isMostly, type CsvColumn } from '../table/describeColumns';
 import { hasRole } from '../table/headerRoles';
 import { rankColumns } from './rankColumns';
@@ -21,6 +21,10 @@ function isDescriptive({ values }: CsvColumn): boolean {
 
 function measureDistinctText({ values }: CsvColumn): number {
   return sumBy([...new Set(values)], (value) => value.replace(NON_WORD_PATTERN, '').length);
+}
+
+function holdsOnlyIdentifiers(column: CsvColumn): boolean {
+  return hasRole(column, 'memo') && column.kind === 'text' && measureDistinctText(column) === 0;
 }
 
 /** Lists the columns that hold words, the one with the most distinct text first. */
@@ -56,21 +60,24 @@ export function inferDescriptionColumns(allColumns: readonly CsvColumn[]): Descr
   const columns = allColumns.filter((column) => column.kind === 'empty' || isDescriptive(column));
   const [payee] = rankColumns(columns, 'payee', ['text']);
   const payer = rankColumns(columns, 'payer', ['text']).find((column) => !hasRole(column, 'payee'));
-  const purposeColumns = [
-    ...rankColumns(columns, 'description', ['text']),
-    ...rankColumns(columns, 'memo', ['text']),
-  ].filter((column) => column !== payee && column !== payer);
+  // An empty column keeps its rank, so that a row has the same description in every file.
+  const purposeColumns = (['description', 'memo'] as const)
+    .flatMap((role) =>
+      sortBy(rankColumns(columns, role, ['text', 'empty']), `roleRanks.${role}`, 'index'),
+    )
+    .filter((column) => column !== payee && column !== payer && !holdsOnlyIdentifiers(column));
+  const hasPayeeHeader = columns.some((column) => hasRole(column, 'payee'));
   // Numbered columns, such as `Description 1` and `Description 2`, share a base name.
   const purposeNames = [...new Set(purposeColumns.map(({ baseName }) => baseName))];
   const selectedColumns = [
     payee,
     payer,
     ...purposeNames
-      .slice(0, payee ? 1 : 2)
+      .slice(0, hasPayeeHeader ? 1 : 2)
       .flatMap((name) => columns.filter(({ baseName }) => baseName === name)),
   ];
   const descriptionIndexes = selectedColumns.flatMap((column) => column?.index ?? []);
-  return descriptionIndexes.length > 0
+  return selectedColumns.some((column) => column?.kind === 'text')
     ? { descriptionIndexes, payeeIndex: payee?.index, payerIndex: payer?.index }
     : { descriptionIndexes: inferFromValues(allColumns) };
 }

@@ -15,6 +15,8 @@ export interface LayoutMatch {
   similarity: number;
   /** Whether the names are equal and in the same order, or the layout's constant cell is present. */
   isExact: boolean;
+  /** Whether the file has every column of the layout, and possibly more. */
+  hasEveryName: boolean;
 }
 
 /** Banks add and rename columns over time. Below this, the headers are of different formats. */
@@ -72,7 +74,9 @@ function matchByPosition(table: CsvTable, layout: CsvLayout): LayoutMatch | null
   const isExact =
     constantCell !== undefined &&
     table.sampleRows.every((row) => row[constantCell.index] === constantCell.text);
-  return isMatch ? { layout, mapping, sharedCount: 0, similarity: 1, isExact } : null;
+  return isMatch
+    ? { layout, mapping, sharedCount: 0, similarity: 1, isExact, hasEveryName: false }
+    : null;
 }
 
 function matchByHeader(table: CsvTable, layout: CsvLayout): LayoutMatch | null {
@@ -84,8 +88,11 @@ function matchByHeader(table: CsvTable, layout: CsvLayout): LayoutMatch | null {
     return null;
   }
   const mapping = translateMapping(layout.columns, getLayoutKeys(layout), getTableKeys(table));
+  const hasEveryName = sharedCount === layoutNames.length;
   const isExact = layoutNames.join() === tableNames.join();
-  return fitsValues(table, mapping) ? { layout, mapping, sharedCount, similarity, isExact } : null;
+  return fitsValues(table, mapping)
+    ? { layout, mapping, sharedCount, similarity, isExact, hasEveryName }
+    : null;
 }
 
 /** Returns null when `table` is not in the format that `layout` describes. */

@@ -10,7 +10,7 @@ export type AmountMapping = Pick<
   'amountIndex' | 'debitIndex' | 'creditIndex' | 'balanceIndex'
 >;
 
-export function isNegativeText(text: string): boolean {
+function isNegativeText(text: string): boolean {
   return parseAmountText(text)?.sign === '-';
 }
 

@@ -4,15 +4,12 @@ import type { ColumnMapping } from '@/types/columnMapping';
 import { getLastFourDigits } from '../../values/accountDetails';
 import { parseCurrencyText } from '../../values/currencyText';
 import type { CsvTable } from '../readCsvTable';
-import { findExactIndicator, findIndicator, findStatus } from '../rows/wording';
+import { findExactIndicator, findIndicator, findStatus } from '../../values/wording';
 import { countDistinctValues, isMostly, type CsvColumn } from '../table/describeColumns';
 import { hasRole } from '../table/headerRoles';
 import { rankColumns } from './rankColumns';
 
 const MAX_ACCOUNT_COUNT = 10;
-
-/** With fewer rows, one counterparty can fill a column with one account number. */
-const MIN_ROWS_FOR_CONSTANT_ACCOUNT = 3;
 
 /** Matches a cell that holds one IBAN: `NL00ASNB9999999999`. */
 const IBAN_CELL_PATTERN = /^[A-Z]{2}\d\d[A-Z\d ]{11,38}$/;
@@ -57,17 +54,16 @@ function findCurrencyColumn(
 
 /** `Account number` is the user's own in some formats, and the counterparty's in others. */
 export function findAccountColumn({ columns, sampleRows }: CsvTable): CsvColumn | undefined {
-  const firstPartyIndex =
-    columns.find((column) => hasRole(column, 'payee', 'payer'))?.index ?? Infinity;
+  const partyColumn = columns.find((column) => hasRole(column, 'payee', 'payer'));
   const candidates = [
     ...sortBy(rankColumns(columns, 'account', ['number', 'text']), 'roleRanks.account'),
     ...columns.filter(({ header, sampleValue }) => !header && IBAN_CELL_PATTERN.test(sampleValue)),
   ].filter(({ values }) => values.length === sampleRows.length);
   return candidates.find((column) => {
     const distinctCount = countDistinctValues(column);
-    const precedesCounterparty = column.index < firstPartyIndex;
+    const precedesCounterparty = !partyColumn || column.index < partyColumn.index;
     if (distinctCount === 1) {
-      return precedesCounterparty || sampleRows.length >= MIN_ROWS_FOR_CONSTANT_ACCOUNT;
+      return precedesCounterparty || countDistinctValues(partyColumn) > 1;
     }
     const isOwnAccount = IBAN_CELL_PATTERN.test(column.sampleValue)
       ? column.index === 0

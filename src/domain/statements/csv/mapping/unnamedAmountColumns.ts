@@ -2,10 +2,10 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 import { parseAmountText, resolveAmount } from '../../values/amountText';
-import { findBalanceChain, toThousandths } from '../accounts/balanceChain';
+import { findBalanceChain, toThousandths } from '../../balanceChain';
 import type { CsvTable } from '../readCsvTable';
 import { detectCellSeparator } from '../rows/decimalSeparator';
-import { getWordingSign } from '../rows/wording';
+import { findExactIndicator, getWordingSign } from '../../values/wording';
 import { getCell, joinRows, type CsvRow } from '../table/cells';
 import { countDistinctValues, type CsvColumn } from '../table/describeColumns';
 import { hasRole } from '../table/headerRoles';
@@ -132,6 +132,25 @@ function orientPair(
   };
 }
 
+/** Reads an unsigned column beside an empty one as a pair of which only one side has rows. */
+function pairWithEmptyNeighbor(candidate: Candidate, columns: readonly CsvColumn[]): Candidate {
+  const [column, secondColumn] = candidate.sourceColumns;
+  if (!column || secondColumn) {
+    return candidate;
+  }
+  const neighbor = [columns[column.index + 1], columns[column.index - 1]].find(
+    (other) => other?.kind === 'empty',
+  );
+  const hasOwnDirections =
+    columns.some(({ sampleValue }) => findExactIndicator(sampleValue)) ||
+    columns[column.index]?.values
+      .map(parseAmountText)
+      .some((amount) => amount?.sign ?? amount?.marker);
+  return neighbor && !hasOwnDirections
+    ? createPair(column, { index: neighbor.index, numbers: [], isFormatted: false })
+    : candidate;
+}
+
 /** Finds the amount and balance columns from their values alone. */
 export function inferUnnamedAmountColumns({
   columns,
@@ -160,9 +179,10 @@ export function inferUnnamedAmountColumns({
   const hasAlternative = numberColumns.some(
     (column) => !candidate.sourceColumns.includes(column) && (column.isFormatted || !isFormatted),
   );
+  const pairedCandidate = pairWithEmptyNeighbor(candidate, columns);
   const { mapping, isAssumed } =
-    candidate.sourceColumns.length === 2
-      ? orientPair(candidate, balance, sampleRows)
+    pairedCandidate.sourceColumns.length === 2
+      ? orientPair(pairedCandidate, balance, sampleRows)
       : { mapping: candidate.mapping, isAssumed: false };
   return {
     mapping: { ...mapping, balanceIndex: balance?.index },

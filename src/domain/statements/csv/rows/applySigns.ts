@@ -1,13 +1,13 @@
 import type { DecimalString } from '@/types/primitives';
 import { isNegativeAmount, negateAmount } from '@/utils/money';
 import type { Direction } from '../../values/amountText';
-import { isNewestFirst, toThousandths } from '../accounts/balanceChain';
+import { isNewestFirst, toThousandths } from '../../balanceChain';
 import type { MappedTable } from '../mapping/chooseMapping';
 import { joinRows } from '../table/cells';
 import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
 import type { CsvEntry } from './readEntries';
 import { inferSignConvention, type SignConvention } from './signConvention';
-import { getWordingSign } from './wording';
+import { getWordingSign } from '../../values/wording';
 
 /** The share of rows that must agree for their indicators or balances to decide the signs. */
 const MIN_AGREEMENT_RATIO = 0.9;
@@ -78,6 +78,9 @@ function findUnmarkedDirection(
 
 function chooseConvention(entries: readonly CsvEntry[], mappedTable: MappedTable): SignConvention {
   const { layout, mapping } = mappedTable;
+  if (layout) {
+    return { isInverted: layout.hasPositivePurchases ?? false, isAssumed: false };
+  }
   const markedEntries =
     mapping.indicatorIndex === undefined ? [] : entries.filter(({ direction }) => direction);
   const opposedCount = markedEntries.filter(
@@ -87,9 +90,6 @@ function chooseConvention(entries: readonly CsvEntry[], mappedTable: MappedTable
     markedEntries.some(({ direction }) => direction === 'debit') &&
     Math.max(opposedCount, markedEntries.length - opposedCount) >=
       markedEntries.length * MIN_AGREEMENT_RATIO;
-  if (layout) {
-    return { isInverted: layout.hasPositivePurchases ?? false, isAssumed: false };
-  }
   return isUnanimous
     ? { isInverted: opposedCount * 2 > markedEntries.length, isAssumed: false }
     : inferSignConvention(entries, mappedTable);
@@ -122,7 +122,7 @@ export function applySigns(
   const isUnsigned =
     negativeCount === 0
       ? debitCount + creditCount > 0
-      : Math.min(debitCount, creditCount) >= negativeCount;
+      : Math.min(debitCount, creditCount) > negativeCount;
   if (isUnsigned) {
     const hasGuess = applyDirections(entries, findUnmarkedDirection(entries, indicatorIndex));
     return { isInverted: false, isAssumed: hasGuess || negativeCount > 0 };

@@ -18,7 +18,7 @@ import {
 import { parseCurrencyText } from '../../values/currencyText';
 import type { MappedTable } from '../mapping/chooseMapping';
 import { getCell, type CsvRow } from '../table/cells';
-import { findExactIndicator, findIndicator } from './wording';
+import { findExactIndicator, findIndicator } from '../../values/wording';
 
 export interface RowAmount {
   /** Signed as printed. For debit and credit columns, it is the credit minus the debit. */

@@ -13,7 +13,7 @@ import { hasRole } from '../table/headerRoles';
 import type { MoneyReader, RowAmount } from './createMoneyReader';
 import type { DateColumnReading } from './readDateColumn';
 import { findDatedSummaryLine, findSummaryLine, type SummaryLine } from './summaryLines';
-import { findStatus } from './wording';
+import { findStatus } from '../../values/wording';
 
 type RowClass =
   /** `date` is null when the date cell is empty. */
@@ -59,11 +59,14 @@ export function createRowClassifier(
   }
 
   function classifyUndatedAmount(row: CsvRow, rowAmount: RowAmount): RowClass {
-    if (row.some(isPendingText)) {
-      return { kind: 'pending' };
-    }
-    if (getCell(row, dateIndex) !== '') {
-      return { kind: 'unreadable' };
+    const dateCell = getCell(row, dateIndex);
+    if (dateCell !== '') {
+      // A footer such as `Number of rows,,12` has only a label and a number.
+      const isFooter =
+        !DIGIT_PATTERN.test(dateCell) &&
+        listFilledCells(row).length === 2 &&
+        descriptionIndexes.length > 0;
+      return { kind: isFooter ? 'note' : 'unreadable' };
     }
     return listFilledCells(row).every(isAmountCell)
       ? { kind: 'summary', line: { kind: 'total', row, labelIndex: -1 } }
@@ -72,16 +75,15 @@ export function createRowClassifier(
 
   function classifyWithoutAmount(row: CsvRow, date: IsoDate | null): RowClass {
     const hasAmountText = moneyReader.hasAmountText(row);
-    if (date) {
-      const isNotice =
-        !hasAmountText && (getCell(row, balanceIndex) !== '' || listFilledCells(row).length === 1);
-      if (isNotice) {
-        return { kind: 'note' };
-      }
+    const hasDescription = descriptionIndexes.some((index) => row[index]);
+    if (date && (hasAmountText || hasDescription)) {
       return { kind: isPending(row) ? 'pending' : 'unreadable' };
     }
+    if (date) {
+      return { kind: 'note' };
+    }
     const dateCell = getCell(row, dateIndex);
-    if (dateCell === '' && !hasAmountText && descriptionIndexes.some((index) => row[index])) {
+    if (dateCell === '' && !hasAmountText && hasDescription) {
       return { kind: 'continuation' };
     }
     const resemblesTransaction =
@@ -95,6 +97,9 @@ export function createRowClassifier(
     const dateCell = getCell(row, dateIndex);
     const date = dateCell === '' ? readAnyDate(row) : readDate(dateCell);
     const rowAmount = moneyReader.readAmount(row);
+    if (!date && rowAmount && row.some(isPendingText)) {
+      return { kind: 'pending' };
+    }
     const line =
       date && moneyReader.hasAmountText(row)
         ? findDatedSummaryLine(row, descriptionIndexes)

@@ -5,19 +5,22 @@ import { rankTextColumns } from '../mapping/descriptionColumns';
 import { rankColumns } from '../mapping/rankColumns';
 import { getCell, type CsvRow } from '../table/cells';
 
-export type DescribeRow = (
+type DescribeRow = (
   row: CsvRow,
   isInflow: boolean,
   continuationText?: string,
 ) => Pick<StatementRow, 'description' | 'payee'>;
 
-export const MAX_DESCRIPTION_LENGTH = 500;
+const MAX_DESCRIPTION_LENGTH = 500;
 
-/** Matches whitespace other than a single space: a tab, a line break, padding. */
-const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
+/** Matches a run of whitespace: a tab, a line break, padding. */
+const WHITESPACE_PATTERN = /\s+/g;
 
-function cleanText(text: string): string {
-  return text.slice(0, MAX_DESCRIPTION_LENGTH).replace(IRREGULAR_SPACE_PATTERN, ' ');
+function cleanText(cell: string): string {
+  const text = cell.slice(0, MAX_DESCRIPTION_LENGTH);
+  // On Hermes, three searches take a fraction of the time of one replacement.
+  const isIrregular = text.includes('  ') || text.includes('\n') || text.includes('\t');
+  return isIrregular ? text.replace(WHITESPACE_PATTERN, ' ') : text;
 }
 
 /** Joins two parts, unless one of them repeats the other as whole words. */

@@ -9,7 +9,7 @@ import {
 import type { MappedTable } from '../mapping/chooseMapping';
 import { getCell } from '../table/cells';
 
-interface SeparatorDecision {
+export interface SeparatorDecision {
   separator: DecimalSeparator;
   isAmbiguous: boolean;
 }

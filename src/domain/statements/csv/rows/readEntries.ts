@@ -1,17 +1,17 @@
+import once from 'lodash/once';
 import type { SkippedRow } from '@/types/parsedStatement';
 import type { Checkpoint, DecimalString, IsoDate } from '@/types/primitives';
 import { mapInChunks } from '@/utils/chunks';
-import { findLastFourDigits } from '../../values/accountDetails';
 import type { MappedTable } from '../mapping/chooseMapping';
 import { getCell, joinRows, type CsvRow } from '../table/cells';
 import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
 import { isHeaderRow } from '../table/locateTable';
-import { matchSectionColumns, removeSurplusCells } from './alignRow';
 import type { MoneyReader, RowAmount } from './createMoneyReader';
 import { createRowClassifier } from './createRowClassifier';
 import type { DateColumnReading } from './readDateColumn';
+import { removeSurplusCells } from './removeSurplusCells';
+import { applyStatusHeading, getFirstSection, startSection } from './sections';
 import type { SummaryLine } from './summaryLines';
-import { findStatus } from './wording';
 
 /** A transaction row. Later steps update `amount` in place, which spares a copy of every entry. */
 export interface CsvEntry extends RowAmount {
@@ -20,7 +20,7 @@ export interface CsvEntry extends RowAmount {
   balance: DecimalString | null;
   /** The description's remainder, from the undated rows below. */
   continuationText: string;
-  /** The text above a later header, where it names another account than the preamble does. */
+  /** The `heading` of the row's section. */
   sectionHeading: string;
 }
 
@@ -28,6 +28,8 @@ export interface TableEntries {
   entries: CsvEntry[];
   summaryLines: SummaryLine[];
   skippedRows: SkippedRow[];
+  /** True when an unreadable row moves money, as a notice or a line of details does not. */
+  hasUnreadAmount: boolean;
   hasInheritedDates: boolean;
 }
 
@@ -45,11 +47,6 @@ function printsDateOncePerDay({ table, mapping }: MappedTable, moneyReader: Mone
   );
 }
 
-/** Reads a heading such as `Pending transactions`. Returns null for any other row. */
-function findSectionStatus(row: CsvRow = []): ReturnType<typeof findStatus> {
-  return findStatus(joinRows([row]));
-}
-
 /** Sorts every row of the table into entries, summary lines, skipped rows and ignored notes. */
 export async function readEntries(
   mappedTable: MappedTable,
@@ -60,26 +57,27 @@ export async function readEntries(
   const { table, mapping } = mappedTable;
   const classifyRow = createRowClassifier(mappedTable, dateReading, moneyReader);
   const canInheritDate = printsDateOncePerDay(mappedTable, moneyReader);
-  const preambleDigits = findLastFourDigits(table.preambleText);
-  const result: TableEntries = {
+  const result: Omit<TableEntries, 'hasUnreadAmount'> = {
     entries: [],
     summaryLines: [],
     skippedRows: [],
     hasInheritedDates: false,
   };
-  let sectionStatus = findSectionStatus(table.preambleRows.at(-1));
-  let sectionIndexes: number[] | null = null;
-  let sectionHeading = '';
+  const unreadableRows: CsvRow[] = [];
+  let section = getFirstSection(table);
   let indexAfterLastEntry = 0;
 
   function skipRow(row: CsvRow, reason: SkippedRow['reason']): void {
     result.skippedRows.push({ reason, text: joinRows([row]) });
+    if (reason === 'unreadable') {
+      unreadableRows.push(row);
+    }
   }
 
   function addEntry(row: CsvRow, printedDate: IsoDate | null, rowAmount: RowAmount): void {
     const date = printedDate ?? (canInheritDate ? result.entries.at(-1)?.date : undefined);
-    if (sectionStatus === 'pending' || !date) {
-      skipRow(row, sectionStatus === 'pending' ? 'pending' : 'unreadable');
+    if (section.isPending || !date) {
+      skipRow(row, section.isPending ? 'pending' : 'unreadable');
       return;
     }
     const { amount, direction, currency } = rowAmount;
@@ -92,7 +90,7 @@ export async function readEntries(
       currency,
       balance,
       continuationText: '',
-      sectionHeading,
+      sectionHeading: section.heading,
     });
     result.hasInheritedDates ||= printedDate === null;
   }
@@ -104,26 +102,9 @@ export async function readEntries(
     }
   }
 
-  function startSection(headerRow: CsvRow, rowIndex: number): void {
-    const headingRows = table.rows.slice(
-      Math.max(indexAfterLastEntry, rowIndex - MAX_HEADING_ROW_COUNT),
-      rowIndex,
-    );
-    const heading = joinRows(headingRows);
-    const digits = findLastFourDigits(heading);
-    if (digits) {
-      sectionHeading = digits === preambleDigits ? '' : heading;
-    }
-    const indexes = matchSectionColumns(table.columns, headerRow);
-    sectionIndexes = indexes.every((sectionIndex, index) => sectionIndex === index)
-      ? null
-      : indexes;
-    sectionStatus = findSectionStatus(headingRows.at(-1));
-  }
-
   function readRow(printedRow: CsvRow, rowIndex: number): void {
     const row =
-      sectionIndexes?.map((index) => printedRow[index] ?? '') ??
+      section.columnIndexes?.map((index) => printedRow[index] ?? '') ??
       removeSurplusCells(printedRow, mappedTable);
     const rowClass = row ? classifyRow(row) : null;
     if (row && rowClass?.kind === 'transaction') {
@@ -133,16 +114,27 @@ export async function readEntries(
       continueDescription(row);
       indexAfterLastEntry = rowIndex + 1;
     } else if (isHeaderRow(printedRow)) {
-      startSection(printedRow, rowIndex);
+      const headingRows = table.rows.slice(
+        Math.max(indexAfterLastEntry, rowIndex - MAX_HEADING_ROW_COUNT),
+        rowIndex,
+      );
+      section = startSection(table, section, headingRows, printedRow);
     } else if (rowClass?.kind === 'summary') {
       result.summaryLines.push(rowClass.line);
     } else if (rowClass?.kind === 'note' || rowClass?.kind === 'continuation') {
-      sectionStatus = findSectionStatus(printedRow) ?? sectionStatus;
+      section = applyStatusHeading(section, printedRow);
     } else {
       skipRow(printedRow, rowClass?.kind === 'pending' ? 'pending' : 'unreadable');
     }
   }
 
   await mapInChunks(table.rows, readRow, checkpoint);
-  return result;
+  const getBalances = once(() => new Set([null, ...result.entries.map(({ balance }) => balance)]));
+  const hasUnreadAmount = unreadableRows.some(
+    (row) =>
+      row.length !== table.columns.length ||
+      moneyReader.hasAmountText(row) ||
+      !getBalances().has(moneyReader.readBalance(row)),
+  );
+  return { ...result, hasUnreadAmount };
 }

@@ -2,14 +2,14 @@ import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import { isNegativeAmount } from '@/utils/money';
 import { findAccountType } from '../../values/accountDetails';
-import { findEntryChain } from '../accounts/balanceChain';
+import { findEntryChain } from '../accounts/entryChain';
 import type { MappedTable } from '../mapping/chooseMapping';
 import { joinRows } from '../table/cells';
 import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
 import { hasRole } from '../table/headerRoles';
 import { ZERO_AMOUNT } from './createMoneyReader';
 import type { CsvEntry } from './readEntries';
-import { classifyWording, getWordingSign } from './wording';
+import { classifyWording, getWordingSign } from '../../values/wording';
 
 export interface SignConvention {
   /** True when the file prints money leaving the user as positive. */
@@ -64,7 +64,8 @@ export function inferSignConvention(
     sumBy(listSampleTexts(negatives), getWordingSign);
   const isMostlyPositive = positives.length > negatives.length;
   const isCard = hasCardHeader(mappedTable);
-  if (negatives.length > positives.length && !isCard) {
+  const hasRepayment = hasCardRepayment(negatives);
+  if (negatives.length > positives.length && !hasRepayment) {
     return { isInverted: false, isAssumed: agreement < 0 };
   }
   const amountColumn = table.columns[mapping.amountIndex ?? -1];
@@ -74,7 +75,7 @@ export function inferSignConvention(
     !hasRole(amountColumn, 'credit');
   const chain = findEntryChain(entries.slice(0, SAMPLE_ROW_COUNT));
   const isConfirmedInverted =
-    (agreement < 0 && (isCard || hasCardRepayment(negatives))) ||
+    (agreement < 0 && (isCard || hasRepayment)) ||
     (agreement <= 0 && isMostlyPositive && (isCard || isDebitColumn || chain?.balanceSign === -1));
   if (isConfirmedInverted || agreement > 0) {
     return { isInverted: isConfirmedInverted, isAssumed: false };

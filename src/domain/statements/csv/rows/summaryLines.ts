@@ -6,7 +6,7 @@ import { isCurrencyText } from '../../values/currencyText';
 import { isMonthName } from '../../values/dateText';
 import { splitWords } from '../../values/words';
 import type { CsvRow } from '../table/cells';
-import { createPhraseLookup } from './wording';
+import { createPhraseLookup } from '../../values/wording';
 
 /** `current` is the balance on the day of the export, which can be after the last row. */
 export type SummaryKind = keyof typeof rowWords.summaryLabels;

@@ -1,9 +1,12 @@
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+import takeWhile from 'lodash/takeWhile';
 import type { ColumnPreview } from '@/types/columnMapping';
 import type { Checkpoint } from '@/types/primitives';
 import { isAmountText } from '../../values/amountText';
 import { getCell, hasDateAndAmount, isDateCell, parseDateCell, type CsvRow } from './cells';
 import { hasDateRole, hasRole, parseHeader, type ParsedHeader } from './headerRoles';
+import { isHeaderRow, type TableParts } from './locateTable';
 
 export type ColumnKind = 'date' | 'number' | 'text' | 'empty';
 
@@ -17,10 +20,22 @@ export interface CsvColumn extends ColumnPreview, ParsedHeader {
 export const SAMPLE_ROW_COUNT = 100;
 const MAX_VALUE_LENGTH = 200;
 
+/** Drops the rows in which an unquoted delimiter has pushed text into a number column. */
+function dropShiftedRows(rows: readonly CsvRow[]): CsvRow[] {
+  const typicalRow = sortBy(rows, 'length')[Math.floor((rows.length - 1) / 2)] ?? [];
+  const isMisplacedText = (cell: string, index: number): boolean =>
+    cell !== '' && isAmountText(typicalRow[index] ?? '') && !isAmountText(cell);
+  return rows.filter((row) => row.length <= typicalRow.length || !row.some(isMisplacedText));
+}
+
 /** Returns the first transactions, and a later one for each column that they leave empty. */
-export function selectSampleRows(rows: readonly CsvRow[]): CsvRow[] {
+export function selectSampleRows({ headerRow, rows }: TableParts): CsvRow[] {
   const leadingRows = rows.slice(0, SAMPLE_ROW_COUNT);
-  const sampleRows = leadingRows.filter(hasDateAndAmount);
+  const firstSectionRows = takeWhile(
+    leadingRows,
+    (row) => row.length === headerRow?.length || !isHeaderRow(row),
+  );
+  const sampleRows = dropShiftedRows(firstSectionRows.filter(hasDateAndAmount));
   if (sampleRows.length === 0) {
     return leadingRows;
   }

@@ -43,8 +43,8 @@ const CAMEL_CASE_PATTERN = /([a-z])([A-Z])/g;
 /** Matches each number: the `2` of `Description 2`. */
 const NUMBER_PATTERN = /\d+/g;
 
-/** Matches a run of anything except letters, digits and `|`: the ` (` of `Amount (EUR)`. */
-const PUNCTUATION_PATTERN = /[^|a-z\d\u00c0-\u1fff\u3040-\ud7ff]+/g;
+/** Matches a run of Latin vowels, spaces and punctuation other than `|`: `ue ` in `value date`. */
+const IGNORED_CHARACTERS_PATTERN = /[^|b-df-hj-np-tv-z\d\u00c0-\u1fff\u3040-\ud7ff]+/g;
 
 /** Keyed by names without spaces. A name's rank is its index in the list for its role. */
 const getRanksByName = once(() => {
@@ -107,9 +107,12 @@ export function hasDateRole(header: ParsedHeader): boolean {
   return hasRole(header, ...DATE_ROLES);
 }
 
-/** Splits `joinedHeaders` at each `|`, and drops case, diacritics, spaces and punctuation. */
+/**
+ * Splits `joinedHeaders` at each `|` into comparable keys. Vowels are dropped, so that `Währung`,
+ * `Waehrung` and a copy with a damaged umlaut are equal.
+ */
 export function toHeaderKeys(joinedHeaders: string): string[] {
-  return foldText(joinedHeaders).replace(PUNCTUATION_PATTERN, '').split('|');
+  return foldText(joinedHeaders).replace(IGNORED_CHARACTERS_PATTERN, '').split('|');
 }
 
 /** Equal for two spellings of one header: `Value Date` and `value_date`. */

@@ -10,6 +10,9 @@ export interface TableParts {
 
 export const MAX_PREAMBLE_ROW_COUNT = 100;
 
+/** A preamble states a few balances, each with a date and an amount like a transaction. */
+const MAX_DATED_PREAMBLE_ROW_COUNT = 3;
+
 /** The share of a transaction's cells that a header in an unknown language must label. */
 const MIN_LABELED_CELL_RATIO = 0.75;
 
@@ -30,29 +33,31 @@ export function isHeaderRow(row: CsvRow): boolean {
   );
 }
 
-/** Skips a header that has no transactions of its own, such as that of a summary table. */
+function countTransactions(rows: readonly CsvRow[]): number {
+  return rows.filter(hasDateAndAmount).length;
+}
+
+/** Skips the header of a summary table above the transactions, and that of a footer below them. */
 function findKnownHeaderIndex(rows: readonly CsvRow[]): number {
-  let headerIndex = -1;
-  let transactionCount = 0;
-  for (const [index, row] of rows.entries()) {
-    if (isHeaderRow(row)) {
-      const previousRoles = (rows[headerIndex] ?? []).map(parseHeader);
-      if (
-        transactionCount > 0 &&
-        previousRoles.some((header) => hasRole(header, 'description', 'payee'))
-      ) {
-        break;
-      }
-      headerIndex = index;
-      transactionCount = 0;
-    } else if (headerIndex !== -1 && hasDateAndAmount(row)) {
-      transactionCount += 1;
-      if (transactionCount > 1) {
-        break;
-      }
-    }
+  const headerIndexes = rows.flatMap((row, index) => (isHeaderRow(row) ? index : []));
+  const headerIndex =
+    headerIndexes.find((index, position) => {
+      const hasDescription = rows[index]?.some((cell) =>
+        hasRole(parseHeader(cell), 'description', 'payee'),
+      );
+      const sectionRows = rows.slice(index, headerIndexes[position + 1]);
+      return hasDescription
+        ? sectionRows.some(hasDateAndAmount)
+        : countTransactions(sectionRows) > 1;
+    }) ?? headerIndexes.at(-1);
+  if (headerIndex === undefined) {
+    return -1;
   }
-  return headerIndex;
+  const precedingCount = countTransactions(rows.slice(0, headerIndex));
+  const isFooter =
+    precedingCount > MAX_DATED_PREAMBLE_ROW_COUNT &&
+    countTransactions(rows.slice(headerIndex)) <= 1;
+  return isFooter ? -1 : headerIndex;
 }
 
 /** Finds a row of labels directly above the first transaction about as wide as `typicalRow`. */

@@ -1,6 +1,5 @@
-import type { DecimalString } from '@/types/primitives';
+import type { DecimalString, IsoDate } from '@/types/primitives';
 import { Decimal, toDecimalString } from '@/utils/money';
-import type { CsvEntry } from '../rows/readEntries';
 
 /** One way in which a balance column can relate to the amounts. */
 interface ChainReading {
@@ -38,7 +37,7 @@ export function fromThousandths(thousandths: number): DecimalString {
   return toDecimalString(new Decimal(thousandths).dividedBy(THOUSANDTHS_PER_UNIT));
 }
 
-export function isNewestFirst(entries: readonly CsvEntry[]): boolean {
+export function isNewestFirst(entries: readonly { date: IsoDate }[]): boolean {
   let descentLead = 0;
   entries.forEach(({ date }, index) => {
     const nextDate = entries[index + 1]?.date ?? date;
@@ -49,7 +48,8 @@ export function isNewestFirst(entries: readonly CsvEntry[]): boolean {
   return descentLead > 0;
 }
 
-function traceChain(
+/** Returns null when no row has a balance. */
+export function traceChain(
   amounts: readonly number[],
   balances: readonly (number | null)[],
   reading: ChainReading,
@@ -104,19 +104,4 @@ export function findBalanceChain(
     }
   }
   return bestChain;
-}
-
-/** `fees` holds one fee for each entry, in thousandths, to charge on top of its amount. */
-export function findEntryChain(
-  entries: readonly CsvEntry[],
-  fees: readonly number[] = [],
-): BalanceChain | null {
-  if (entries.every(({ balance }) => balance === null)) {
-    return null;
-  }
-  return findBalanceChain(
-    entries.map(({ amount }, index) => toThousandths(amount) - (fees[index] ?? 0)),
-    entries.map(({ balance }) => (balance === null ? null : toThousandths(balance))),
-    isNewestFirst(entries),
-  );
 }

@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 import rowWords from '@/data/statements/rowWords.json';
-import type { Direction } from '../../values/amountText';
-import { listPhrases, normalizePhrase, splitWords } from '../../values/words';
+import type { Direction } from './amountText';
+import { listPhrases, normalizePhrase, splitWords } from './words';
 
 const MAX_LABEL_LENGTH = 40;
 const MAX_DESCRIPTION_LENGTH = 120;

@@ -1,7 +1,6 @@
 import type { MappedTable } from '../mapping/chooseMapping';
 import { getCell, isAmountCell, isDateCell, type CsvRow } from '../table/cells';
 import type { CsvColumn } from '../table/describeColumns';
-import { hasDateRole, parseHeader, toHeaderKey } from '../table/headerRoles';
 
 function fitsColumnKinds(row: CsvRow, columns: readonly CsvColumn[]): boolean {
   return columns.every(({ index, kind }) => {
@@ -34,27 +33,4 @@ export function removeSurplusCells(
     return null;
   }
   return [...row.slice(0, start), pieces.join(', '), ...row.slice(end)];
-}
-
-/** For each of `columns`, returns its index under a later header in the same file, or -1. */
-export function matchSectionColumns(
-  columns: readonly CsvColumn[],
-  sectionHeader: CsvRow,
-): number[] {
-  const sectionKeys = sectionHeader.map(toHeaderKey);
-  const sectionHeaders = sectionHeader.map(parseHeader);
-  return columns.map((column) => {
-    const key = toHeaderKey(column.header ?? '');
-    if ((sectionKeys[column.index] ?? '') === key) {
-      return column.index;
-    }
-    const roles = Object.keys(column.roleRanks);
-    return sectionKeys.includes(key)
-      ? sectionKeys.indexOf(key)
-      : sectionHeaders.findIndex((header) =>
-          column.kind === 'date'
-            ? hasDateRole(header)
-            : roles.some((role) => role in header.roleRanks),
-        );
-  });
 }

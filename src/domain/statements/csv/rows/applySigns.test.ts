@@ -1,0 +1,107 @@
+import { parseCsv } from '@test/support/parseCsv';
+
+function parseRows(headers, rows, options) {
+  return parseCsv(
+    [`Date,Description,${headers}`, ...rows.map((row, index) => `${16 + index}/03/2026,${row}`)],
+    options,
+  );
+}
+
+it.each([
+  ['an indicator column', 'Amount,Dr/Cr', ['Alder,4.50,DR', 'Birch,9.00,CR']],
+  ['a column of signs', 'Amount,Sign', ['Alder,4.50,-', 'Birch,9.00,+']],
+  ['a transaction type', 'Amount,Type', ['Alder,4.50,ATM withdrawal', 'Birch,9.00,ACH_CREDIT']],
+  ['markers', 'Amount', ['Alder,4.50 DR', 'Birch,9.00 CR']],
+  ['a marker on credits only', 'Amount', ['Alder,4.50', 'Birch,9.00 CR']],
+  ['a plus on credits only', 'Amount', ['Alder,4.50', 'Birch,+9.00']],
+  ['unsigned debits', 'Debit,Credit', ['Alder,4.50,', 'Birch,,9.00']],
+  ['negative debits', 'Debit,Credit', ['Alder,-4.50,', 'Birch,,9.00']],
+  ['negative credits', 'Debit,Credit', ['Alder,4.50,', 'Birch,,-9.00']],
+  ['dashes for no amount', 'Debit,Credit', ['Alder,4.50,-', 'Birch,-,9.00']],
+  ['signs that repeat the indicator', 'Amount,Type', ['Alder,-4.50,Debit', 'Birch,9.00,Credit']],
+  ['signs that oppose the indicator', 'Amount,Type', ['Alder,4.50,Debit', 'Birch,-9.00,Credit']],
+  ['a negative card repayment', 'Amount', ['Alder,4.50', 'PAYMENT - THANK YOU,-9.00']],
+])('reads the direction from %s', async (_, headers, rows) => {
+  expect(await parseRows(headers, rows)).toMatchObject({
+    amounts: ['-4.50', '9.00'],
+    warnings: [],
+  });
+});
+
+it('inverts the positive purchases of a file with a cardholder column', async () => {
+  const statement = await parseRows('Card Member,Amount', [
+    'Alder,A CUSTOMER,4.50',
+    'Birch,A CUSTOMER,9.00',
+  ]);
+
+  expect(statement).toMatchObject({
+    amounts: ['-4.50', '-9.00'],
+    accountType: 'credit_card',
+    warnings: [],
+  });
+});
+
+it('inverts many different positive rows, with a warning', async () => {
+  const statement = await parseRows(
+    'Amount',
+    ['Alder', 'Birch', 'Cedar', 'Dune', 'Elm'].map((name) => `${name},4.50`),
+  );
+
+  expect(statement).toMatchObject({ amounts: Array(5).fill('-4.50'), warnings: ['unverified'] });
+});
+
+it('keeps a savings file of inflows positive', async () => {
+  const statement = await parseRows('Amount', [
+    'Transfer from current,200.00',
+    'Interest earned,1.20',
+  ]);
+
+  expect(statement).toMatchObject({ amounts: ['200.00', '1.20'], warnings: [] });
+});
+
+it('warns when income and spending have the same sign', async () => {
+  const { warnings } = await parseRows('Amount', [
+    'Salary,900.00',
+    'Payroll bonus,50.00',
+    'ATM withdrawal,20.00',
+  ]);
+
+  expect(warnings).toEqual(['unverified']);
+});
+
+it('signs unsigned amounts by the change in the balance', async () => {
+  const statement = await parseRows('Amount,Balance', [
+    'Opening balance,,100.00',
+    'Alder,4.50,95.50',
+    'Birch,9.00,104.50',
+  ]);
+
+  expect(statement).toMatchObject({ amounts: ['-4.50', '9.00'], warnings: [] });
+});
+
+it('reads a negative amount among unsigned debits as a reversal', async () => {
+  const { amounts } = await parseRows('Debit,Credit', [
+    'Alder,4.50,',
+    'Birch,9.00,',
+    'Birch,-9.00,',
+  ]);
+
+  expect(amounts).toEqual(['-4.50', '-9.00', '9.00']);
+});
+
+it('warns when debits raise the balance of an account that is not a card', async () => {
+  const { warnings } = await parseRows('Debit,Credit,Balance', [
+    'Alder,4.50,,104.50',
+    'Birch,9.00,,113.50',
+  ]);
+
+  expect(warnings).toEqual(['unverified']);
+});
+
+it('flips the amounts and the balances on request', async () => {
+  const statement = await parseRows('Amount,Balance', ['Alder,-4.50,95.50', 'Birch,-9.00,86.50'], {
+    overrides: { flipSigns: true },
+  });
+
+  expect(statement).toMatchObject({ amounts: ['4.50', '9.00'], closingBalance: '-86.50' });
+});
