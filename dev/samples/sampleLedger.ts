@@ -78,6 +78,7 @@ function listScheduledRows(age: number): ScheduledRow[] {
     ['card', 19, CANCELLED_SUBSCRIPTION_DESCRIPTION, '-7.99'],
     ['card', 24, 'NETFLIX.COM', age <= 2 ? '-12.99' : '-10.99'],
     ['current', 25, 'NORTHWIND LTD', age <= 4 ? '3150.00' : '3000.00'],
+    ['current', 28, 'THAMES WATER', '-27.50'],
     ['savings', 28, 'Interest applied', `${26 - age}.15`],
   ];
   if (age <= 6) {

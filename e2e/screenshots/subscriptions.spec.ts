@@ -1,6 +1,8 @@
 import { chooseFiles, clickButton, launchApp, skipOnboarding, test } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
+const TOAST_DURATION_MS = 3500;
+
 async function importLines(page, lines) {
   const buffer = Buffer.from(['Date,Description,Amount', ...lines].join('\n'));
   await launchApp(page);
@@ -8,6 +10,7 @@ async function importLines(page, lines) {
   await clickButton(page, 'Import a statement');
   await chooseFiles(page, { name: 'statement.csv', mimeType: 'text/csv', buffer });
   await clickButton(page, 'Confirm');
+  await page.waitForTimeout(TOAST_DURATION_MS);
 }
 
 test('subscriptions', async ({ page }) => {
@@ -42,7 +45,7 @@ test('subscriptions and insights with nothing found', async ({ page }) => {
 });
 
 test('an old subscription with a long name and a large amount', async ({ page }) => {
-  const merchant = 'INTERCONTINENTAL HOROLOGICAL FELLOWSHIP';
+  const merchant = 'NORTHUMBERLANDIAN HOROLOGICAL FELLOWSHIP';
   const amounts = ['-11345678.90', '-11345678.90', '-11345678.90', '-12345678.90'];
   await importLines(
     page,

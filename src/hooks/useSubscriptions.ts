@@ -15,6 +15,7 @@ import {
 } from '@/services/subscriptions';
 import type { Subscription } from '@/types/subscriptions';
 import type { Transaction } from '@/types/transactions';
+import { getRecord } from '@/utils/records';
 import { useServiceMutation, type ServiceMutation } from './useService';
 import { useSnapshot, useTable } from './useStore';
 
@@ -26,6 +27,18 @@ export function useSubscriptionSummary(): SubscriptionSummary {
 /** Matches any of a subscription's charges, because an earlier import changes its own ID. */
 export function useSubscription(id: string): Subscription | undefined {
   return useTable('subscriptions').find(({ transactionIds }) => transactionIds.includes(id));
+}
+
+/** Returns null unless another account has a subscription to the same merchant. */
+export function useDistinguishingAccountName(
+  subscription: Subscription | undefined,
+): string | null {
+  const accounts = useTable('accounts');
+  const isAmbiguous = useTable('subscriptions').some(
+    ({ merchant, accountId }) =>
+      merchant === subscription?.merchant && accountId !== subscription.accountId,
+  );
+  return subscription && isAmbiguous ? getRecord(accounts, subscription.accountId).name : null;
 }
 
 export function useSubscriptionCharges(subscription: Subscription): Transaction[] {

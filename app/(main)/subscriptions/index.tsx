@@ -14,7 +14,7 @@ export default function SubscriptionsScreen(): ReactNode {
       ) : (
         <EmptyState
           icon="repeat"
-          title="No subscriptions found yet"
+          title="No subscriptions yet"
           message="It takes three regular charges to spot one. Import three months of statements, or open a transaction and say that it repeats."
         >
           <ImportButton />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ImportButton } from '@/components/import/ImportButton';
 import { Button, EmptyState } from '@/components/ui';
 import { useDismissedInsights, useInsights } from '@/hooks/useInsights';
 import { usePagedItems } from '@/hooks/usePagedItems';
@@ -15,8 +16,10 @@ export function InsightList(): ReactNode {
         icon="checkmark"
         tone="success"
         title={hasDismissedInsights ? "You're all caught up" : 'Nothing stands out'}
-        message="Each import is checked for double charges, price rises, fees and creeping habits."
-      />
+        message="Each import is checked for double charges, price rises, fees and habits that add up. The more accounts you add, the more shows up."
+      >
+        <ImportButton />
+      </EmptyState>
     );
   }
   return (

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { OptionSheet, showSuccessToast, ValueRow, type Option } from '@/components/ui';
 import { CADENCE_WORDING } from '@/constants/cadenceWording';
-import { isActive } from '@/domain/subscriptions/status';
 import { findTransactionSubscription } from '@/domain/subscriptions/subscriptionCharges';
 import { useTable } from '@/hooks/useStore';
 import { useMarkRecurring } from '@/hooks/useSubscriptions';
@@ -26,12 +25,16 @@ function describeRecurrence(subscription: Subscription | undefined): string {
     : CADENCE_WORDING[subscription.cadence].label;
 }
 
+function hasEditableCadence({ isDetected, status, cancelledOn }: Subscription): boolean {
+  return !isDetected && status !== 'dismissed' && cancelledOn === null;
+}
+
 /** Opens the detected subscription of `transaction`, or lets the user say how often it repeats. */
 export function RecurringRow({ transaction }: { transaction: Transaction }): ReactNode {
   const subscription = findTransactionSubscription(useTable('subscriptions'), transaction);
   const marking = useMarkRecurring();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const isEditable = !subscription || (!subscription.isDetected && isActive(subscription));
+  const isEditable = !subscription || hasEditableCadence(subscription);
 
   function selectCadence(cadence: SubscriptionCadence | null): void {
     if (cadence !== (subscription?.cadence ?? null)) {

@@ -4,7 +4,7 @@ import { Button, Card, IconBadge, ListRow, showSuccessToast, Text } from '@/comp
 import { CADENCE_WORDING } from '@/constants/cadenceWording';
 import { SPACING } from '@/constants/theme';
 import { useSnapshot } from '@/hooks/useStore';
-import { useAnswerSubscriptionUsage } from '@/hooks/useSubscriptions';
+import { useAnswerSubscriptionUsage, useDistinguishingAccountName } from '@/hooks/useSubscriptions';
 import type { Subscription } from '@/types/subscriptions';
 import { getMonthOfDate } from '@/utils/dates';
 import { formatMonth } from '@/utils/formatDate';
@@ -17,7 +17,8 @@ export function UsageQuestion({
 }: {
   subscription: Subscription | undefined;
 }): ReactNode {
-  const { settings, accounts, categories } = useSnapshot();
+  const { settings, categories } = useSnapshot();
+  const accountName = useDistinguishingAccountName(subscription);
   const answer = useAnswerSubscriptionUsage();
   if (!subscription) {
     return null;
@@ -32,7 +33,6 @@ export function UsageQuestion({
   } = subscription;
   const category = getRecord(categories, subscription.categoryId);
   const history = `${CADENCE_WORDING[cadence].label} since ${formatMonth(getMonthOfDate(firstDate))}`;
-  const accountName = getRecord(accounts, subscription.accountId).name;
 
   function submitAnswer(isUsed: boolean): void {
     answer.submit({ subscriptionId, isUsed }, () =>
@@ -47,7 +47,7 @@ export function UsageQuestion({
     <Card style={styles.card}>
       <ListRow
         title={`Still using ${merchant}?`}
-        subtitle={accounts.length > 1 ? `${history}\n${accountName}` : history}
+        subtitle={accountName === null ? history : `${history} on ${accountName}`}
         leading={<IconBadge icon={category.icon} hexColor={category.color} />}
         trailing={<Text variant="amount">{formatMoney(typicalAmount, currency, settings)}</Text>}
       />

@@ -4,12 +4,14 @@ import { convertToHome, getHomeRate } from '@/domain/currency/convertToHome';
 import { isBillCategory, isMerchantCategory } from '@/domain/subscriptions/categoryGroups';
 import { toMagnitude } from '@/domain/subscriptions/charges';
 import { getOriginalMerchant } from '@/domain/subscriptions/getOriginalMerchant';
+import { MONTHS_PER_YEAR } from '@/domain/subscriptions/schedule';
 import { listTransactionsInRange } from '@/domain/transactions/partitions';
 import type { InsightLink } from '@/types/insights';
 import type { CurrencyCode, DateRange, IsoDate, IsoMonth } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
-import { addDaysToDate, addMonthsToDate } from '@/utils/dates';
+import { addDaysToDate, addMonthsToDate, getMonthOfDate } from '@/utils/dates';
+import { formatMonth } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatNearbyDate } from '@/utils/formatNearbyDate';
 import { groupByKey } from '@/utils/groupByKey';
@@ -39,12 +41,12 @@ export interface InsightContext {
   /** `currency` defaults to the home currency. */
   formatAmount: (amount: Amount, currency?: CurrencyCode) => string;
   formatDay: (date: IsoDate) => string;
+  /** Adds the year to a month that is a year old or more. */
+  formatMonthName: (month: IsoMonth) => string;
   getAccountName: (accountId: string) => string;
   /** Identifies a merchant in an insight's ID, before and after a rename. */
   getMerchantKey: (merchant: string) => string;
 }
-
-const RANGE_MONTH_COUNT = 12;
 
 /** Returns the `monthCount` months that end on `end`. */
 export function getTrailingRange(end: IsoDate, monthCount: number): DateRange {
@@ -70,7 +72,8 @@ export function createInsightContext(
   latestDate: IsoDate,
 ): InsightContext {
   const { homeCurrency } = snapshot.settings;
-  const range = getTrailingRange(latestDate, RANGE_MONTH_COUNT);
+  const range = getTrailingRange(latestDate, MONTHS_PER_YEAR);
+  const yearAgoMonth = getMonthOfDate(addMonthsToDate(today, -MONTHS_PER_YEAR));
   const classifyFlow = createFlowClassifier(snapshot);
   const spendRows = listTransactionsInRange(snapshot.transactionsByMonth, range).filter(
     (row) => classifyFlow(row) === 'spend',
@@ -99,6 +102,8 @@ export function createInsightContext(
     formatAmount: (amount, currency = homeCurrency) =>
       formatMoney(amount, currency, { homeCurrency }),
     formatDay: (date) => formatNearbyDate(date, today),
+    formatMonthName: (month) =>
+      formatMonth(month, month > yearAgoMonth ? 'longMonth' : 'longMonthYear'),
     getAccountName: (accountId) => getRecord(snapshot.accounts, accountId).name,
     getMerchantKey: (merchant) => getOriginalMerchant(snapshot.merchantAliases, merchant),
   };

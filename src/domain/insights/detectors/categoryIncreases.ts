@@ -6,7 +6,6 @@ import { calculateMonthlyTotals } from '@/domain/cash-flow/totals';
 import type { Insight } from '@/types/insights';
 import type { IsoMonth } from '@/types/primitives';
 import { getMonthOfDate } from '@/utils/dates';
-import { formatMonth } from '@/utils/formatDate';
 import { formatPercent } from '@/utils/formatMoney';
 import { Decimal, sumAmounts, ZERO } from '@/utils/money';
 import { getRecord } from '@/utils/records';
@@ -85,7 +84,7 @@ function listIncreases(context: InsightContext, month: IsoMonth): CategoryIncrea
 }
 
 function describeIncrease(
-  { snapshot, formatAmount }: InsightContext,
+  { snapshot, formatAmount, formatMonthName }: InsightContext,
   { categoryId, month, spend, averageSpend, rowCount }: CategoryIncrease,
 ): Insight {
   const { name } = getRecord(snapshot.categories, categoryId);
@@ -99,7 +98,7 @@ function describeIncrease(
     merchant: null,
     amountAtStake: increase,
     title: `${name} went up by ${formatAmount(increase)}`,
-    message: `You spent ${formatAmount(spend)} in ${formatMonth(month, 'longMonth')}, ${comparison}.`,
+    message: `You spent ${formatAmount(spend)} in ${formatMonthName(month)}, ${comparison}.`,
     link: {
       type: 'transactions',
       title: name,

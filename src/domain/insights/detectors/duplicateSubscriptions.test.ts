@@ -32,6 +32,10 @@ it('ignores a subscription that moved to another account', () => {
   expect(findDuplicates({ start: '2026-07-03' }, { start: '2026-10-20', count: 3 })).toEqual([]);
 });
 
+it('ignores a plan that missed its latest date', () => {
+  expect(findDuplicates({}, { count: 3 })).toEqual([]);
+});
+
 it('ignores two plans on one account', () => {
   expect(findDuplicates({}, { accountId: 'current', amount: '-2.99' })).toEqual([]);
 });

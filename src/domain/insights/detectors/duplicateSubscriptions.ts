@@ -1,10 +1,15 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { CADENCE_WORDING } from '@/constants/cadenceWording';
-import { addPeriods, SCHEDULE_TOLERANCE_DAYS } from '@/domain/subscriptions/schedule';
+import appStoreNames from '@/data/insights/appStoreNames.json';
+import { getAccountCoverage } from '@/domain/cash-flow/coverage';
+import {
+  addPeriods,
+  isExpectedDateCovered,
+  SCHEDULE_TOLERANCE_DAYS,
+} from '@/domain/subscriptions/schedule';
 import { isActive } from '@/domain/subscriptions/status';
 import { calculateYearlyCost } from '@/domain/subscriptions/summarizeSubscriptions';
-import appStoreNames from '@/data/insights/appStoreNames.json';
 import type { Insight } from '@/types/insights';
 import type { Subscription } from '@/types/subscriptions';
 import { addDaysToDate } from '@/utils/dates';
@@ -85,9 +90,19 @@ function describeDuplicates(
   };
 }
 
+/** One missed date suggests that the user has already cancelled. */
+function isStillCharged({ snapshot, range }: InsightContext, subscription: Subscription): boolean {
+  const coverage = getAccountCoverage(snapshot, subscription.accountId);
+  return (
+    isActive(subscription) &&
+    subscription.lastDate >= range.start &&
+    !isExpectedDateCovered(coverage, subscription.nextExpected)
+  );
+}
+
 export function detectDuplicateSubscriptions(context: InsightContext): Insight[] {
   const subscriptions = context.snapshot.subscriptions.filter(
-    (item) => isActive(item) && !item.isBill && item.lastDate >= context.range.start,
+    (item) => !item.isBill && isStillCharged(context, item),
   );
   return [...groupByKey(subscriptions, ({ merchant }) => merchant)].flatMap(([merchant, items]) => {
     const duplicates = listDuplicates(items);

@@ -81,6 +81,7 @@ export function detectFeesAndInterest(context: InsightContext): Insight[] {
       if (!latest || cost.lessThanOrEqualTo(0)) {
         return [];
       }
+      const yearlyCost = toHomeAmount(estimateYearlyCost(context, rows), account.currency);
       const subject = getSubject(account, charges);
       const months = listMonthsBetween(getMonthOfDate(rows[0].date), getMonthOfDate(latest.date));
       const period =
@@ -94,7 +95,7 @@ export function detectFeesAndInterest(context: InsightContext): Insight[] {
           id: `fees_and_interest:${accountId}:${getMonthOfDate(latest.date)}`,
           kind: 'fees_and_interest',
           merchant: null,
-          amountAtStake: toHomeAmount(cost, account.currency),
+          amountAtStake: yearlyCost,
           title: `${subject} cost you ${formatAmount(cost, account.currency)}`,
           message:
             period +
@@ -103,10 +104,7 @@ export function detectFeesAndInterest(context: InsightContext): Insight[] {
             subject,
             rows.map(({ id }) => id),
           ),
-          leak: {
-            label: subject.toLowerCase(),
-            yearlyCost: toHomeAmount(estimateYearlyCost(context, rows), account.currency),
-          },
+          leak: { label: subject.toLowerCase(), yearlyCost },
         },
       ];
     },

@@ -5,7 +5,6 @@ import type { AccountShare, Insight } from '@/types/insights';
 import type { IsoMonth } from '@/types/primitives';
 import type { Transaction } from '@/types/transactions';
 import { addMonthsToMonth, getMonthOfDate, listMonthsBetween } from '@/utils/dates';
-import { formatMonth } from '@/utils/formatDate';
 import { groupByKey } from '@/utils/groupByKey';
 import { sumAmounts } from '@/utils/money';
 import {
@@ -55,7 +54,7 @@ function describeHabit(
   const [{ merchant, date }] = purchases;
   const shares = listAccountShares(context, purchases);
   const total = sumAmounts(shares.map(({ amount }) => amount));
-  const monthName = formatMonth(getMonthOfDate(date), 'longMonth');
+  const monthName = context.formatMonthName(getMonthOfDate(date));
   const isSplit = shares.length > 1;
   return {
     // A habit is one finding for as long as it lasts, so the month is not part of its ID.

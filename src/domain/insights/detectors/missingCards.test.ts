@@ -1,3 +1,4 @@
+import { buildStatement } from '@test/support/builders';
 import { buildCharge, findInsightsOfKind } from '@test/support/subscriptionBuilders';
 
 function buildRepayment(merchant, overrides = {}) {
@@ -23,6 +24,17 @@ it('reports repayments to a card that was never imported', () => {
       message: 'You have repaid £250.00 since 20 Nov. Import its statement to see what you bought.',
     },
   ]);
+});
+
+it('reports a card whose statements were all deleted', () => {
+  const rows = [
+    buildRepayment('Amex'),
+    buildCharge('2026-11-03', { accountId: 'card', statementIds: [] }),
+  ];
+
+  expect(
+    findInsightsOfKind('statement_gap', rows, { statements: [buildStatement()] }),
+  ).toHaveLength(1);
 });
 
 it('ignores a loan', () => {

@@ -1,5 +1,6 @@
 import { CATEGORY_IDS } from '@/constants/categories';
 import cardIssuerPhrases from '@/data/insights/cardIssuerPhrases.json';
+import { getAccountCoverage } from '@/domain/cash-flow/coverage';
 import { listWords } from '@/domain/cash-flow/descriptionPhrases';
 import { calculateTotals } from '@/domain/cash-flow/totals';
 import { listTransactionsInRange } from '@/domain/transactions/partitions';
@@ -15,7 +16,9 @@ function containsPhrase(text: string, phrase: string): boolean {
 
 /** True when a card has the name of `merchant`, or has received an earlier repayment to it. */
 function isCardImported({ snapshot, range }: InsightContext, merchant: string): boolean {
-  const cards = snapshot.accounts.filter(({ type }) => type === 'credit_card');
+  const cards = snapshot.accounts.filter(
+    ({ id, type }) => type === 'credit_card' && getAccountCoverage(snapshot, id).length > 0,
+  );
   return (
     cards.some(
       ({ name, bankName }) =>
