@@ -67,9 +67,10 @@ export interface ParsedStatement {
   columnMapping: ColumnMapping | null;
 }
 
-/** The user's corrections. Each one overrides the file's evidence and the bank profile. */
+/** The user's corrections. Each one overrides inference and the bank profile. */
 export interface ParseOverrides {
   columnMapping?: ColumnMapping;
+  /** Ignored when the file's dates exist only in the opposite order. */
   dateOrder?: DateOrder;
   /** Negates every amount relative to the parser's own reading. */
   flipSigns?: boolean;

@@ -34,6 +34,10 @@ it('prefers the override to the profile', () => {
   expect(order).toBe('month-first');
 });
 
+it('ignores an override in which a date does not exist', () => {
+  expect(resolveOrder(['25/11/2026'], { overrideOrder: 'month-first' }).order).toBe('day-first');
+});
+
 it('reports the reading when only the locale decides', () => {
   expect(resolveOrder(['03/04/2026'])).toEqual({
     order: 'day-first',

@@ -105,8 +105,8 @@ function findLikelyOrder(
 }
 
 /**
- * Chooses one order for `dates`, which are in file order. The precedence is the user's override,
- * dates that exist in one order only, the bank profile, the likelier reading, the locale.
+ * Chooses one order for `dates`, which are in file order. The precedence is dates that exist in one
+ * order only, the user's override, the bank profile, the likelier reading, the locale.
  */
 export function resolveDateOrder(
   dates: readonly PrintedDate[],
@@ -116,7 +116,7 @@ export function resolveDateOrder(
   const numericDates = dates.filter((date) => date.isOrderDependent);
   const provenOrder = findOrderByValidity(numericDates);
   const knownOrder =
-    overrideOrder ?? provenOrder ?? findOrderByValidity(otherDates) ?? profileOrder;
+    provenOrder ?? overrideOrder ?? findOrderByValidity(otherDates) ?? profileOrder;
   const likelyOrder = knownOrder ? null : findLikelyOrder(numericDates, sources);
   const order = knownOrder ?? likelyOrder ?? localeOrder;
 

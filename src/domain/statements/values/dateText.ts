@@ -116,11 +116,6 @@ function parseDateWithWords(text: string): PrintedDate | null {
   };
 }
 
-/** Removes the time of day and the time zone from `text`. */
-export function removeTime(text: string): string {
-  return text.length > MAX_TEXT_LENGTH ? text : text.replace(TIME_PATTERN, ' ').trim();
-}
-
 /**
  * Returns null unless the whole of `text` is a date, with an optional weekday and time. `12.05` is
  * a date with no year as well as an amount, so the caller decides by position.
@@ -129,7 +124,7 @@ export function parseDateText(text: string): PrintedDate | null {
   if (text.length > MAX_TEXT_LENGTH || !NUMBER_PATTERN.test(text)) {
     return null;
   }
-  const dateText = removeTime(text);
+  const dateText = text.replace(TIME_PATTERN, ' ').trim();
   const date =
     parseNumericDate(dateText) ??
     (NON_DATE_CHARACTER_PATTERN.test(dateText) ? null : parseDateWithWords(dateText));

@@ -6,6 +6,7 @@ import {
   getCell,
   hasDateAndAmount,
   isAmountCell,
+  isTextCell,
   listFilledCells,
   type CsvRow,
 } from '../table/cells';
@@ -75,14 +76,14 @@ export function createRowClassifier(
 
   function classifyWithoutAmount(row: CsvRow, date: IsoDate | null): RowClass {
     const hasAmountText = moneyReader.hasAmountText(row);
-    const hasDescription = descriptionIndexes.some((index) => row[index]);
-    if (date && (hasAmountText || hasDescription)) {
+    if (date && (hasAmountText || listFilledCells(row).some(isTextCell))) {
       return { kind: isPending(row) ? 'pending' : 'unreadable' };
     }
     if (date) {
       return { kind: 'note' };
     }
     const dateCell = getCell(row, dateIndex);
+    const hasDescription = descriptionIndexes.some((index) => row[index]);
     if (dateCell === '' && !hasAmountText && hasDescription) {
       return { kind: 'continuation' };
     }

@@ -1,13 +1,11 @@
 import type { MappedTable } from '../mapping/chooseMapping';
-import { getCell, isAmountCell, isDateCell, type CsvRow } from '../table/cells';
+import { getCell, isAmountCell, isTextCell, type CsvRow } from '../table/cells';
 import type { CsvColumn } from '../table/describeColumns';
 
 function fitsColumnKinds(row: CsvRow, columns: readonly CsvColumn[]): boolean {
   return columns.every(({ index, kind }) => {
     const cell = getCell(row, index);
-    return (
-      cell === '' || kind === 'text' || kind === 'empty' || isAmountCell(cell) || isDateCell(cell)
-    );
+    return cell === '' || kind === 'text' || kind === 'empty' || !isTextCell(cell);
   });
 }
 

@@ -46,6 +46,10 @@ export function isAmountCell(cell: string): boolean {
   return isAmountText(cell) && !isDateCell(cell);
 }
 
+export function isTextCell(cell: string): boolean {
+  return !isAmountText(cell) && !isDateCell(cell);
+}
+
 export function hasDateAndAmount(row: CsvRow): boolean {
   return row.some(isDateCell) && row.some(isAmountCell);
 }

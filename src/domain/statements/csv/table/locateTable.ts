@@ -1,4 +1,4 @@
-import { hasDateAndAmount, isAmountCell, isDateCell, listFilledCells, type CsvRow } from './cells';
+import { hasDateAndAmount, isAmountCell, isTextCell, listFilledCells, type CsvRow } from './cells';
 import { hasDateRole, hasRole, parseHeader } from './headerRoles';
 
 export interface TableParts {
@@ -18,7 +18,7 @@ const MIN_LABELED_CELL_RATIO = 0.75;
 
 function hasOnlyLabels(row: CsvRow): boolean {
   const cells = listFilledCells(row);
-  return cells.length >= 2 && !cells.some((cell) => isDateCell(cell) || isAmountCell(cell));
+  return cells.length >= 2 && cells.every(isTextCell);
 }
 
 /** Whether `row` names a date column and, separately, an amount column. */
