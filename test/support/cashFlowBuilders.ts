@@ -63,16 +63,14 @@ export function buildInflow(overrides = {}) {
 
 /** `monthDays` lists dates of 2026: `'10-23 11-25'`. */
 export function buildPay(monthDays, overrides = {}) {
-  return monthDays
-    .split(' ')
-    .map((monthDay) =>
-      buildInflow({
-        date: `2026-${monthDay}`,
-        merchant: 'Northwind',
-        amount: '3000.00',
-        ...overrides,
-      }),
-    );
+  return monthDays.split(' ').map((monthDay) =>
+    buildInflow({
+      date: `2026-${monthDay}`,
+      merchant: 'Northwind',
+      amount: '3000.00',
+      ...overrides,
+    }),
+  );
 }
 
 /** Returns the version of `transaction` that `snapshot` holds. */

@@ -51,7 +51,7 @@ export default function HomeScreen(): ReactNode {
     <Screen isTab header={header}>
       <MonthSummary overview={overview} />
       <Shortcuts />
-      <MonthBanners overview={overview} />
+      <MonthBanners overview={overview} hasImportPrompt={overview.needsNewerStatement} />
       <TransferSuggestionBanner count={overview.transferSuggestionCount} />
       <SubscriptionAlerts />
       <SpendingCard overview={overview} />

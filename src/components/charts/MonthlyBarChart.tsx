@@ -12,7 +12,6 @@ import { formatMonth } from '@/utils/formatDate';
 import { formatCompactMoney } from '@/utils/formatMoney';
 import { Decimal } from '@/utils/money';
 import { calculateAxisScale } from './axisScale';
-import { fadeColor } from './fadeColor';
 
 export interface MonthColumn {
   month: IsoMonth;
@@ -43,24 +42,23 @@ const MAX_COLUMN_WIDTH = 30;
 const COLUMN_WIDTH_RATIO = 0.68;
 const BAR_GAP = 3;
 const BAR_RADIUS = 5;
+const MAX_FONT_SCALE = 1.15;
 const ANIMATION_DURATION_MS = 450;
 
 /** Centres each month's bars in a slot of `slotWidth`. */
-function layOutBars(
-  columns: readonly MonthColumn[],
-  slotWidth: number,
-): { data: barDataItem[]; initialSpacing: number } {
+function layOutBars(columns: readonly MonthColumn[], slotWidth: number): barDataItem[] {
   const columnWidth = Math.min(MAX_COLUMN_WIDTH, slotWidth * COLUMN_WIDTH_RATIO);
   const columnGap = slotWidth - columnWidth;
-  const data = columns.flatMap(({ bars, isComplete }) =>
+  const items = columns.flatMap(({ bars }) =>
     bars.map(({ amount, hexColor }, index) => ({
       value: Math.max(0, amount.toNumber()),
-      frontColor: isComplete ? hexColor : fadeColor(hexColor),
+      frontColor: hexColor,
       barWidth: (columnWidth - BAR_GAP * (bars.length - 1)) / bars.length,
       spacing: index < bars.length - 1 ? BAR_GAP : columnGap,
     })),
   );
-  return { data, initialSpacing: columnGap / 2 };
+  // The library pads two nested views by `initialSpacing`, so an empty bar makes the leading gap.
+  return [{ value: 0, barWidth: columnGap / 2, spacing: 0 }, ...items];
 }
 
 function ColumnButton({ column, isSelected, onPress }: ColumnButtonProps): ReactNode {
@@ -81,8 +79,9 @@ function ColumnButton({ column, isSelected, onPress }: ColumnButtonProps): React
           color={isSelected ? 'primary' : 'onSurfaceVariant'}
           align="center"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {formatMonth(month, 'month')}
+          {formatMonth(month, 'month') + (hasData && !isComplete ? '*' : '')}
         </Text>
       </View>
     </Touchable>
@@ -114,9 +113,10 @@ export function MonthlyBarChart({
             <BarChart
               // The library sets an animated bar's height only when it mounts.
               key={values.join()}
-              {...layOutBars(columns, plotWidth / columns.length)}
+              data={layOutBars(columns, plotWidth / columns.length)}
               width={plotWidth}
               height={PLOT_HEIGHT}
+              initialSpacing={0}
               endSpacing={0}
               maxValue={step * stepCount}
               noOfSections={stepCount}
@@ -148,8 +148,8 @@ export function MonthlyBarChart({
         </View>
       </View>
       {columns.some(({ hasData, isComplete }) => hasData && !isComplete) && (
-        <Text variant="axis" color="onSurfaceVariant" align="center">
-          Faded bars are incomplete months
+        <Text variant="axis" color="onSurfaceVariant" align="right">
+          * Incomplete month
         </Text>
       )}
     </View>
@@ -157,11 +157,11 @@ export function MonthlyBarChart({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm },
+  container: { gap: SPACING.xs },
   chart: { height: CHART_HEIGHT, overflow: 'hidden' },
-  plot: { pointerEvents: 'none' },
-  tick: { alignItems: 'flex-start' },
+  plot: { paddingTop: SPACING.sm, pointerEvents: 'none' },
+  tick: { justifyContent: 'flex-start' },
   columns: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   column: { flex: 1, justifyContent: 'flex-end' },
-  label: { marginHorizontal: SPACING.xxs, paddingVertical: SPACING.xxs, borderRadius: RADIUS.pill },
+  label: { paddingVertical: SPACING.xxs, borderRadius: RADIUS.pill },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { Decimal } from '@/utils/money';
-import { fadeColor } from './fadeColor';
 
 interface SparkBarsProps {
   amounts: readonly Decimal[];
@@ -13,6 +12,7 @@ interface SparkBarsProps {
 const MAX_BAR_HEIGHT = 24;
 const MIN_BAR_HEIGHT = 2;
 const BAR_WIDTH = 7;
+const UNSELECTED_OPACITY = 0.4;
 
 /** Decorative: the row around it opens the same trend with labels. */
 export function SparkBars({ amounts, selectedIndex, hexColor }: SparkBarsProps): ReactNode {
@@ -22,8 +22,10 @@ export function SparkBars({ amounts, selectedIndex, hexColor }: SparkBarsProps):
     <View aria-hidden style={styles.bars}>
       {values.map((value, index) => {
         const height = Math.max(MIN_BAR_HEIGHT, (value / maxValue) * MAX_BAR_HEIGHT);
-        const backgroundColor = index === selectedIndex ? hexColor : fadeColor(hexColor);
-        return <View key={index} style={[styles.bar, { height, backgroundColor }]} />;
+        const opacity = index === selectedIndex ? 1 : UNSELECTED_OPACITY;
+        return (
+          <View key={index} style={[styles.bar, { height, opacity, backgroundColor: hexColor }]} />
+        );
       })}
     </View>
   );

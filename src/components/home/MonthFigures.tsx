@@ -6,6 +6,7 @@ import { Divider, Text, Touchable } from '@/components/ui';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { HomeOverview } from '@/domain/cash-flow/homeOverview';
 import { useTable } from '@/hooks/useStore';
+import { formatMonth } from '@/utils/formatDate';
 import { formatMoney, formatPercent } from '@/utils/formatMoney';
 
 interface FigureProps {
@@ -29,10 +30,19 @@ function Figure({ label, value, onPress }: FigureProps): ReactNode {
 
 export function MonthFigures({ overview }: { overview: HomeOverview }): ReactNode {
   const { homeCurrency } = useTable('settings');
-  const { month, totals, savingsRate } = overview;
+  const { month, totals, savingsRate, uncoveredAccounts } = overview;
   return (
     <View style={styles.container}>
-      <Divider color="gradientOutline" />
+      <View style={styles.separator}>
+        {uncoveredAccounts.length > 0 && (
+          <Text variant="label" color="onGradientVariant">
+            {`${formatMonth(month, 'longMonth')} · incomplete`}
+          </Text>
+        )}
+        <View style={styles.line}>
+          <Divider color="gradientOutline" />
+        </View>
+      </View>
       <View style={styles.figures}>
         <Figure
           label="Spent"
@@ -55,7 +65,9 @@ export function MonthFigures({ overview }: { overview: HomeOverview }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.md, marginBottom: -SPACING.xs },
+  container: { gap: SPACING.xs, marginVertical: -SPACING.xs },
+  separator: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: SPACING.xl },
+  line: { flex: 1 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

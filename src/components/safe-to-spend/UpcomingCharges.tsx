@@ -28,7 +28,7 @@ function ChargeRow({ charge: { subscription, date } }: { charge: ExpectedCharge 
 
 export function UpcomingCharges({ safeToSpend }: { safeToSpend: SafeToSpend }): ReactNode {
   const { homeCurrency } = useTable('settings');
-  const { upcomingCharges, upcomingTotal, nextPayday } = safeToSpend;
+  const { upcomingCharges, upcomingTotal } = safeToSpend;
   return (
     <Section title="Bills to come" detail={formatMoney(upcomingTotal, homeCurrency)}>
       <ListCard>
@@ -37,7 +37,7 @@ export function UpcomingCharges({ safeToSpend }: { safeToSpend: SafeToSpend }): 
         ))}
         {upcomingCharges.length === 0 && (
           <ListRow
-            title={`Nothing expected before ${formatDate(nextPayday)}`}
+            title="Nothing more is expected"
             subtitle="Bills and subscriptions show here after their third charge"
             leading={<IconBadge icon="checkmark" tone="neutral" />}
           />

@@ -81,8 +81,7 @@ export function TransferList({ entries }: { entries: readonly TransferEntry[] })
         )}
         ListHeaderComponent={
           <Text color="onSurfaceVariant" style={styles.intro}>
-            Money that you move between your own accounts, card repayments included, counts as
-            neither spending nor income.
+            Moves between your accounts and card repayments are not spending or income.
           </Text>
         }
       />

@@ -20,7 +20,7 @@ export interface MonthComparison {
 }
 
 /** Over fewer days, one bill that a weekend moved outweighs any real change. */
-const MIN_COMPARED_DAYS = 7;
+const MIN_COMPARED_DAYS = 5;
 
 /** Returns the last day up to which every account in use covers `range` from its start. */
 function getCoveredEnd(snapshot: Snapshot, range: DateRange): IsoDate | undefined {

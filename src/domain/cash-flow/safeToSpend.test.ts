@@ -15,16 +15,14 @@ async function calculateWithSalary(rows, { today = TODAY, ...tables } = {}) {
 }
 
 function buildCharges(monthDays, overrides = {}) {
-  return monthDays
-    .split(' ')
-    .map((monthDay) =>
-      buildTransaction({
-        date: `2026-${monthDay}`,
-        merchant: 'Netflix',
-        categoryId: 'entertainment',
-        ...overrides,
-      }),
-    );
+  return monthDays.split(' ').map((monthDay) =>
+    buildTransaction({
+      date: `2026-${monthDay}`,
+      merchant: 'Netflix',
+      categoryId: 'entertainment',
+      ...overrides,
+    }),
+  );
 }
 
 it('is null without transactions', () => {

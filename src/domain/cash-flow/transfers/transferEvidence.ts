@@ -86,10 +86,12 @@ export function isRecognized(tables: EvidenceTables, row: Transaction): boolean 
 
 /**
  * "Transfer to" a person can coincide with a shop's refund, and a move to savings with a card
- * purchase, so a recognised row needs stronger evidence from the other description.
+ * purchase or with pay, so a recognised row needs stronger evidence from the other description.
  */
-function getRequiredScore({ type }: Account): number {
-  return type === 'credit_card' ? EVIDENCE_SCORES.bankName : EVIDENCE_SCORES.ownAccountWording;
+function getRequiredScore(row: Transaction, { type }: Account): number {
+  return type === 'credit_card' || getBaseCategory(row).categoryId === CATEGORY_IDS.salary
+    ? EVIDENCE_SCORES.bankName
+    : EVIDENCE_SCORES.ownAccountWording;
 }
 
 export function assessTransfer(
@@ -113,6 +115,7 @@ export function assessTransfer(
     supportingRowCount: supportingSides.length,
     recognizedRowCount: recognizedSides.length,
     isSupported:
-      score > 0 && recognizedSides.every(({ account }) => score >= getRequiredScore(account)),
+      score > 0 &&
+      recognizedSides.every(({ row, account }) => score >= getRequiredScore(row, account)),
   };
 }

@@ -40,6 +40,11 @@ it.each([
   ["the bank's name is part of another word", { description: 'MARCUSSEN' }, {}],
   ['a transfer to a person coincides with a refund', WORDING, SHOP],
   ['a card purchase coincides with a deposit', { ...SHOP, accountId: 'card' }, OWN_ACCOUNT],
+  [
+    'a move to a pot coincides with pay',
+    OWN_ACCOUNT,
+    { categoryId: 'salary', categorySource: 'keyword' },
+  ],
   ['two currencies have wording and no rate', WORDING, { ...EUROS, ...WORDING }],
 ])('only suggests a pair when %s', async (_name, outflow, inflow) => {
   expect(await getStatus(outflow, inflow)).toBe('suggested');
