@@ -11,6 +11,8 @@ export interface FigureLabel {
   isLeading: boolean;
   /** Whether the label says that the balance is overdrawn: `Solde débiteur`. */
   isOverdrawn: boolean;
+  /** Whether a transaction can have the same wording: `Paid in`. */
+  isAlsoDescription: boolean;
 }
 
 const MAX_LABEL_TOKEN_COUNT = 14;
@@ -52,5 +54,8 @@ export function readFigureLabel(tokens: readonly Token[]): FigureLabel | null {
     isExact: countMatchedWords(matches) + neutralWords.length >= words.length,
     isLeading: countMatchedWords(matches.slice(0, labelIndex)) === matches[labelIndex]?.start,
     isOverdrawn: kinds.has('overdrawn'),
+    isAlsoDescription:
+      (kind === 'debitTotal' || kind === 'creditTotal') &&
+      !words.some((word) => matchFigureLabels([word])[0]?.kind === 'total'),
   };
 }

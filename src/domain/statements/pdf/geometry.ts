@@ -1,4 +1,4 @@
-import type { LinePosition, Span, TextSpan, Word } from './types';
+import type { LinePosition, Span, TextSpan, Token, Word } from './types';
 
 /** Negative when the spans are apart, by that distance. */
 export function measureOverlap(first: Span, second: Span): number {
@@ -42,6 +42,10 @@ export function mergeSpans(spans: readonly TextSpan[]): TextSpan {
     left: spans.reduce((left, span) => Math.min(left, span.left), Infinity),
     right: spans.reduce((right, span) => Math.max(right, span.right), -Infinity),
   };
+}
+
+export function isWholeCell({ startsCell, endsCell }: Token): boolean {
+  return startsCell && endsCell;
 }
 
 export function splitCells<Item extends Word>(words: readonly Item[]): Item[][] {

@@ -26,7 +26,7 @@ async function readAccounts(
   order: DateOrder,
   { today, checkpoint }: ParseOptions,
 ): Promise<AccountResult[]> {
-  const dateLines = listDateLines(layout.otherLines);
+  const dateLines = listDateLines(layout);
   const readPart = (part: StatementPart): Promise<AccountResult> =>
     readAccount(part, readCalendar(part, dateLines, order, today), () =>
       checkpoint(layout.rows.length),

@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import columnLabels from '@/data/pdf/columnLabels.json';
+import dateLabels from '@/data/pdf/dateLabels.json';
 import figureLabels from '@/data/pdf/figureLabels.json';
 import sectionHeadings from '@/data/pdf/sectionHeadings.json';
 
@@ -67,5 +68,6 @@ export function countMatchedWords(matches: readonly PhraseMatch<string>[]): numb
 }
 
 export const matchColumnLabels = createPhraseMatcher(columnLabels);
+export const matchDateLabels = createPhraseMatcher(dateLabels);
 export const matchFigureLabels = createPhraseMatcher(figureLabels);
 export const matchSectionHeadings = createPhraseMatcher(sectionHeadings);

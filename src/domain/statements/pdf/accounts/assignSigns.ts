@@ -39,15 +39,18 @@ function getSectionDirection({ table }: CandidateRow, isCard: boolean): Directio
   return kind === 'debit' || kind === 'credit' ? kind : null;
 }
 
-/** Whether a card's repayments, or else the minority of its rows, are the ones with a minus. */
+/** Whether a card's minus is on its repayments and refunds, or else on the minority of its rows. */
 export function printsCreditsAsNegative(rows: readonly CandidateRow[]): boolean {
-  const sample = rows.slice(0, MAX_WORDING_SAMPLE_SIZE);
-  const repayments = sample.filter(
-    ({ description }) => classifyWording(description) === 'cardRepayment',
-  );
-  const repaymentLead = sumBy(repayments, (row) => (hasMinus(row) ? 1 : -1));
-  const minusCount = rows.filter(hasMinus).length;
-  return repaymentLead !== 0 && minusCount > 0 ? repaymentLead > 0 : minusCount * 2 <= rows.length;
+  const minusRows = rows.filter(hasMinus);
+  const descriptions = minusRows
+    .slice(0, MAX_WORDING_SAMPLE_SIZE)
+    .map(({ description }) => description);
+  const inflowLead = sumBy(descriptions, getWordingSign);
+  if (minusRows.length * 2 <= rows.length) {
+    // A refund is worded like the purchase, so wording counts only against a running balance.
+    return inflowLead >= 0 || rows.every(({ balance }) => !balance);
+  }
+  return inflowLead > 0 && descriptions.map(classifyWording).includes('cardRepayment');
 }
 
 /** An unmarked amount has the opposite direction to the only one that the file marks. */

@@ -118,7 +118,8 @@ export function checkReading(reading: Reading, figures: readonly Figure[]): Read
     };
   }
 
-  const isChainIntact = chain !== null && chain.stepCount > 0 && chain.breakCount === 0;
+  const isChainIntact =
+    chain !== null && chain.stepCount > 0 && chain.breakCount === 0 && Boolean(lastBalance);
   const statedOpening = balances.isOpeningStated ? balances.openings[0] : undefined;
   const statedClosing = balances.isClosingStated ? balances.closings[0] : undefined;
   const hasMatchingTotals = matchesTotals(reading, figures);
@@ -145,6 +146,6 @@ export function checkReading(reading: Reading, figures: readonly Figure[]): Read
   const difference = chain?.stepCount
     ? measureChainDifference(chain, balances)
     : measureTotalsDifference(total, figures);
-  const isFollowed = isChainIntact && difference === null && Boolean(lastBalance);
+  const isFollowed = isChainIntact && difference === null;
   return { ...order, ...ends, evidence: isFollowed ? 'running-balance' : null, difference };
 }

@@ -1,5 +1,4 @@
 import minBy from 'lodash/minBy';
-import uniqBy from 'lodash/uniqBy';
 import { toThousandths } from '../../balanceChain';
 import type { DatedRow, Figure } from '../types';
 import {
@@ -86,13 +85,15 @@ export async function chooseReading(
     return firstReading;
   }
 
-  const { amounts } = createReading(allRows, convention);
-  const amountsByRow = new Map(allRows.map((row, index) => [row, amounts[index] ?? 0]));
-  const selections = [
-    ...uniqBy(
-      [likelyRows, allRows.filter(({ confidence }) => confidence === 'certain'), allRows],
-      'length',
+  const amountsByRow = new Map(
+    [createReading(allRows, convention), firstReading].flatMap(({ rows, amounts }) =>
+      rows.map((row, index) => [row, amounts[index] ?? 0] as const),
     ),
+  );
+  const certainRows = allRows.filter(({ confidence }) => confidence === 'certain');
+  const selections = [
+    likelyRows,
+    certainRows.length < likelyRows.length ? certainRows : [],
     (firstReading.difference &&
       repairSelection(amountsByRow, likelyRows, firstReading.difference)) ||
       [],

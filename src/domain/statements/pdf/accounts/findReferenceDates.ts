@@ -1,9 +1,10 @@
-import minBy from 'lodash/minBy';
 import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
-import { addDaysToDate, countDaysBetween, isDateInRange } from '@/utils/dates';
-import { parseDateText, resolveDate, type PrintedDate } from '../../values/dateText';
+import { addDaysToDate, addMonthsToDate, isDateInRange } from '@/utils/dates';
+import { resolveDate, type PrintedDate } from '../../values/dateText';
 import { findPeriod, findPrintedPeriod } from '../../values/period';
-import type { Line } from '../types';
+import { UNKNOWN_MONTH } from '../tables/dateColumns';
+import type { Line, StatementPart } from '../types';
+import { findFirstRow } from './preamble';
 
 const MAX_CANDIDATE_COUNT = 40;
 const MAX_LINE_LENGTH = 300;
@@ -16,25 +17,30 @@ const MIN_IN_PERIOD_RATIO = 0.6;
 /** Matches text that can hold a year: `2026`, `31/12/26`, `31 Dec 26`. */
 const POSSIBLE_YEAR_PATTERN = /(?:19|20)\d\d|\d[-./]\d\d?[-./]\d\d|\d[- ]?[A-Za-z]{3}[- ]?\d\d/;
 
-/** Matches a word and a year: `March 2026`, `marzo de 2026`. */
-const MONTH_AND_YEAR_PATTERN = /[^\s\d]{3,12}(?: de |[ /-])20\d\d\b/;
-
-/** Matches a year that is not part of a longer number: `2026`. */
-const YEAR_PATTERN = /\b20\d\d\b/;
-
-/** Returns the first lines outside the rows that can state a period or a date. */
-export function listDateLines(lines: readonly Line[]): Line[] {
-  return lines
-    .filter(({ text }) => text.length <= MAX_LINE_LENGTH && POSSIBLE_YEAR_PATTERN.test(text))
-    .slice(0, MAX_CANDIDATE_COUNT);
-}
-
 export function listFullDates(lines: readonly Line[]): PrintedDate[] {
   return lines.flatMap(({ tokens }) => tokens.flatMap(({ date }) => (date?.year ? date : [])));
 }
 
+/**
+ * Returns the lines that can state the period or the statement date. Notices below the rows mention
+ * other dates, so they count only when nothing above the rows has one.
+ */
+export function listDateLines({ rows, otherLines }: StatementPart): Line[] {
+  const firstRowIndex = findFirstRow(rows)?.lineIndex ?? 0;
+  const lines = otherLines.filter(
+    ({ text }) => text.length <= MAX_LINE_LENGTH && POSSIBLE_YEAR_PATTERN.test(text),
+  );
+  const leadingLines = lines.filter(
+    ({ index, isPageMargin }) => index < firstRowIndex || isPageMargin,
+  );
+  return (listFullDates(leadingLines).length > 0 ? leadingLines : lines).slice(
+    0,
+    MAX_CANDIDATE_COUNT,
+  );
+}
+
 /** Unlike a two-digit year, a four-digit one does not depend on the device's clock. */
-function getYearLimit({ year }: PrintedDate, today: IsoDate): IsoDate {
+export function getYearLimit({ year }: PrintedDate, today: IsoDate): IsoDate {
   return year !== null && year > 2000 && year < 2100 ? `${year}-12-31` : today;
 }
 
@@ -44,6 +50,11 @@ export function resolveDateInPeriod(
   order: DateOrder,
   period: DateRange,
 ): IsoDate | null {
+  if (date.month === UNKNOWN_MONTH) {
+    const isInLastMonth = date.day <= Number(period.end.slice(8));
+    const month = Number(addMonthsToDate(period.end, isInLastMonth ? 0 : -1).slice(5, 7));
+    return resolveDate({ ...date, month }, order, period.end);
+  }
   const isoDate = resolveDate(date, order, getYearLimit(date, period.end));
   if (date.year !== null || isoDate === null || isoDate <= period.end) {
     return isoDate;
@@ -84,46 +95,4 @@ export function findStatementPeriod(
     }
   }
   return null;
-}
-
-function listMonthEnds(lines: readonly Line[]): PrintedDate[] {
-  return lines.flatMap(
-    ({ text }) => parseDateText(`28 ${MONTH_AND_YEAR_PATTERN.exec(text)?.[0]}`) ?? [],
-  );
-}
-
-/**
- * For a file with no period, returns the printed date that is nearest to the rows. A month or a
- * year on its own is the last resort.
- */
-export function findStatementDate(
-  dateLines: readonly Line[],
-  rowDates: readonly PrintedDate[],
-  order: DateOrder,
-  today: IsoDate,
-): { date: IsoDate; isAssumed: boolean } {
-  const candidates = [...listFullDates(dateLines), ...listMonthEnds(dateLines)]
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .flatMap((date) => resolveDate(date, order, getYearLimit(date, today)) ?? []);
-  const lastRowDate = rowDates.at(-1);
-  // The statement's own dates cluster, whereas the date of a leaflet or a contract is isolated.
-  const countNeighbors = (date: IsoDate): number =>
-    candidates.filter((other) => Math.abs(countDaysBetween(date, other)) < 180).length;
-  const maxNeighborCount = Math.max(...candidates.map(countNeighbors));
-  const date = minBy(
-    candidates.filter((candidate) => countNeighbors(candidate) === maxNeighborCount),
-    (candidate) =>
-      Math.abs(
-        countDaysBetween(
-          (lastRowDate && resolveDate(lastRowDate, order, candidate)) ?? today,
-          candidate,
-        ),
-      ),
-  );
-  if (date) {
-    return { date, isAssumed: false };
-  }
-  const year = dateLines.map(({ text }) => YEAR_PATTERN.exec(text)?.[0]).find(Boolean);
-  const yearEnd = year ? `${year}-11-30` : today;
-  return { date: yearEnd < today ? yearEnd : today, isAssumed: true };
 }

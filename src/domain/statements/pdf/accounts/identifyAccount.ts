@@ -1,14 +1,25 @@
 import type { ParsedAccount } from '@/types/parsedStatement';
 import type { CurrencyCode } from '@/types/primitives';
 import { getCurrency } from '@/utils/currencies';
-import { findAccountType, findLastFourDigits } from '../../values/accountDetails';
+import {
+  findAccountType,
+  findLastFourDigits,
+  getLastFourDigits,
+} from '../../values/accountDetails';
 import { findCurrency, parseCurrencyText } from '../../values/currencyText';
 import { joinTexts, measureOverlap, mergeSpans, splitCells } from '../geometry';
 import type { CandidateRow, Line, StatementPart } from '../types';
+import { findFirstRow, listPreambleLines } from './preamble';
 
 export type AccountIdentity = Pick<ParsedAccount, 'accountType' | 'currency' | 'lastFourDigits'>;
 
 const MAX_PREAMBLE_LINE_COUNT = 150;
+
+/** Matches an account number: `817-890692-838`, `1000/00004321`. */
+const ACCOUNT_NUMBER_PATTERN = /^\d[-/\d]{6,30}$/;
+
+/** Captures a digit that a point follows, as in the account number `41.22.33.445`. */
+const DIGIT_AND_POINT_PATTERN = /(\d)\./g;
 
 export function readIdentity(text: string): AccountIdentity {
   return {
@@ -36,7 +47,7 @@ function readStackedText(lines: readonly Line[]): string {
 }
 
 /** Terms and conditions mention other currencies, so the symbol of the amounts must agree. */
-function findPreambleCurrency(text: string, { rows, figures }: StatementPart): CurrencyCode | null {
+function findStatedCurrency(text: string, { rows, figures }: StatementPart): CurrencyCode | null {
   const currency = findCurrency(text);
   const usesDollarSign = [rows[0], ...figures].some((item) => item?.amount.currencyText === '$');
   return currency && usesDollarSign && !getCurrency(currency).symbol.includes('$')
@@ -44,22 +55,41 @@ function findPreambleCurrency(text: string, { rows, figures }: StatementPart): C
     : currency;
 }
 
+/** Reads the number that follows a product's name: `Savings - 36000002222`. */
+function findDigitsAfterType(lines: readonly Line[]): string | null {
+  const findNumber = ({ tokens }: Line): string =>
+    tokens.find(({ text }) => ACCOUNT_NUMBER_PATTERN.test(text))?.text ?? '';
+  const heading = lines.findLast((line) => findNumber(line) && findAccountType(line.text));
+  return heading ? getLastFourDigits(findNumber(heading)) : null;
+}
+
+/** A date or an amount beside an account number would be read as its last digits. */
+function findAccountDigits(allLines: readonly Line[]): string | null {
+  const lines = allLines.map((line) => ({
+    ...line,
+    tokens: line.tokens.filter(({ date, amount }) => !date && !amount),
+  }));
+  const findDigits = (text: string): string | null =>
+    findLastFourDigits(text.replace(DIGIT_AND_POINT_PATTERN, '$1'));
+  return (
+    findDigits(lines.map(({ tokens }) => joinTexts(tokens)).join(';')) ??
+    findDigitsAfterType(lines) ??
+    findDigits(readStackedText(lines))
+  );
+}
+
 /** The text above the rows outranks the text below them, which advertises other products. */
 export function identifyAccount(part: StatementPart): AccountIdentity {
-  const firstRow = part.rows.find(({ confidence }) => confidence !== 'unlikely');
+  const firstRow = findFirstRow(part.rows);
   const lines = part.otherLines.slice(0, MAX_PREAMBLE_LINE_COUNT);
-  const preambleLines = lines.filter(({ index }) => index < (firstRow?.lineIndex ?? 0));
+  const preambleLines = listPreambleLines(part).slice(0, MAX_PREAMBLE_LINE_COUNT);
   const preamble = joinTexts(preambleLines, '\n');
-  const text = joinTexts(lines, '\n');
   return {
     accountType: findAccountType(preamble),
     currency:
       (firstRow && getRowCurrency(firstRow)) ??
-      findPreambleCurrency(preamble, part) ??
-      findPreambleCurrency(text, part),
-    lastFourDigits:
-      findLastFourDigits(preamble.replaceAll('\n', ';')) ??
-      findLastFourDigits(readStackedText(preambleLines)) ??
-      findLastFourDigits(text),
+      findStatedCurrency(preamble, part) ??
+      findStatedCurrency(joinTexts(lines, '\n'), part),
+    lastFourDigits: findAccountDigits(preambleLines) ?? findAccountDigits(lines),
   };
 }

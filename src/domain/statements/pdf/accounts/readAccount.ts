@@ -1,5 +1,6 @@
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import type { AccountType } from '@/types/accounts';
 import type { ParsedAccount, SkippedRow } from '@/types/parsedStatement';
 import type { DecimalString } from '@/types/primitives';
 import { negateAmount } from '@/utils/money';
@@ -76,6 +77,19 @@ function isConfirmed({ evidence, signSources, amounts }: CheckedReading): boolea
   return evidence === 'totals' && new Set(amounts.map(Math.sign)).size > 1;
 }
 
+/** The direction of the balance outranks the text, which may advertise a card or name none. */
+function correctAccountType(
+  statedType: AccountType | null,
+  { balanceSign, closing, evidence }: CheckedReading,
+): AccountType | null {
+  if (balanceSign === -1) {
+    return statedType ?? 'credit_card';
+  }
+  return statedType === 'credit_card' && evidence && closing !== null && closing > 0
+    ? null
+    : statedType;
+}
+
 export async function readAccount(
   part: StatementPart,
   calendar: Calendar,
@@ -100,7 +114,7 @@ export async function readAccount(
   return {
     account: {
       ...identity,
-      accountType: accountType ?? (reading.balanceSign === -1 ? 'credit_card' : null),
+      accountType: correctAccountType(accountType, reading),
       printedPeriod: calendar.period,
       ...toFigures(reading),
     },

@@ -11,12 +11,13 @@ import type { PrintedDate } from '../../values/dateText';
 import type { Line, StatementPart } from '../types';
 import {
   countDatesInPeriod,
-  findStatementDate,
   findStatementPeriod,
   listDateLines,
   listFullDates,
   resolveDateInPeriod,
 } from './findReferenceDates';
+import { findStatementDate } from './findStatementDate';
+import { listPreambleLines } from './preamble';
 
 export interface Calendar {
   period: DateRange | null;
@@ -59,7 +60,7 @@ export function chooseDateOrder(
   { locale, today, overrides }: ParseOptions,
 ): DateOrderDecision {
   const dates = listRowDates(part);
-  const dateLines = listDateLines(part.otherLines);
+  const dateLines = listDateLines(part);
   const sources = {
     overrideOrder: overrides.dateOrder,
     localeOrder: getLocaleDateOrder(locale),
@@ -77,7 +78,7 @@ export function chooseDateOrder(
 
 export function readCalendar(
   part: StatementPart,
-  documentLines: readonly Line[],
+  documentDateLines: readonly Line[],
   order: DateOrder,
   today: IsoDate,
 ): Calendar {
@@ -87,7 +88,12 @@ export function readCalendar(
   const dropFalseYear = (date: PrintedDate): PrintedDate =>
     omitsYears && date.year !== null && date.year < 100 ? { ...date, year: null } : date;
   const dates = uniqBy(allDates, 'text').map(dropFalseYear);
-  const dateLines = listDateLines([...new Set([...part.otherLines, ...documentLines])]);
+  const dateLines = [
+    ...new Set([
+      ...listDateLines({ ...part, otherLines: listPreambleLines(part) }),
+      ...documentDateLines,
+    ]),
+  ];
   const period = findStatementPeriod(dateLines, dates, order, today);
   const statementDate = period
     ? { date: period.end, isAssumed: false }

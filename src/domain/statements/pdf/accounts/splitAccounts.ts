@@ -83,9 +83,9 @@ function findNewOpening(
   return previousRow.balance && !isCarried ? forward : undefined;
 }
 
-/** The new account starts at its heading, after the previous account's closing figures. */
+/** A new account starts at its page or its heading, after the previous account's closing balance. */
 function findStartIndex(
-  { nextRow, lines, figures }: Interval,
+  { previousRow, nextRow, lines, figures }: Interval,
   opening: Figure | undefined,
 ): number {
   const firstOpening = figures.find(
@@ -95,14 +95,13 @@ function findStartIndex(
   const closingIndex =
     figures.find(({ kind, lineIndex }) => kind === 'closing' && lineIndex < latestIndex)
       ?.lineIndex ?? -1;
-  const headings = listAccountHeadings(
-    lines.filter(({ index }) => index > closingIndex && index < latestIndex),
-  );
-  return (
-    headings.find(
-      ({ line }) => line.pageIndex === headings.at(-1)?.line.pageIndex && !line.isPageMargin,
-    )?.line.index ?? latestIndex
-  );
+  const candidateLines = lines.filter(({ index }) => index > closingIndex && index <= latestIndex);
+  const pageIndex = candidateLines.at(-1)?.pageIndex;
+  const startLine =
+    pageIndex === previousRow.lines[0]?.pageIndex
+      ? listAccountHeadings(candidateLines)[0]?.line
+      : candidateLines.find((line) => line.pageIndex === pageIndex);
+  return startLine?.index ?? latestIndex;
 }
 
 function groupByRange<Item>(

@@ -38,14 +38,17 @@ const NON_MONEY_PATTERN = /[.,]\d{4,}$|^0\d+$/;
 /** Matches a decimal or grouping separator: `,`. */
 const SEPARATOR_PATTERN = /[.,'’]/;
 
+/** Matches the punctuation around a currency: the `-` of `-R$`, the `.` of `Rs.`. */
+const CURRENCY_AFFIX_PATTERN = /^[-+–−(]|[-.)]$/g;
+
+/** Matches thousands and a fraction, whichever separators they have: `44.079.83`. */
+const GROUPED_AMOUNT_PATTERN = /^\d{1,3}(?:[.,]\d{3})+[.,]\d\d$/;
+
 function isCurrencyWord({ text }: Word): boolean {
   return (
     text.length <= MAX_AFFIX_LENGTH && isCurrencyText(text.replace(CURRENCY_AFFIX_PATTERN, ''))
   );
 }
-
-/** Matches the punctuation around a currency: the `-` of `-R$`, the `.` of `Rs.`. */
-const CURRENCY_AFFIX_PATTERN = /^[-+–−(]|[-.)]$/g;
 
 function endsCell(words: readonly Word[], index: number): boolean {
   return words[index + 1]?.startsCell !== false;
@@ -109,6 +112,13 @@ function skipAffixes(line: WordLine, start: number, isAffix: typeof isPrefix): n
   return end;
 }
 
+/** A text layer from OCR confuses points and commas, but the group lengths leave no doubt. */
+function repairSeparators(digits: string, { separator }: NumberFormat): string {
+  return GROUPED_AMOUNT_PATTERN.test(digits)
+    ? digits.slice(0, -3).split(SEPARATOR_PATTERN).join('') + separator + digits.slice(-2)
+    : digits;
+}
+
 /** Reads the amount that starts at a word, with its sign, currency, digit groups and marker. */
 export function matchAmount(
   line: WordLine,
@@ -133,7 +143,10 @@ export function matchAmount(
     return null;
   }
   const { digits, sign, marker, currencyText } = printedAmount;
-  const magnitude = resolveAmount({ digits, sign: null, marker, currencyText }, format.separator);
+  const magnitude = resolveAmount(
+    { digits: repairSeparators(digits, format), sign: null, marker, currencyText },
+    format.separator,
+  );
   if (magnitude === null) {
     return null;
   }

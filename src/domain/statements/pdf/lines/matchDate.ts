@@ -33,8 +33,15 @@ const DOTTED_DAY_PATTERN = /^\d\d\.\d\d$/;
 /** Matches a month-first date whose last number starts the description: `Jan 5 24`. */
 const UNPUNCTUATED_YEAR_PATTERN = /^\D+\d\d? \d\d$/;
 
+/** Matches a footnote mark or a joined value date: the end of `10/05/26*` and `03.02./02.02.`. */
+const DATE_SUFFIX_PATTERN = /[*^†]$|^(\d\d\.\d\d\.)\/?\d\d\.\d\d\.$/;
+
 /** Matches a digit: `5`. */
 const DIGIT_PATTERN = /\d/;
+
+function isUpperCase({ text }: Word): boolean {
+  return text === text.toUpperCase();
+}
 
 function countAdjacentWords({ words, height }: WordLine, start: number): number {
   let count = 1;
@@ -63,6 +70,19 @@ export function createDateMatcher(
 ): (line: WordLine, start: number) => DateMatch | null {
   const parseDate = memoizeByValue(parseDateText);
 
+  /** In `05 Jan 06 Jan` the second number is a day, and in `05 Jan 26 MAY FAIR` it is a year. */
+  function startsNextDate(words: readonly Word[], index: number): boolean {
+    const [month, number, nextWord] = words.slice(index - 1, index + 2);
+    if (!month || !number || !nextWord || nextWord.startsCell) {
+      return false;
+    }
+    return (
+      TWO_DIGITS_PATTERN.test(number.text) &&
+      isUpperCase(month) === isUpperCase(nextWord) &&
+      parseDate(joinTexts([number, nextWord])) !== null
+    );
+  }
+
   function matchSeveralWords(line: WordLine, start: number): DateMatch | null {
     for (let wordCount = countAdjacentWords(line, start); wordCount > 1; wordCount -= 1) {
       const end = start + wordCount;
@@ -71,15 +91,12 @@ export function createDateMatcher(
       if (!date || UNPUNCTUATED_YEAR_PATTERN.test(text)) {
         continue;
       }
-      // In `05 Jan 06 Jan`, the second number is not a year.
-      const endsInNextDate =
-        wordCount > 2 &&
-        TWO_DIGITS_PATTERN.test(line.words[end - 1]?.text ?? '') &&
-        line.words[end]?.startsCell === false &&
-        parseDate(joinTexts(line.words.slice(end - 1, end + 1))) !== null;
       // In `05 Jan SUN CAFE`, the weekday that `parseDateText` skips starts the description.
       const shorterDate = parseDate(joinTexts(line.words.slice(start, end - 1)));
-      if (!endsInNextDate && shorterDate?.year !== date.year) {
+      if (
+        !(wordCount > 2 && startsNextDate(line.words, end - 1)) &&
+        shorterDate?.year !== date.year
+      ) {
         return { date, wordCount };
       }
     }
@@ -89,7 +106,10 @@ export function createDateMatcher(
   function matchOneWord(words: readonly Word[], start: number, text: string): DateMatch | null {
     const isDottedDay =
       DOTTED_DAY_PATTERN.test(text) && (separator === ',' || startsRow(words, start));
-    const date = isDottedDay || !PLAIN_NUMBER_PATTERN.test(text) ? parseDate(text) : null;
+    const date =
+      isDottedDay || !PLAIN_NUMBER_PATTERN.test(text)
+        ? parseDate(text.replace(DATE_SUFFIX_PATTERN, '$1'))
+        : null;
     return date && { date, wordCount: 1 };
   }
 

@@ -1,8 +1,11 @@
 import { groupByKey } from '@/utils/groupByKey';
+import { measurePitch } from '../geometry';
 import type { Line } from '../types';
 
 /** How many lines at each end of a page can be a running header or footer. */
 const MARGIN_LINE_COUNT = 6;
+
+const MIN_FOOTER_PITCH_EM = 1.6;
 
 /** Matches a page number: `Page 2 of 6`, `Seite 2/6`, `Página 2`. */
 const PAGE_NUMBER_PATTERN =
@@ -18,17 +21,40 @@ function getRepetitionKey({ y, tokens }: Line): string {
   return `${Math.round(y)} ${texts.join(' ')}`;
 }
 
+function hasAmount({ tokens }: Line): boolean {
+  return tokens.some(({ amount }) => amount);
+}
+
+function listEdgeLines(lines: readonly Line[]): Line[] {
+  return lines.filter((_, index) => Math.min(index, lines.length - 1 - index) < MARGIN_LINE_COUNT);
+}
+
+/** The body runs from a page's first amount to the last line that continues its last one. */
+function listLinesOutsideBody(lines: readonly Line[]): Line[] {
+  const firstIndex = lines.find(hasAmount)?.index ?? Infinity;
+  const lastIndex = lines.findLast(hasAmount)?.index ?? Infinity;
+  const footerLine = lines.find(
+    (line, offset) =>
+      line.index > lastIndex &&
+      measurePitch(lines[offset - 1] ?? line, line) >= MIN_FOOTER_PITCH_EM,
+  );
+  return listEdgeLines(lines).filter(
+    ({ index }) => index < firstIndex || index >= (footerLine?.index ?? Infinity),
+  );
+}
+
 /** Sets `isPageMargin` on page numbers, and on lines that most pages repeat at the same height. */
 export function markPageMargins(pages: readonly Line[][]): void {
-  const candidates = pages
-    .flatMap((lines) =>
-      lines.filter((_, index) => Math.min(index, lines.length - 1 - index) < MARGIN_LINE_COUNT),
-    )
-    .filter(({ tokens }) => tokens.every(({ amount }) => amount === null));
   const minPageCount = Math.max(2, pages.length / 2);
-  for (const lines of groupByKey(candidates, getRepetitionKey).values()) {
-    for (const line of lines) {
-      line.isPageMargin = lines.length >= minPageCount || PAGE_NUMBER_PATTERN.test(line.text);
-    }
+  const repeatedLines = [
+    ...groupByKey(pages.flatMap(listLinesOutsideBody), getRepetitionKey).values(),
+  ]
+    .filter((lines) => lines.length >= minPageCount)
+    .flat();
+  const numberedLines = pages
+    .flatMap(listEdgeLines)
+    .filter((line) => !hasAmount(line) && PAGE_NUMBER_PATTERN.test(line.text));
+  for (const line of [...repeatedLines, ...numberedLines]) {
+    line.isPageMargin = true;
   }
 }

@@ -1,11 +1,18 @@
 import { joinTexts } from '../geometry';
-import type { Token, WordLine } from '../types';
+import type { PdfAmount, Token, Word, WordLine } from '../types';
 import { matchAmount } from './matchAmount';
 import { createDateMatcher } from './matchDate';
 import type { NumberFormat } from './numberFormat';
 
 /** Matches a digit: `5`. */
 const DIGIT_PATTERN = /\d/;
+
+/** Australian statements print a zero balance as `Nil`. */
+function readZeroWord({ text, startsCell }: Word, endsCell: boolean): PdfAmount | null {
+  return text === 'Nil' && startsCell && endsCell
+    ? { magnitude: '0.00', sign: null, marker: null, currencyText: null }
+    : null;
+}
 
 /** The returned function merges the words of each date and each amount in a line into one token. */
 export function createTokenizer(format: NumberFormat): (line: WordLine) => Token[] {
@@ -29,7 +36,8 @@ export function createTokenizer(format: NumberFormat): (line: WordLine) => Token
         startsCell: word.startsCell,
         endsCell,
         date: dateMatch?.date ?? null,
-        amount: amountMatch && !amountMatch.isInteger ? amountMatch.amount : null,
+        amount:
+          amountMatch && !amountMatch.isInteger ? amountMatch.amount : readZeroWord(word, endsCell),
         integer: amountMatch?.isInteger && word.startsCell && endsCell ? amountMatch.amount : null,
       });
       start = end;

@@ -1,24 +1,20 @@
+import pickBy from 'lodash/pickBy';
 import takeRightWhile from 'lodash/takeRightWhile';
-import { clusterSpans, findLargestOverlap, measureOverlap } from '../geometry';
-import type { AmountRole, Column, Line, Span, Table, Token } from '../types';
+import { clusterSpans, findLargestOverlap, isWholeCell } from '../geometry';
+import type { AmountRole, Column, Line, Table, Token } from '../types';
 import { isAmountRole } from './columnLabels';
+import { findAdjacentColumn, type LabelSide } from './labelSide';
 
 /** The tokens of one line, by the role of their column. */
 export type AmountCells = Partial<Record<AmountRole, Token>>;
 
 type CellReader = (line: Line) => AmountCells;
 
-const MAX_LABEL_DISTANCE_POINTS = 70;
-
 /** Columns must explain this share of the dated lines, or their positions mean nothing. */
 const MIN_EXPLAINED_RATIO = 0.6;
 
 /** A balance shares its line with an amount, except on a few opening and closing lines. */
 const MIN_PAIRED_BALANCE_RATIO = 0.6;
-
-function isWholeCell({ startsCell, endsCell }: Token): boolean {
-  return startsCell && endsCell;
-}
 
 /** An amount in the middle of a sentence is part of the description. */
 function listAmountTokens({ tokens }: Line): Token[] {
@@ -28,29 +24,7 @@ function listAmountTokens({ tokens }: Line): Token[] {
   );
 }
 
-function isRightAligned(tokens: readonly Token[]): boolean {
-  const countPositions = (edge: keyof Span): number =>
-    new Set(tokens.map((token) => Math.round(token[edge]))).size;
-  return countPositions('right') <= countPositions('left');
-}
-
-/** A short amount misses its label when the two are aligned differently. */
-function findAdjacentColumn(
-  columns: readonly Column[],
-  token: Token,
-  prefersLeft: boolean,
-): Column | undefined {
-  const leftColumn = columns.findLast(({ right }) => right <= token.left);
-  const rightColumn = columns.find(({ left }) => left >= token.right);
-  return (prefersLeft ? [leftColumn, rightColumn] : [rightColumn, leftColumn]).find(
-    (column) =>
-      column &&
-      isAmountRole(column.role) &&
-      -measureOverlap(column, token) <= MAX_LABEL_DISTANCE_POINTS,
-  );
-}
-
-function createPositionReader(columns: readonly Column[], prefersLeft: boolean): CellReader {
+function createPositionReader(columns: readonly Column[], labelSide: LabelSide): CellReader {
   const amountColumns = columns.filter(({ role }) => isAmountRole(role));
   return (line) => {
     const cells: AmountCells = {};
@@ -68,7 +42,7 @@ function createPositionReader(columns: readonly Column[], prefersLeft: boolean):
     const hasAmount = tokens[0]?.amount;
     unlabelledTokens
       .filter((token) => token.amount || (!hasAmount && token.left > (amountColumns[0]?.left ?? 0)))
-      .forEach((token) => assignToken(token, findAdjacentColumn(columns, token, prefersLeft)));
+      .forEach((token) => assignToken(token, findAdjacentColumn(columns, token, labelSide)));
     return cells;
   };
 }
@@ -116,7 +90,10 @@ function createOrderReader(columns: readonly Column[], datedLines: readonly Line
     }
     const amounts = listAmounts(line);
     const balance = hasBalance && amounts.length > 1 ? amounts.pop() : undefined;
-    return { amount: amounts.findLast(({ amount }) => amount?.magnitude !== '0.00'), balance };
+    return pickBy({
+      amount: amounts.findLast(({ amount }) => amount?.magnitude !== '0.00'),
+      balance,
+    });
   };
 }
 
@@ -124,13 +101,14 @@ function createOrderReader(columns: readonly Column[], datedLines: readonly Line
 export function createCellReader(
   { columns, lines }: Table,
   dateTokens: ReadonlySet<Token>,
+  labelSide: LabelSide,
 ): CellReader {
   const amountLines = lines.filter(({ tokens }) => tokens.some(({ amount }) => amount));
   const datedLines = amountLines.filter(({ tokens }) =>
     tokens.some((token) => dateTokens.has(token)),
   );
   const datedAmounts = datedLines.map(listAmountTokens);
-  const prefersLeft = isRightAligned(datedAmounts.flat().filter(isWholeCell));
+
   const explainsRows = (readCells: CellReader): boolean => {
     const explainedLines = datedLines.filter((line) => {
       const cellCount = Object.keys(readCells(line)).length;
@@ -142,11 +120,11 @@ export function createCellReader(
     return explainedLines.length >= datedLines.length * MIN_EXPLAINED_RATIO;
   };
 
-  const readByHeader = createPositionReader(columns, prefersLeft);
+  const readByHeader = createPositionReader(columns, labelSide);
   if (columns.length > 0 && explainsRows(readByHeader)) {
     return readByHeader;
   }
   const sampleAmounts = datedLines.length > 0 ? datedAmounts : amountLines.map(listAmountTokens);
-  const readByAlignment = createPositionReader(inferColumns(sampleAmounts), prefersLeft);
+  const readByAlignment = createPositionReader(inferColumns(sampleAmounts), labelSide);
   return explainsRows(readByAlignment) ? readByAlignment : createOrderReader(columns, datedLines);
 }

@@ -1,3 +1,4 @@
+import dropRightWhile from 'lodash/dropRightWhile';
 import takeWhile from 'lodash/takeWhile';
 import { findLargestOverlap, joinTexts, measurePitch, mergeSpans, splitCells } from '../geometry';
 import type { Column, Line, TextSpan } from '../types';
@@ -27,6 +28,10 @@ const MIN_LONE_CELL_KNOWN_RATIO = 0.75;
 /** Lines this close are cells of one table row that are centred vertically. */
 const MAX_STAGGER_PITCH_EM = 0.8;
 
+function isFootnote(cell: readonly TextSpan[]): boolean {
+  return cell.length > 2 && joinTexts(cell).startsWith('*');
+}
+
 /** Returns null unless `line` can be all or part of a column header. */
 function readLabels(line: Line): TextSpan[] | null {
   // A summary box can sit to the right of the header.
@@ -34,7 +39,7 @@ function readLabels(line: Line): TextSpan[] | null {
   if (tokens.length === 0 || tokens.length > MAX_HEADER_WORD_COUNT) {
     return null;
   }
-  const cells = splitCells(tokens);
+  const cells = splitCells(tokens).filter((cell) => !isFootnote(cell));
   const hasValues = tokens.length < line.tokens.length;
   if (cells.length === 1) {
     const isKnown = !hasValues && measureKnownWordRatio(line.text) >= MIN_LONE_CELL_KNOWN_RATIO;
@@ -72,13 +77,28 @@ function nameColumns(labels: readonly TextSpan[]): Column[] {
   const hasDebit = roles.some(
     (role) => role === 'debit' || role === 'amount' || (role === 'payments' && !lacksCredit),
   );
-  return labels.map((label) => {
+  // After a debit and a credit column, a last `Amount` is the amount in the account.
+  const endsInBalance =
+    roles.includes('debit') && roles.includes('credit') && !roles.includes('balance');
+  return labels.map((label, index) => {
     const role = findColumnRole(label.text, lacksCredit);
+    if (role === 'amount' && endsInBalance && index === labels.length - 1) {
+      return { ...label, role: 'balance' };
+    }
     return {
       ...label,
       role: role === 'payments' || (role === 'fee' && !hasDebit) ? 'debit' : role,
     };
   });
+}
+
+/** Unknown text after the last amount column of a complete header is the title of a sidebar. */
+function removeSidebarLabels(columns: Column[]): Column[] {
+  const knownColumns = dropRightWhile(columns, ({ role }) => role === null);
+  const isComplete =
+    columns.some(({ role }) => role === 'description') &&
+    isAmountRole(knownColumns.at(-1)?.role ?? null);
+  return isComplete ? knownColumns : columns;
 }
 
 function isTableHeader(columns: readonly Column[]): boolean {
@@ -110,7 +130,7 @@ export function readColumnHeader(lines: readonly Line[], start: number): ColumnH
   if (labelLines.length === 0) {
     return null;
   }
-  const columns = nameColumns(stackLabels(labelLines));
+  const columns = removeSidebarLabels(nameColumns(stackLabels(labelLines)));
   return isTableHeader(columns) ? { columns, lineCount: labelLines.length } : null;
 }
 

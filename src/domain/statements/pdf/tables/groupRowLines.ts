@@ -1,7 +1,8 @@
 import takeRightWhile from 'lodash/takeRightWhile';
 import takeWhile from 'lodash/takeWhile';
-import { measurePitch } from '../geometry';
+import { measureOverlap, measurePitch } from '../geometry';
 import type { TableLine } from './tableLines';
+import type { TextCell } from './textCells';
 
 /** The lines of one row. */
 export interface RowLines {
@@ -23,8 +24,14 @@ interface Gap {
   lowerRow: RowLines | null;
 }
 
+interface RowStyle {
+  hasAmountsLast: boolean;
+  hasCenteredRows: boolean;
+}
+
 const MAX_CONTINUATION_PITCH_EM = 2.3;
 const MAX_LEADING_PITCH_EM = 1.5;
+const MIN_ROW_PITCH_EM = 1.3;
 
 /** How much wider than the line spacing of a cell the spacing between rows must be to show. */
 const MIN_ROW_SPACING_RATIO = 1.15;
@@ -61,45 +68,88 @@ function hasDatesBelow(gaps: readonly Gap[]): boolean {
   return rowGaps.length > 0 && rowGaps.every(isDatedBelow);
 }
 
-/** Returns the index of the line that follows a visibly wider spacing, or null. */
-function findWidestSpacing(
-  upperRow: RowLines,
-  lines: readonly TableLine[],
-  lowerRow: RowLines,
-): number | null {
+/** Returns the index of the line that follows a visibly wider spacing between two rows, or null. */
+function findRowSpacing({ upperRow, lines, lowerRow }: Gap): number | null {
+  if (!upperRow || !lowerRow || lines.length === 0) {
+    return null;
+  }
   const pitches = [...lines, lowerRow.main].map(({ line }, index) =>
     measurePitch((lines[index - 1] ?? upperRow.main).line, line),
   );
   const lastPitch = pitches[lines.length] ?? Infinity;
-  const index = pitches.findLastIndex(
-    (pitch) => pitch > lastPitch * MIN_ROW_SPACING_RATIO && pitch > MAX_LEADING_PITCH_EM - 0.2,
-  );
+  const minPitch = Math.max(lastPitch * MIN_ROW_SPACING_RATIO, MIN_ROW_PITCH_EM);
+  const index = pitches.findLastIndex((pitch) => pitch > minPitch);
   return lastPitch <= MAX_LEADING_PITCH_EM && index !== -1 ? index : null;
 }
 
+/** Returns the trailing `lines` that lead up to `main` without a blank line. */
+function takeLeadingLines(lines: readonly TableLine[], main: TableLine): TableLine[] {
+  const maxPitch = main.date ? MAX_LEADING_PITCH_EM : MAX_CONTINUATION_PITCH_EM;
+  const isInRowColumn = (cell: TextCell): boolean =>
+    cell.role === 'description' ||
+    cell.role === 'reference' ||
+    main.textCells.some((mainCell) => measureOverlap(mainCell, cell) > 0);
+  return takeRightWhile(
+    lines,
+    ({ line, textCells }, index) =>
+      measurePitch(line, (lines[index + 1] ?? main).line) <= maxPitch &&
+      (main.textCells.length === 0 || textCells.some(isInRowColumn)),
+  );
+}
+
+/** Whether `main` has the same number of lines above and below it, in one column. */
+function isCentered(
+  above: readonly TableLine[],
+  main: TableLine,
+  nextLines: readonly TableLine[],
+): boolean {
+  const [upperCell, lowerCell] = [above[0]?.textCells[0], nextLines[0]?.textCells[0]];
+  return (
+    upperCell !== undefined &&
+    lowerCell !== undefined &&
+    measureOverlap(upperCell, lowerCell) > 0 &&
+    above.length === takeContinuation(main, nextLines).length
+  );
+}
+
+function detectRowStyle(gaps: readonly Gap[]): RowStyle {
+  const startsAboveAmount = ({ lines, lowerRow }: Gap): boolean =>
+    lowerRow?.main.date === null &&
+    !lowerRow.main.label &&
+    lines.some(({ date, textCells }) => date && textCells.length > 0);
+  return {
+    hasAmountsLast: gaps.some(startsAboveAmount),
+    hasCenteredRows: gaps.some((gap) => findRowSpacing(gap) !== null),
+  };
+}
+
 /** Returns the index of the first line in `gap` that belongs to the lower row. */
-function findRowStart({ upperRow, lines, lowerRow }: Gap, hasAmountsLast: boolean): number {
+function findRowStart(gap: Gap, nextLines: readonly TableLine[], style: RowStyle): number {
+  const { upperRow, lines, lowerRow } = gap;
   if (!lowerRow || lines.length === 0) {
     return lines.length;
   }
-  const dateIndex = lowerRow.main.date ? -1 : lines.findLastIndex(({ date }) => date);
+  const { main } = lowerRow;
+  const dateIndex = main.date ? -1 : lines.findLastIndex(({ date }) => date);
   if (dateIndex !== -1) {
     return dateIndex;
   }
-  const spacingIndex = upperRow && findWidestSpacing(upperRow, lines, lowerRow);
-  const startsAbove = hasAmountsLast && !lowerRow.main.date;
-  if (upperRow && !startsAbove) {
+  const endsInAmount = style.hasAmountsLast && !main.date;
+  if (upperRow && !endsInAmount) {
     // A centred row has as many lines below its amount as above it.
-    const isCentered = upperRow.main.date && upperRow.above.length > 0;
-    const isSamePage = upperRow.main.line.pageIndex === lowerRow.main.line.pageIndex;
-    return spacingIndex ?? (isCentered && isSamePage ? upperRow.above.length : lines.length);
+    const isSamePage = upperRow.main.line.pageIndex === main.line.pageIndex;
+    const centeredCount = upperRow.main.date && isSamePage ? upperRow.above.length : 0;
+    const spacingIndex = findRowSpacing(gap);
+    return spacingIndex === null
+      ? centeredCount || lines.length
+      : Math.max(spacingIndex, lines.length - takeLeadingLines(lines, main).length);
   }
-  const maxPitch = startsAbove ? MAX_CONTINUATION_PITCH_EM : MAX_LEADING_PITCH_EM;
-  const leadingLines = takeRightWhile(
-    lines,
-    ({ line }, index) => measurePitch(line, (lines[index + 1] ?? lowerRow.main).line) <= maxPitch,
-  );
-  return lines.length - leadingLines.length;
+  // Other text above a complete row is a caption, such as a cardholder's name.
+  const leadingLines = takeLeadingLines(lines, main);
+  const isComplete = main.date !== null && main.textCells.length > 0;
+  const startsAbove =
+    !isComplete || style.hasCenteredRows || isCentered(leadingLines, main, nextLines);
+  return lines.length - (startsAbove ? leadingLines.length : 0);
 }
 
 /**
@@ -109,28 +159,18 @@ function findRowStart({ upperRow, lines, lowerRow }: Gap, hasAmountsLast: boolea
 export function groupRowLines(tableLines: readonly TableLine[]): RowGrouping {
   const gaps = listGaps(tableLines);
   const isDatedBelow = hasDatesBelow(gaps);
-  const hasAmountsLast = gaps.some(
-    ({ lines, lowerRow }) =>
-      lowerRow?.main.date === null &&
-      !lowerRow.main.label &&
-      lines.some(({ date, textTokens }) => date && textTokens.length > 0),
-  );
-  for (const gap of gaps) {
+  const style = detectRowStyle(gaps);
+  gaps.forEach((gap, index) => {
     const { upperRow, lines, lowerRow } = gap;
-    const rowStart = isDatedBelow ? lines.length : findRowStart(gap, hasAmountsLast);
+    const rowStart = isDatedBelow
+      ? lines.length
+      : findRowStart(gap, gaps[index + 1]?.lines ?? [], style);
     if (upperRow) {
       upperRow.below = takeContinuation(upperRow.main, lines.slice(0, rowStart));
     }
     if (lowerRow) {
       lowerRow.above = lines.slice(rowStart);
     }
-  }
-  const rows = gaps.flatMap(({ lowerRow }) => lowerRow ?? []);
-  // Text above a complete first row is a caption, unless other rows also start above their amount.
-  const [firstRow, ...otherRows] = rows;
-  const isComplete = firstRow?.main.date && firstRow.main.textTokens.length > 0;
-  if (isComplete && otherRows.every(({ above }) => above.length === 0)) {
-    firstRow.above = [];
-  }
-  return { rows, isDatedBelow };
+  });
+  return { rows: gaps.flatMap(({ lowerRow }) => lowerRow ?? []), isDatedBelow };
 }

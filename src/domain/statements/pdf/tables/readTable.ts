@@ -1,12 +1,13 @@
 import type { Direction } from '../../values/amountText';
 import { findCurrency } from '../../values/currencyText';
 import type { PrintedDate } from '../../values/dateText';
-import { findLargestOverlap, joinTexts } from '../geometry';
+import { joinTexts } from '../geometry';
 import { createFigure } from '../readFigures';
 import type { CandidateRow, Figure, Line, PdfAmount, Table, Token } from '../types';
 import type { AmountCells } from './amountColumns';
 import { isAmountRole } from './columnLabels';
 import { groupRowLines } from './groupRowLines';
+import type { LabelSide } from './labelSide';
 import { assessRows } from './rowConfidence';
 import { readRowText } from './rowText';
 import { readTableLines, type TableLine } from './tableLines';
@@ -54,30 +55,36 @@ function readColumnFigure({ line, kind, cells, label }: TableLine): Figure | [] 
       line,
     );
   }
-  const debit = getAmount(cells.debit);
-  return label && debit && !cells.credit && !balance
-    ? createFigure({ kind: label.kind, isOverdrawn: true }, debit, line)
-    : [];
+  const amount = getAmount(cells.credit ?? cells.debit ?? cells.amount);
+  if (!label || !amount || kind !== 'figure') {
+    return [];
+  }
+  const isOverdrawn = label.isOverdrawn || (cells.debit !== undefined && !cells.credit);
+  return createFigure({ kind: label.kind, isOverdrawn }, amount, line);
 }
 
-function isUnreadable({ kind, date, textTokens }: TableLine, { columns }: Table): boolean {
-  const isBrokenAmount = (token: Token): boolean =>
-    token.startsCell &&
-    DIGIT_PATTERN.test(token.text) &&
-    isAmountRole(findLargestOverlap(columns, token)?.role ?? null);
-  return kind === 'text' && date !== null && textTokens.some(isBrokenAmount);
+function isUnreadable({ kind, date, textCells }: TableLine): boolean {
+  return (
+    kind === 'text' &&
+    date !== null &&
+    textCells.some(({ role, text }) => isAmountRole(role) && DIGIT_PATTERN.test(text))
+  );
 }
 
 /** `previousDate` is the `lastDate` of the table that this one continues. */
-export function readTable(table: Table, previousDate: PrintedDate | null): TableContent {
-  const tableLines = readTableLines(table);
+export function readTable(
+  table: Table,
+  labelSide: LabelSide,
+  previousDate: PrintedDate | null,
+): TableContent {
+  const tableLines = readTableLines(table, labelSide);
   const currency = findCurrency(joinTexts(table.columns.filter(({ role }) => isAmountRole(role))));
   const entries = assessRows(groupRowLines(tableLines), tableLines, previousDate).flatMap((row) => {
     const { cells } = row.main;
     const token = [cells.debit, cells.credit, cells.amount, cells.fee].find(isNonZero);
     const amount = getAmount(token);
     return token && amount
-      ? { row, token, amount, text: readRowText(row.lines, token, table) }
+      ? { row, token, amount, text: readRowText(row, token, table.section) }
       : [];
   });
   const certainEntries = entries.filter(({ row }) => row.confidence === 'certain');
@@ -87,7 +94,10 @@ export function readTable(table: Table, previousDate: PrintedDate | null): Table
 
   const rows = entries.map(({ row, token, amount, text }): CandidateRow => {
     const { cells, line } = row.main;
-    const marker = hasIndicatorColumn || text.isIndicatorBesideAmount ? text.indicator : null;
+    const marker =
+      hasIndicatorColumn || text.isIndicatorBesideAmount
+        ? (text.indicator ?? row.groupDirection)
+        : null;
     return {
       table,
       lineIndex: line.index,
@@ -108,7 +118,7 @@ export function readTable(table: Table, previousDate: PrintedDate | null): Table
   return {
     rows,
     figures: tableLines.flatMap(readColumnFigure),
-    unreadableLines: tableLines.filter((line) => isUnreadable(line, table)).map(({ line }) => line),
+    unreadableLines: tableLines.filter(isUnreadable).map(({ line }) => line),
     lastDate: tableLines.findLast(({ date }) => date)?.date ?? previousDate,
   };
 }

@@ -1,11 +1,18 @@
+import once from 'lodash/once';
 import type { Checkpoint } from '@/types/primitives';
+import { groupByKey } from '@/utils/groupByKey';
 import type { PrintedDate } from '../../values/dateText';
 import type { CandidateRow, Line, Table } from '../types';
 import { getColumnsKey } from './columnHeader';
 import { isDateRole } from './columnLabels';
+import { findLabelSide } from './labelSide';
 import { readTable, type TableContent } from './readTable';
 import { splitSideBySideTable } from './sideBySideTables';
 import { splitTables } from './splitTables';
+
+function demoteRow(row: CandidateRow): CandidateRow {
+  return { ...row, confidence: 'unlikely' };
+}
 
 function isLabelledTable({ columns, section }: Table): boolean {
   const hasRowLabels = columns.some(({ role }) => isDateRole(role) || role === 'description');
@@ -16,10 +23,31 @@ function isLabelledTable({ columns, section }: Table): boolean {
 function demoteUnlabelledRows(rows: readonly CandidateRow[]): CandidateRow[] {
   const certainRows = rows.filter(({ confidence }) => confidence === 'certain');
   const labelledCount = certainRows.filter(({ table }) => isLabelledTable(table)).length;
-  const hasLabelledMajority = labelledCount * 2 >= certainRows.length;
+  const hasLabelledMajority = labelledCount > 0 && labelledCount * 2 >= certainRows.length;
   return rows.map((row) =>
-    hasLabelledMajority && !isLabelledTable(row.table) ? { ...row, confidence: 'unlikely' } : row,
+    hasLabelledMajority && !isLabelledTable(row.table) ? demoteRow(row) : row,
   );
+}
+
+/** A table with no descriptions that repeats earlier rows, such as a cheque summary, is an index. */
+function demoteRepeatedRows(rows: readonly CandidateRow[]): CandidateRow[] {
+  const getKey = ({ printedDate, amount }: CandidateRow): string =>
+    `${printedDate?.day} ${printedDate?.month} ${amount.magnitude}`;
+  const isBare = ({ columns }: Table): boolean =>
+    columns.length > 0 && columns.every(({ role }) => role !== 'description' && role !== 'balance');
+  const getDescribedKeys = once(
+    () => new Set(rows.filter(({ table }) => !isBare(table)).map(getKey)),
+  );
+  return [...groupByKey(rows, ({ table }) => table)].flatMap(([table, tableRows]) =>
+    isBare(table) && tableRows.every((row) => getDescribedKeys().has(getKey(row)))
+      ? tableRows.map(demoteRow)
+      : tableRows,
+  );
+}
+
+/** Equal for a table and its continuation on the next page. */
+function getContinuationKey({ columns, section }: Table): string {
+  return getColumnsKey(columns) + (section && section.kind !== 'neutral' ? section.title : '');
 }
 
 /** Returns the content of every table in the document, in reading order. */
@@ -30,19 +58,20 @@ export async function readTables(
   const tables = (await splitTables(lines, checkpoint))
     .filter(({ section }) => section?.kind !== 'excluded')
     .flatMap(splitSideBySideTable);
-  const lastDatesByColumns = new Map<string, PrintedDate | null>();
+  const labelSide = findLabelSide(tables);
+  const lastDatesByKey = new Map<string, PrintedDate | null>();
   const contents: TableContent[] = [];
   let rowCount = 0;
   for (const table of tables) {
-    const columnsKey = getColumnsKey(table.columns);
-    const content = readTable(table, lastDatesByColumns.get(columnsKey) ?? null);
-    lastDatesByColumns.set(columnsKey, content.lastDate);
+    const key = getContinuationKey(table);
+    const content = readTable(table, labelSide, lastDatesByKey.get(key) ?? null);
+    lastDatesByKey.set(key, content.lastDate);
     contents.push(content);
     rowCount += content.rows.length;
     await checkpoint(rowCount);
   }
   return {
-    rows: demoteUnlabelledRows(contents.flatMap(({ rows }) => rows)),
+    rows: demoteRepeatedRows(demoteUnlabelledRows(contents.flatMap(({ rows }) => rows))),
     figures: contents.flatMap(({ figures }) => figures),
     unreadableLines: contents.flatMap(({ unreadableLines }) => unreadableLines),
   };

@@ -1,6 +1,7 @@
 import takeWhile from 'lodash/takeWhile';
+import type { Direction } from '../../values/amountText';
 import type { PrintedDate } from '../../values/dateText';
-import type { Confidence } from '../types';
+import type { Confidence, FigureKind } from '../types';
 import type { RowGrouping, RowLines } from './groupRowLines';
 import type { TableLine } from './tableLines';
 
@@ -8,31 +9,43 @@ export interface AssessedRow {
   main: TableLine;
   lines: TableLine[];
   date: PrintedDate | null;
+  /** Set when the row is listed under a day's total of debits or credits. */
+  groupDirection: Direction | null;
   confidence: Confidence;
 }
 
 const MAX_OUTDENT_POINTS = 6;
 
+const DIRECTIONS_BY_TOTAL: Partial<Record<FigureKind, Direction>> = {
+  debitTotal: 'debit',
+  creditTotal: 'credit',
+};
+
 function findOwnDate({ above, main, below }: RowLines, isDatedBelow: boolean): PrintedDate | null {
   return main.date ?? (isDatedBelow ? below : above).find(({ date }) => date)?.date ?? null;
 }
 
-function getTextLeft({ textTokens }: TableLine): number {
-  return textTokens[0]?.left ?? Infinity;
+function getTextLeft({ textCells }: TableLine): number {
+  return textCells[0]?.left ?? Infinity;
 }
 
-/** Returns the date in force at each line, in a table that prints each date once. */
-function carryDates(
+/** Maps each line to the value that it or the nearest line above it has. */
+function carryValues<Value>(
   tableLines: readonly TableLine[],
-  previousDate: PrintedDate | null,
-): Map<TableLine, PrintedDate | null> {
-  let date = previousDate;
+  getValue: (tableLine: TableLine) => Value | null,
+  initialValue: Value | null,
+): Map<TableLine, Value | null> {
+  let value = initialValue;
   return new Map(
     tableLines.map((tableLine) => {
-      date = tableLine.date ?? date;
-      return [tableLine, date];
+      value = getValue(tableLine) ?? value;
+      return [tableLine, value];
     }),
   );
+}
+
+function getTotalDirection({ kind, label }: TableLine): Direction | null {
+  return (kind === 'figure' && label && DIRECTIONS_BY_TOTAL[label.kind]) || null;
 }
 
 /** Returns the undated lines that follow a closing balance or a total. */
@@ -47,6 +60,14 @@ function findTrailingLines(tableLines: readonly TableLine[]): Set<TableLine> {
   );
 }
 
+/** `TOTAL` is a merchant in the middle of a table, and a sum at its end. */
+function assessDatedRow({ label }: TableLine, isLast: boolean): Confidence {
+  if (!label?.isLeading || label.isAlsoDescription) {
+    return 'certain';
+  }
+  return label.isExact && isLast ? 'unlikely' : 'likely';
+}
+
 /** Gives each row its date, and judges from its layout whether it is a transaction. */
 export function assessRows(
   { rows, isDatedBelow }: RowGrouping,
@@ -54,10 +75,17 @@ export function assessRows(
   previousDate: PrintedDate | null,
 ): AssessedRow[] {
   const ownDates = rows.map((row) => findOwnDate(row, isDatedBelow));
-  const carriedDates = carryDates(tableLines, previousDate);
+  const carriedDates = carryValues(tableLines, ({ date }) => date, previousDate);
+  const hasDailyTotals =
+    !ownDates.some(Boolean) &&
+    tableLines.some((tableLine) => tableLine.date && getTotalDirection(tableLine));
+  const groupDirections = carryValues(hasDailyTotals ? tableLines : [], getTotalDirection, null);
   const trailingLines = findTrailingLines(tableLines);
   const dateTexts = ownDates.flatMap((date) => date?.text ?? []);
   const datesEveryRow = dateTexts.some((text, index) => index > 1 && text === dateTexts[index - 1]);
+  const balancesOnlyDatedRows =
+    dateTexts.length > 1 &&
+    rows.every(({ main }, index) => Boolean(main.cells.balance) === Boolean(ownDates[index]));
   const descriptionLeft = rows
     .flatMap(({ above, main }, index) => (ownDates[index] ? [...above, main] : []))
     .reduce((left, tableLine) => Math.min(left, getTextLeft(tableLine)), Infinity);
@@ -65,11 +93,14 @@ export function assessRows(
     descriptionLeft !== Infinity && getTextLeft(tableLine) < descriptionLeft - MAX_OUTDENT_POINTS;
 
   function assessUndatedRow({ above, main }: RowLines): Confidence {
-    const { label, cells, textTokens, secondaryDate } = main;
+    const { label, cells, textCells, secondaryDate } = main;
     const isSummary = label?.isLeading || trailingLines.has(main) || isOutdented(main);
-    const hasText = textTokens.length > 0 || above.length > 0;
-    const hasRowEvidence = !datesEveryRow || secondaryDate !== null || cells.balance !== undefined;
-    return !isSummary && hasText && hasRowEvidence && carriedDates.get(main)
+    const hasText = textCells.length > 0 || above.length > 0;
+    const hasRowEvidence =
+      !(datesEveryRow || balancesOnlyDatedRows) ||
+      secondaryDate !== null ||
+      cells.balance !== undefined;
+    return !isSummary && hasText && hasRowEvidence && (secondaryDate ?? carriedDates.get(main))
       ? 'likely'
       : 'unlikely';
   }
@@ -77,17 +108,22 @@ export function assessRows(
   return rows.map((row, index) => {
     const { above, main, below } = row;
     const ownDate = ownDates[index];
-    const carriedDate = carriedDates.get(main) ?? null;
-    const fallbackDate =
-      datesEveryRow || dateTexts.length >= rows.length - 1
-        ? (main.secondaryDate ?? carriedDate)
-        : carriedDate;
-    const datedConfidence = main.label?.isLeading ? 'likely' : 'certain';
+    // A fee that is posted with the previous row has that row's transaction date.
+    const isPostedSeparately =
+      main.secondaryDate?.text !== rows[index - 1]?.main.secondaryDate?.text;
+    const continuesRow = (tableLine: TableLine): boolean =>
+      !isOutdented(tableLine) && !(tableLine.cells.balance && main.cells.balance);
+
     return {
       main,
-      lines: [...above, main, ...takeWhile(below, (tableLine) => !isOutdented(tableLine))],
-      date: ownDate ?? fallbackDate,
-      confidence: ownDate ? datedConfidence : assessUndatedRow(row),
+      lines: [...above, main, ...takeWhile(below, continuesRow)],
+      date:
+        ownDate ??
+        (isPostedSeparately ? main.secondaryDate : null) ??
+        carriedDates.get(main) ??
+        null,
+      groupDirection: groupDirections.get(main) ?? null,
+      confidence: ownDate ? assessDatedRow(main, index === rows.length - 1) : assessUndatedRow(row),
     };
   });
 }

@@ -1,70 +1,76 @@
 import type { Direction } from '../../values/amountText';
 import { findExactIndicator, findStatus } from '../../values/wording';
-import { findLargestOverlap, joinTexts, measureOverlap, mergeSpans, splitCells } from '../geometry';
-import type { ColumnRole, Table, TextSpan, Token } from '../types';
-import type { TableLine } from './tableLines';
+import { joinTexts, measureOverlap } from '../geometry';
+import type { ColumnRole, Section, Token } from '../types';
+import type { AssessedRow } from './rowConfidence';
+import { MAX_SYMBOL_LENGTH, type TextCell } from './textCells';
 
 export interface RowText {
   description: string;
   /** The value of a cell such as `CR` or `Debit`. */
   indicator: Direction | null;
-  /** Whether `indicator` is under or after the amount, where no description is. */
+  /** Whether `indicator` is a marker under or after the amount, where no description is. */
   isIndicatorBesideAmount: boolean;
   isPending: boolean;
 }
 
-interface TextCell extends TextSpan {
-  role: ColumnRole | null;
-  indicator: Direction | null;
-}
-
-const MAX_KEYWORD_LENGTH = 12;
-const MAX_MARKER_LENGTH = 4;
+const MAX_INDICATOR_LENGTH = 10;
 
 const NON_DESCRIPTION_ROLES = new Set<ColumnRole | null>(['reference', 'status', 'ignored']);
 
-function readTextCell(tokens: readonly Token[], { columns }: Table): TextCell {
-  const span = mergeSpans(tokens);
-  const { text, left, right } = span;
-  const isDescription = columns.some(
-    (column) => column.role === 'description' && measureOverlap(column, span) > 0,
-  );
-  // A long cell can run under the next label, so its first word decides the column.
-  const role = isDescription ? 'description' : findLargestOverlap(columns, tokens[0] ?? span)?.role;
-  const indicator = text.length <= MAX_KEYWORD_LENGTH ? findExactIndicator(text) : null;
-  return { text, left, right, role: role ?? null, indicator };
+/** Matches the note at the end of a table that is not finished: `continued on the next page`. */
+const CONTINUATION_NOTE_PATTERN = /^\W?(?:continued|fortsetzung)\b/i;
+
+/** Matches an amount with either decimal separator: `60,00`, `$1,200.50`. */
+const AMOUNT_PATTERN = /^\W{0,2}[\d.,]{1,20}[.,]\d\d$/;
+
+function readIndicator({ text }: TextCell): Direction | null {
+  return text.length <= MAX_INDICATOR_LENGTH ? findExactIndicator(text) : null;
 }
 
 function isPendingStatus({ text, role }: TextCell): boolean {
   return (role === 'status' || text.toLowerCase() === 'pending') && findStatus(text) === 'pending';
 }
 
+/** Leaves out a serial number before the date, a foreign amount under the amount, and the like. */
+function isDescriptive(cell: TextCell, { main }: AssessedRow, amountToken: Token): boolean {
+  const [firstToken] = cell.tokens;
+  const isSerialNumber = firstToken === main.line.tokens[0] && main.date && Number(cell.text) > 0;
+  const isUnderAmount =
+    firstToken && !main.textCells.includes(cell) && measureOverlap(firstToken, amountToken) > 0;
+  return (
+    !(isSerialNumber || isUnderAmount || AMOUNT_PATTERN.test(cell.text)) &&
+    !NON_DESCRIPTION_ROLES.has(cell.role) &&
+    !CONTINUATION_NOTE_PATTERN.test(cell.text)
+  );
+}
+
 /** A row with no description, such as a cheque, takes its section's title and its reference. */
 export function readRowText(
-  lines: readonly TableLine[],
+  row: AssessedRow,
   amountToken: Token,
-  table: Table,
+  section: Section | null,
 ): RowText {
-  const cells = lines
-    .flatMap(({ textTokens }) => splitCells(textTokens))
-    .map((tokens) => readTextCell(tokens, table));
-  const balanceLeft = lines.find((line) => line.cells.balance)?.cells.balance?.left ?? Infinity;
-  const indicatorCell = cells.findLast(
-    ({ indicator, left, role }) => indicator && (left < balanceLeft || role === 'description'),
+  const cells = row.lines.flatMap(({ textCells }) => textCells);
+  const balanceLeft = row.main.cells.balance?.left ?? Infinity;
+  const indicatorCells = cells.filter(readIndicator);
+  const indicatorCell = indicatorCells.findLast(
+    ({ left, role }) => left < balanceLeft || role === 'description',
   );
-  const descriptionCells = cells.filter(
-    ({ role, indicator, text }, index) =>
-      !NON_DESCRIPTION_ROLES.has(role) &&
-      (!indicator || (index === 0 && text.length > MAX_MARKER_LENGTH)),
+  // `Deposit` in the first cell is a description as well as an indicator.
+  const isOnlyIndicator = (cell: TextCell): boolean =>
+    indicatorCells.includes(cell) && (cell !== cells[0] || cell.text.length <= MAX_SYMBOL_LENGTH);
+  const description = joinTexts(
+    cells.filter((cell) => !isOnlyIndicator(cell) && isDescriptive(cell, row, amountToken)),
   );
-  const title = table.section && table.section.kind !== 'neutral' ? table.section.title : '';
+  const title = section && section.kind !== 'neutral' ? section.title : '';
   return {
-    description: joinTexts(descriptionCells) || `${title} ${joinTexts(cells)}`.trim(),
-    indicator: indicatorCell?.indicator ?? null,
+    description: description || `${title} ${cells[0]?.text ?? ''}`.trim(),
+    indicator: indicatorCell ? readIndicator(indicatorCell) : null,
     isIndicatorBesideAmount:
       indicatorCell !== undefined &&
       indicatorCell.right > amountToken.left &&
-      indicatorCell.text.length <= MAX_MARKER_LENGTH,
-    isPending: table.section?.kind === 'pending' || cells.some(isPendingStatus),
+      indicatorCell.text.length <= MAX_SYMBOL_LENGTH,
+    isPending: section?.kind === 'pending' || cells.some(isPendingStatus),
   };
 }

@@ -3,11 +3,14 @@ import { joinTexts, splitCells } from '../geometry';
 import type { Line, Section, SectionKind } from '../types';
 import { countMatchedWords, matchSectionHeadings } from '../vocabulary';
 
-const MAX_HEADING_WORD_COUNT = 12;
+const MAX_HEADING_WORD_COUNT = 16;
 const MIN_KNOWN_WORD_RATIO = 0.6;
 
 /** Matches a number or the mask of an account number: `0042`, `xxxx`. */
 const NUMBER_PATTERN = /^(?:\d+|x+)$/;
+
+/** Matches what follows the name of a section: ` - continued`, ` (see note)`, ` Account # 12`. */
+const TITLE_SUFFIX_PATTERN = / (?:\(|(?:- )?continued|account #).*/i;
 
 function chooseKind(kinds: ReadonlySet<string>): SectionKind | null {
   if (kinds.has('total')) {
@@ -33,7 +36,7 @@ export function readSectionHeading({ tokens }: Line): Section | null {
   if (hasValue || firstCell.length > MAX_HEADING_WORD_COUNT) {
     return null;
   }
-  const title = joinTexts(firstCell);
+  const title = joinTexts(firstCell.filter(({ date }) => !date)).replace(TITLE_SUFFIX_PATTERN, '');
   // A cardholder's name can precede the heading: `A CUSTOMER #1234: Transactions`.
   const lastPart = title.slice(title.lastIndexOf(': ') + 1);
   const words = splitWords(lastPart).filter((word) => !NUMBER_PATTERN.test(word));

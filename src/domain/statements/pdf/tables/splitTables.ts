@@ -1,5 +1,5 @@
 import type { Checkpoint } from '@/types/primitives';
-import { measurePitch } from '../geometry';
+import { isWholeCell, measurePitch } from '../geometry';
 import type { Column, Line, Section, Table, Token } from '../types';
 import { getColumnsKey, readColumnHeader } from './columnHeader';
 import { readSectionHeading } from './sectionHeading';
@@ -15,19 +15,23 @@ const MIN_DETACHED_PITCH_EM = 2.5;
 /** Explanatory text can separate a heading from its column header. */
 const MAX_HEADING_LINE_DISTANCE = 4;
 
+/** A longer table is cut at the next page break, because each table is read without yielding. */
+const MAX_TABLE_LINE_COUNT = 600;
+
 function hasAmountCell({ tokens }: Line): boolean {
-  return tokens.some(({ amount, startsCell, endsCell }) => amount && startsCell && endsCell);
+  return tokens.some((token) => token.amount && isWholeCell(token));
 }
 
 function findFirstText({ tokens }: Line): Token | undefined {
   return tokens.find(({ date, amount, integer }) => !date && !amount && !integer);
 }
 
+function hasLeadingDate({ tokens }: Line): boolean {
+  return tokens.some(({ date, startsCell }) => date && startsCell);
+}
+
 function isRowLine(line: Line): boolean {
-  return (
-    line.tokens.some(({ date, startsCell }) => date && startsCell) &&
-    findFirstText(line) !== undefined
-  );
+  return hasLeadingDate(line) && findFirstText(line) !== undefined;
 }
 
 /** Tells a heading from a description with the same words, such as `DIRECT DEBITS`. */
@@ -54,6 +58,15 @@ function findHeaderSection(table: Table, columns: readonly Column[], line: Line)
   return isRepeated && line.pageIndex !== table.lines[0]?.pageIndex ? table.section : null;
 }
 
+/** Lines between a page break and `headerLine` continue `table` only if they include a row. */
+function removePageHeading(table: Table, headerLine: Line): void {
+  const start = table.lines.findLastIndex(({ pageIndex }) => pageIndex < headerLine.pageIndex) + 1;
+  const isDatedAmount = (line: Line): boolean => hasLeadingDate(line) && hasAmountCell(line);
+  if (start > 0 && !table.lines.slice(start).some(isDatedAmount)) {
+    table.lines.length = start;
+  }
+}
+
 /**
  * Starts a table at each column header and section heading. A table runs across page breaks, and a
  * section with no header of its own keeps the previous columns.
@@ -69,12 +82,18 @@ export async function splitTables(
   for (let line = lines[0]; line; line = lines[index]) {
     if (line.pageIndex !== lines[index - 1]?.pageIndex) {
       await checkpoint(0);
+      if (table.lines.length > MAX_TABLE_LINE_COUNT) {
+        table = { ...table, lines: [] };
+        tables.push(table);
+      }
     }
     const header = readColumnHeader(lines, index);
     const section = header || isRowLine(line) ? null : readSectionHeading(line);
     if (header) {
       const { columns } = header;
-      table = { columns, section: findHeaderSection(table, columns, line), lines: [] };
+      const headerSection = findHeaderSection(table, columns, line);
+      removePageHeading(table, line);
+      table = { columns, section: headerSection, lines: [] };
       tables.push(table);
     } else if (section && isHeadingPosition(lines, line, lastRowLine)) {
       table = { columns: table.columns, section, lines: [] };
