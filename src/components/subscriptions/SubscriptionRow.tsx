@@ -45,9 +45,11 @@ export function SubscriptionRow({ subscription }: { subscription: Subscription }
           </Text>
         </View>
         <View style={styles.line}>
-          <Detail
-            text={`${CADENCE_WORDING[cadence].label} · last ${formatNearbyDate(lastDate, today)}`}
-          />
+          <View style={styles.schedule}>
+            <Detail
+              text={`${CADENCE_WORDING[cadence].label} · last ${formatNearbyDate(lastDate, today)}`}
+            />
+          </View>
           {isActive(subscription) && (
             <Detail
               text={`${nextExpected < today ? 'due' : 'next'} ${formatNearbyDate(nextExpected, today)}`}
@@ -66,7 +68,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: SPACING.xs,
     rowGap: SPACING.xxs,
   },
@@ -79,4 +81,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
   },
   merchant: { flexShrink: 1 },
+  schedule: { flexGrow: 1, flexShrink: 1 },
 });

@@ -74,18 +74,15 @@ function findInterleavedPlan(cluster: readonly Charge[]): Series | undefined {
   return undefined;
 }
 
+/** A cluster holds the charges so far that could be one plan, such as those of one amount. */
 function findClusterRun(cluster: readonly Charge[]): Series | undefined {
   if (cluster.length < MIN_CHARGE_COUNT) {
     return undefined;
   }
-  const unclaimedCharges = listRecentUnclaimedCharges(cluster, cluster.length - 1);
+  const unclaimedCharges = cluster
+    .slice(-LOOKBACK_CHARGE_COUNT - 1)
+    .filter(({ series }) => !series);
   return findRegularCharges(unclaimedCharges) ?? findInterleavedPlan(unclaimedCharges);
-}
-
-function listRecentUnclaimedCharges(charges: readonly Charge[], lastIndex: number): Charge[] {
-  return charges
-    .slice(Math.max(0, lastIndex - LOOKBACK_CHARGE_COUNT), lastIndex + 1)
-    .filter((charge) => !charge.series);
 }
 
 function findSimilarAmountRun(
@@ -95,11 +92,8 @@ function findSimilarAmountRun(
 ): Series | undefined {
   // This runs for every outflow. A plain loop avoids the cost of callbacks on Hermes.
   const cluster: Charge[] = [];
-  for (
-    let otherIndex = Math.max(0, index - LOOKBACK_CHARGE_COUNT);
-    otherIndex < index;
-    otherIndex += 1
-  ) {
+  const startIndex = Math.max(0, index - LOOKBACK_CHARGE_COUNT);
+  for (let otherIndex = startIndex; otherIndex < index; otherIndex += 1) {
     const other = charges[otherIndex];
     if (
       other &&

@@ -1,8 +1,8 @@
 import { CATEGORY_IDS } from '@/constants/categories';
 import cardIssuerPhrases from '@/data/insights/cardIssuerPhrases.json';
 import { getAccountCoverage } from '@/domain/cash-flow/coverage';
-import { listWords } from '@/domain/cash-flow/descriptionPhrases';
 import { calculateTotals } from '@/domain/cash-flow/totals';
+import { containsPhrase, normalizePhrase } from '@/domain/statements/values/words';
 import { listTransactionsInRange } from '@/domain/transactions/partitions';
 import type { Insight } from '@/types/insights';
 import { groupByKey } from '@/utils/groupByKey';
@@ -10,8 +10,8 @@ import { createTransactionsLink, getTrailingRange, type InsightContext } from '.
 
 const RECENT_MONTH_COUNT = 3;
 
-function containsPhrase(text: string, phrase: string): boolean {
-  return ` ${listWords(text).join(' ')} `.includes(` ${listWords(phrase).join(' ')} `);
+function containsName(text: string, name: string): boolean {
+  return containsPhrase(normalizePhrase(text), normalizePhrase(name));
 }
 
 /** True when a card has the name of `merchant`, or has received an earlier repayment to it. */
@@ -22,7 +22,7 @@ function isCardImported({ snapshot, range }: InsightContext, merchant: string): 
   return (
     cards.some(
       ({ name, bankName }) =>
-        containsPhrase(name, merchant) || containsPhrase(merchant, bankName ?? name),
+        containsName(name, merchant) || containsName(merchant, bankName ?? name),
     ) ||
     listTransactionsInRange(snapshot.transactionsByMonth, range).some(
       (row) =>
@@ -40,7 +40,7 @@ export function detectMissingCards(context: InsightContext): Insight[] {
     ({ categoryId, date }) => categoryId === CATEGORY_IDS.debtRepayments && date >= start,
   );
   return [...groupByKey(repayments, ({ merchant }) => merchant)]
-    .filter(([merchant]) => cardIssuerPhrases.some((phrase) => containsPhrase(merchant, phrase)))
+    .filter(([merchant]) => cardIssuerPhrases.some((phrase) => containsName(merchant, phrase)))
     .filter(([merchant]) => !isCardImported(context, merchant))
     .map(([merchant, rows]): Insight => {
       const { spend } = calculateTotals(snapshot, rows);
