@@ -335,5 +335,7 @@ export const PHRASINGS = {
     ['How much does Spotify take each month?', 1199],
     ['On average, what goes on eating out every month?', sumSpend('09..11', EATING_OUT) / 3],
     ['What do all my recurring subscriptions add up to?', MONTHLY_SUBSCRIPTIONS],
+    ["What's safe for me to spend today?", SAFE_TO_SPEND],
+    ['August spending minus July spending?', sumSpend('08') - sumSpend('07')],
   ],
 };

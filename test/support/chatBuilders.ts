@@ -1,6 +1,7 @@
 import { computeAnswer, toAnswerFacts } from '@/domain/chat/computeAnswer';
 import { buildFallbackText } from '@/domain/chat/reply/composeAnswerText';
-import { buildSnapshot, buildStatement, buildTransaction, TODAY } from './builders';
+import { buildStatement, buildTransaction, TODAY } from './builders';
+import { buildNetWorthSnapshot } from './netWorthBuilders';
 
 export const BRITISH_LOCALE = {
   languageTag: 'en-GB',
@@ -12,7 +13,7 @@ export const BRITISH_LOCALE = {
 /** October and November: £3,000 of salary on each 25th, and £2,900 safe to spend until 25 December. */
 export function buildChatSnapshot({ transactions = [], ...tables } = {}) {
   const pay = { merchant: 'Acme', amount: '3000.00', categoryId: 'salary' };
-  return buildSnapshot({
+  return buildNetWorthSnapshot({
     transactions: [
       buildTransaction({ date: '2026-10-10', amount: '-40.00' }),
       buildTransaction({ date: '2026-10-25', ...pay }),

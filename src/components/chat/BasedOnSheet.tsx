@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { openSubscription } from '@/components/subscriptions/openSubscription';
 import { Button, Divider, Sheet, ValueRow, type SheetVisibilityProps } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useToday';
 import type { AnswerFacts, FigureLink } from '@/types/chat';
 import { formatNearbyDate } from '@/utils/formatNearbyDate';
@@ -46,10 +47,17 @@ export function BasedOnSheet({
         {figures.map(({ link, ...figure }, index) => (
           <Fragment key={index}>
             {index > 0 && <Divider />}
-            <ValueRow {...figure} onPress={link && (() => followLink(link, figure.label))} />
+            <View style={!link && styles.unlinkedRow}>
+              <ValueRow {...figure} onPress={link && (() => followLink(link, figure.label))} />
+            </View>
           </Fragment>
         ))}
       </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Takes the width of a chevron, so that all values line up.
+  unlinkedRow: { paddingRight: SPACING.xxl },
+});

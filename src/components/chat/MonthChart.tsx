@@ -8,7 +8,6 @@ import type { ChartBar } from '@/types/chat';
 
 const PLOT_HEIGHT = 64;
 
-/** The library adds this much above the plot. */
 const PLOT_TOP_MARGIN = 10;
 
 const BAR_WIDTH_RATIO = 0.6;
@@ -52,6 +51,8 @@ export function MonthChart({ bars }: { bars: readonly ChartBar[] }): ReactNode {
             initialSpacing={(slotWidth - barWidth) / 2}
             endSpacing={0}
             yAxisLabelWidth={0}
+            yAxisThickness={0}
+            yAxisExtraHeight={PLOT_TOP_MARGIN}
             hideAxesAndRules
             disableScroll
             disablePress

@@ -1,67 +1,5 @@
-import { CATEGORY_IDS } from '@/constants/categories';
-import { findRecord } from '@/utils/records';
 import type { FactContext } from './facts/factContext';
-import { getRequestedRange, resolveSelection } from './facts/resolveSelection';
-import { groupSubjects, type Measure } from './facts/selection';
-import { countMonths } from './periods';
-import { findFrequency } from './question/frequency';
-import { hasConcept, type Concept } from './question/query';
-import { listNamedSubscriptions } from './topics/subscriptionPrice';
-
-/** The properties of a query that decide its topic. */
-interface Signals {
-  has: (...concepts: Concept[]) => boolean;
-  measure: Measure;
-  hasPeriod: boolean;
-  hasPastPeriod: boolean;
-  /** The first period lies within one month. */
-  hasShortPeriod: boolean;
-  periodCount: number;
-  hasFrequency: boolean;
-  hasAmount: boolean;
-  hasPrice: boolean;
-  /** A subject other than an account, whether or not it was recognised. */
-  hasPurpose: boolean;
-  hasKnownPurpose: boolean;
-  hasMerchant: boolean;
-  hasAccount: boolean;
-  hasSavingsAccount: boolean;
-  hasAlternatives: boolean;
-  namesSubscription: boolean;
-  namesBillsCategory: boolean;
-}
-
-function readSignals(context: FactContext): Signals {
-  const { query, snapshot, today } = context;
-  const { subjects, periods, amount } = query;
-  const purposes = subjects.filter(({ kind }) => kind !== 'account');
-  const accountIds = subjects.flatMap((subject) =>
-    subject.kind === 'account' ? subject.accountIds : [],
-  );
-  return {
-    has: (...concepts) => hasConcept(query, ...concepts),
-    measure: resolveSelection(context, context.dataRange).measure,
-    hasPeriod: getRequestedRange(context) !== null,
-    hasPastPeriod: periods.some(({ end }) => end < today),
-    hasShortPeriod: periods[0] !== undefined && countMonths(periods[0]) === 1,
-    periodCount: periods.length,
-    hasFrequency: findFrequency(query) !== undefined,
-    hasAmount: amount !== null,
-    hasPrice: amount?.isMoney === true,
-    hasPurpose: purposes.length > 0,
-    hasKnownPurpose: purposes.some(({ kind }) => kind !== 'text'),
-    hasMerchant: purposes.some(({ kind }) => kind === 'merchant'),
-    hasAccount: purposes.length < subjects.length,
-    hasSavingsAccount: accountIds.some(
-      (id) => findRecord(snapshot.accounts, id)?.type === 'savings',
-    ),
-    hasAlternatives: groupSubjects(subjects).some((group) => group.length > 1),
-    namesBillsCategory: subjects.some(
-      (subject) => subject.kind === 'category' && subject.categoryIds.includes(CATEGORY_IDS.bills),
-    ),
-    namesSubscription: listNamedSubscriptions(context).length > 0,
-  };
-}
+import { readSignals, type Signals } from './topicSignals';
 
 function isAffordability({ has, hasAmount, hasPrice, hasPastPeriod }: Signals): boolean {
   const isBarePrice =
@@ -107,7 +45,7 @@ function hasFixedBaseline({ has, hasAmount }: Signals): boolean {
 function isComparison(signals: Signals): boolean {
   const { has, periodCount, hasAlternatives, hasShortPeriod } = signals;
   if (periodCount > 1 || hasAlternatives) {
-    return has('compare', 'than', 'change', 'most', 'choice');
+    return has('compare', 'than', 'change', 'most', 'choice', 'minus');
   }
 
   return (
@@ -197,8 +135,21 @@ const TOPIC_RULES = {
 
 export type Topic = keyof typeof TOPIC_RULES | 'overview';
 
+/** These describe the present, so one stray word must not select them for a past period. */
+const PRESENT_TENSE_TOPICS: readonly Topic[] = [
+  'emergencyFund',
+  'upcomingCharges',
+  'unusedSubscriptions',
+  'cancelledSubscriptions',
+  'leaks',
+];
+
 export function classifyTopic(context: FactContext): Topic {
   const signals = readSignals(context);
   const topics = Object.keys(TOPIC_RULES) as (keyof typeof TOPIC_RULES)[];
-  return topics.find((topic) => TOPIC_RULES[topic](signals)) ?? 'overview';
+  const asksPastAmount = signals.hasPastPeriod && signals.has('howMuch', 'spend', 'total');
+  const candidates = asksPastAmount
+    ? topics.filter((topic) => !PRESENT_TENSE_TOPICS.includes(topic))
+    : topics;
+  return candidates.find((topic) => TOPIC_RULES[topic](signals)) ?? 'overview';
 }

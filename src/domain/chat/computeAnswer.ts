@@ -31,11 +31,11 @@ import { buildRoastAnswer } from './topics/roast';
 import { buildOutOfDateAnswer, buildSafeToSpendAnswer } from './topics/safeToSpend';
 import { buildSalaryAnswer } from './topics/salary';
 import { buildSavingsAnswer } from './topics/savings';
+import { buildBillsAnswer, buildUpcomingChargesAnswer } from './topics/bills';
 import {
   buildCancelledSubscriptionsAnswer,
   buildSubscriptionsAnswer,
   buildUnusedSubscriptionsAnswer,
-  buildUpcomingChargesAnswer,
 } from './topics/subscriptionLists';
 import { buildSubscriptionPriceAnswer } from './topics/subscriptionPrice';
 import { buildTotalAnswer } from './topics/total';
@@ -82,6 +82,7 @@ const ANSWER_BUILDERS: Record<Topic, AnswerBuilder> = {
   affordability: withSafeToSpend(buildAffordabilityAnswer),
   average: withSelection(buildAverageAnswer, { defaultsToAllData: true }),
   balance: buildBalanceAnswer,
+  bills: buildBillsAnswer,
   cancelledSubscriptions: buildCancelledSubscriptionsAnswer,
   comparison: buildComparisonAnswer,
   duplicates: buildDuplicatesAnswer,

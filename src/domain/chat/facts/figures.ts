@@ -35,14 +35,16 @@ export function linkToRows(rows: readonly Transaction[]): FigureLink | undefined
     : undefined;
 }
 
+/** `listRows` is called only when no filter can express `selection`. */
 export function linkToSelection(
   context: FactContext,
   selection: Selection,
+  listRows = (): readonly Transaction[] => listSelectedRows(context, selection),
 ): FigureLink | undefined {
   const { measure, subjects, excludedSubjects, range } = selection;
   const fields: TransactionFilter = Object.assign({}, ...subjects.map(toFilterField));
   if (excludedSubjects.length > 0 || Object.keys(fields).length < subjects.length) {
-    return linkToRows(listSelectedRows(context, selection));
+    return linkToRows(listRows());
   }
   const filter = { ...fields, startDate: range.start, endDate: range.end };
   return {

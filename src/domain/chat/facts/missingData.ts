@@ -84,7 +84,10 @@ export function buildNoRowsAnswer(context: FactContext, selection: Selection): C
       ],
     };
   }
-  const latestRow = listSelectedRows(context, { ...selection, range: context.dataRange }).at(-1);
+  const { dataRange } = context;
+  const wholeSelection =
+    selection.range === dataRange ? selection : { ...selection, range: dataRange };
+  const latestRow = listSelectedRows(context, wholeSelection).at(-1);
   const unknownSubject = selection.subjects.find(({ kind }) => kind === 'text');
   if (unknownSubject && !latestRow) {
     const message =

@@ -15,7 +15,7 @@ function listSubjects({ query, snapshot }: FactContext): Subject[] {
   if (hasConcept(query, 'subscriptions')) {
     return [{ kind: 'subscriptions', name: 'subscriptions' }, ...query.subjects];
   }
-  if (hasConcept(query, 'salary') && !hasConcept(query, 'income', 'spend', 'savings')) {
+  if (hasConcept(query, 'salary') && !hasConcept(query, 'habit', 'spend', 'savings')) {
     return [
       toCategorySubject([getRecord(snapshot.categories, CATEGORY_IDS.salary)]),
       ...query.subjects,

@@ -4,7 +4,8 @@ import { formatList } from '@/utils/text';
 import type { Subject } from '../question/query';
 import { quoteText } from '../text/quoting';
 import type { FactContext } from './factContext';
-import { groupSubjects, type Measure, type Selection } from './selection';
+import type { Measure, Selection } from './selection';
+import { groupSubjects } from './subjectFilter';
 
 export const MEASURE_WORDING: Record<Measure, { verb: string; noun: string }> = {
   spend: { verb: 'spent', noun: 'spending' },

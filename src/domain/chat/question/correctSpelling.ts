@@ -68,15 +68,13 @@ export function correctSpelling(
   nameStemSets: readonly ReadonlySet<string>[],
 ): Token[] {
   const stemSets = [getVocabularyStems(), getNicknameStems(), ...nameStemSets];
+  const listKnownStems = once(() => stemSets.flatMap((stems) => [...stems]));
   return tokens.map((token) => {
     const isKnown = token.number || stemSets.some((stems) => stems.has(token.stem));
     if (isKnown || token.stem.length < MIN_CORRECTED_LENGTH) {
       return token;
     }
-    const stem = findCorrection(
-      token,
-      stemSets.flatMap((stems) => [...stems]),
-    );
+    const stem = findCorrection(token, listKnownStems());
     return stem ? { ...token, stem } : token;
   });
 }

@@ -33,7 +33,7 @@ export function findAmount(tokens: readonly Token[], homeCurrency: CurrencyCode)
   const prices = numbers.filter(({ kind }) => kind === 'money');
   if (prices.length > 0) {
     const currency = prices.find((price) => price.currency)?.currency;
-    const isForeign = currency && currency.symbol !== getCurrency(homeCurrency).symbol;
+    const isForeign = currency && !getCurrency(homeCurrency).symbol.includes(currency.symbol);
     const value = sumAmounts(prices.map((price) => price.value));
     return { value, currency: isForeign ? currency.code : homeCurrency, isMoney: true };
   }

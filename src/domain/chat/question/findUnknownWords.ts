@@ -2,6 +2,7 @@ import once from 'lodash/once';
 import calendar from '@/data/chat/calendar.json';
 import grammar from '@/data/chat/grammar.json';
 import { scanTokens, type Token } from '../text/tokenize';
+import { getVocabularyStems } from '../text/vocabulary';
 import { includesStem, stemWord } from '../text/words';
 import type { SubjectMatch } from './query';
 
@@ -60,6 +61,36 @@ function isPrepositionObject({ stem, number }: Token, leadingStem: string | unde
   );
 }
 
+function readTextSubject(
+  tokens: readonly Token[],
+  remainingTokens: readonly Token[],
+  start: number,
+): SubjectMatch {
+  let length = 1;
+  while (isUnknown(remainingTokens[start + length])) {
+    length += 1;
+  }
+  const name = tokens
+    .slice(start, start + length)
+    .map(({ text }) => text)
+    .join(' ');
+  return { start, length, subject: { kind: 'text', name } };
+}
+
+/** Finds an unknown merchant whose name is made of vocabulary words: `at Best Buy`. */
+export function findCommonWordNames(remainingTokens: readonly Token[]): SubjectMatch[] {
+  return scanTokens(remainingTokens, (start) => {
+    const token = remainingTokens[start];
+    const isName =
+      token &&
+      remainingTokens[start - 1]?.stem === 'at' &&
+      isUnknown(token) &&
+      getVocabularyStems().has(token.stem) &&
+      isPrepositionObject(token, 'at');
+    return isName ? readTextSubject(remainingTokens, remainingTokens, start) : null;
+  });
+}
+
 /** Lists the runs of words that no step recognised. `remainingTokens` is `tokens` after masking. */
 export function findUnknownWords(
   tokens: readonly Token[],
@@ -75,21 +106,14 @@ export function findUnknownWords(
     ) {
       return null;
     }
-    let length = 1;
-    while (isUnknown(remainingTokens[start + length])) {
-      length += 1;
-    }
+    const match = readTextSubject(tokens, remainingTokens, start);
     const isVerbOrAdverb =
       includesStem(grammar.verbLeaders, tokens[start - 1]?.stem) ||
       VERB_OR_ADVERB_PATTERN.test(token.stem);
     const isSubject = hasKnownSubject
       ? includesStem([...STRONG_PREPOSITIONS, 'from', ...LIST_WORDS], leadingStem) ||
-        includesStem(LIST_WORDS, tokens[start + length]?.stem)
+        includesStem(LIST_WORDS, tokens[start + match.length]?.stem)
       : includesStem(grammar.subjectPrepositions, leadingStem) || !isVerbOrAdverb;
-    const name = tokens
-      .slice(start, start + length)
-      .map(({ text }) => text)
-      .join(' ');
-    return { start, length, subject: { kind: 'text', name }, isSubject };
+    return { ...match, isSubject };
   });
 }

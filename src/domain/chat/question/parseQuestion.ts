@@ -14,7 +14,7 @@ import { findAmount, findSizeLimits } from './findAmounts';
 import { findCategories } from './findCategories';
 import { findMerchants } from './findMerchants';
 import { findPeriods } from './findPeriods';
-import { findUnknownWords } from './findUnknownWords';
+import { findCommonWordNames, findUnknownWords } from './findUnknownWords';
 import { getMerchantIndex } from './merchantIndex';
 import type { ChatInputs, Concept, Query, Subject, SubjectMatch } from './query';
 import { resolveFollowUp } from './resolveFollowUp';
@@ -88,6 +88,7 @@ function parseStandaloneQuestion(question: string, inputs: ChatInputs): Query {
   const sizeLimits = findConcept(unmaskedConcepts, 'payment')
     ? consume(findSizeLimits(remainingTokens, homeCurrency))
     : [];
+  const unknownMerchants = consume(findCommonWordNames(remainingTokens));
   const conceptMatches = findConcepts(remainingTokens);
   // Advice words stay unmasked, because they are the subject in `spent on crypto`.
   consume(conceptMatches.filter(({ values }) => !values.includes('advice')));
@@ -104,7 +105,14 @@ function parseStandaloneQuestion(question: string, inputs: ChatInputs): Query {
   const baselineStart = findConcept(conceptMatches, 'than')?.start ?? Infinity;
   const isList = findConcept(conceptMatches, 'conjunction', 'compare', 'than') !== undefined;
   const [included, excluded] = partition(
-    [...accounts, ...merchants, ...categories, ...sizeLimits, ...unknownSubjects],
+    [
+      ...accounts,
+      ...merchants,
+      ...categories,
+      ...sizeLimits,
+      ...unknownMerchants,
+      ...unknownSubjects,
+    ],
     ({ start }) => start < exclusionStart,
   );
   return {

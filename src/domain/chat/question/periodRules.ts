@@ -19,6 +19,9 @@ const UNIT_LENGTHS: Record<CalendarUnit, { dayCount: number } | { monthCount: nu
 
 const FIRST_HALF_DAY_COUNT = 15;
 
+/** Keeps a period, and the periods before it, within four-digit years. */
+const MAX_PERIOD_MONTH_COUNT = 480;
+
 /** `firstMonth` counts from January of `year` as 1, and may lie outside that year. */
 export function getMonthSpan(year: number, firstMonth: number, monthCount: number): DateRange {
   const startMonth = addMonthsToMonth(`${year}-01`, firstMonth - 1);
@@ -67,7 +70,7 @@ function getRecentUnits(unit: CalendarUnit, count: number, today: IsoDate): Date
   if ('dayCount' in length) {
     return { start: addDaysToDate(today, 1 - count * length.dayCount), end: today };
   }
-  const monthCount = count * length.monthCount;
+  const monthCount = Math.min(count * length.monthCount, MAX_PERIOD_MONTH_COUNT);
   return getMonthSpan(getYear(today), getMonthNumber(today) - monthCount, monthCount);
 }
 

@@ -1,6 +1,7 @@
 import { listTopMerchants } from '@/domain/cash-flow/totals';
+import type { Transaction } from '@/types/transactions';
 import { formatPercent } from '@/utils/formatMoney';
-import type { Decimal } from '@/utils/money';
+import { isNegativeAmount, type Decimal } from '@/utils/money';
 import { getRecord } from '@/utils/records';
 import { formatList } from '@/utils/text';
 import { listSelectionCaveats } from '../facts/caveats';
@@ -15,6 +16,7 @@ import {
 } from '../facts/figures';
 import { buildNoRowsAnswer } from '../facts/missingData';
 import { calculateSelection, listSelectedRows, type Selection } from '../facts/selection';
+import { createMagnitudeReader, createSubjectPredicate } from '../facts/subjectFilter';
 import { describeSubjects, getSelectionLabel } from '../facts/wording';
 import { toCategorySubject } from '../question/findCategories';
 import { hasConcept, type Query, type Subject } from '../question/query';
@@ -24,11 +26,32 @@ export type RankingKind = 'category' | 'merchant';
 
 const MAX_LIST_LENGTH = 10;
 
+/** Leaves room for ties and for the rounding of the floating-point estimates. */
+const CANDIDATE_MERCHANT_COUNT = 2 * MAX_LIST_LENGTH;
+
 /** Returns the 3 in `top 3`, or the default. */
 export function getListLength({ amount }: Query): number {
   const isCount =
     amount && !amount.isMoney && amount.value.isInteger() && amount.value.greaterThan(0);
   return isCount ? Math.min(amount.value.toNumber(), MAX_LIST_LENGTH) : DEFAULT_LIST_LENGTH;
+}
+
+/** Keeps the rows of the merchants that can reach the list, so that only those are summed exactly. */
+function listCandidateRows(context: FactContext, selection: Selection): Transaction[] {
+  const rows = listSelectedRows(context, selection);
+  const getMagnitude = createMagnitudeReader(context.snapshot);
+  const estimates = new Map<string, number>();
+  rows.forEach((row) => {
+    const spend = isNegativeAmount(row.amount) ? getMagnitude(row) : -getMagnitude(row);
+    estimates.set(row.merchant, (estimates.get(row.merchant) ?? 0) + spend);
+  });
+  const sign = hasConcept(context.query, 'smallest') ? 1 : -1;
+  const candidates = [...estimates]
+    .filter((entry) => entry[1] > 0)
+    .sort((left, right) => sign * (left[1] - right[1]))
+    .slice(0, CANDIDATE_MERCHANT_COUNT);
+  const merchants = new Set(candidates.map(([merchant]) => merchant));
+  return rows.filter(({ merchant }) => merchants.has(merchant));
 }
 
 function rankSubjects(
@@ -38,7 +61,7 @@ function rankSubjects(
 ): { subject: Subject; amount: Decimal }[] {
   const { snapshot } = context;
   if (kind === 'merchant') {
-    return listTopMerchants(snapshot, listSelectedRows(context, selection)).map(
+    return listTopMerchants(snapshot, listCandidateRows(context, selection)).map(
       ({ merchant, spend }) => ({
         subject: { kind, name: merchant, merchants: [merchant] },
         amount: spend,
@@ -70,7 +93,11 @@ export function listRankedItems(
     .map(({ subject, amount }) => ({
       label: subject.name,
       amount,
-      link: linkToSelection(context, { ...selection, subjects: [...otherSubjects, subject] }),
+      link: linkToSelection(context, { ...selection, subjects: [...otherSubjects, subject] }, () =>
+        listSelectedRows(context, selection).filter(
+          createSubjectPredicate(context.snapshot, subject),
+        ),
+      ),
     }));
 }
 

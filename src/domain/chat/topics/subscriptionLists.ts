@@ -2,7 +2,6 @@ import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { CADENCE_WORDING } from '@/constants/cadenceWording';
-import type { SafeToSpend } from '@/domain/cash-flow/safeToSpend';
 import { MONTHS_PER_YEAR } from '@/domain/subscriptions/schedule';
 import {
   calculateHomeYearlyCost,
@@ -19,7 +18,6 @@ import { buildChart, DEFAULT_LIST_LENGTH } from '../facts/figures';
 import { buildNotice } from '../facts/missingData';
 import { hasConcept } from '../question/query';
 import { quoteText } from '../text/quoting';
-import { describeCycleEnd, listSafeToSpendCaveats } from './safeToSpend';
 
 const MAX_FIGURE_COUNT = 20;
 const SUBSCRIPTIONS_LINK = { screen: 'subscriptions' } as const;
@@ -43,7 +41,7 @@ export function listSubscriptionFigures(
   }));
 }
 
-function buildMonthlyCostChart(
+export function buildMonthlyCostChart(
   context: FactContext,
   subscriptions: readonly Subscription[],
 ): AnswerChart | null {
@@ -191,43 +189,5 @@ export function buildCancelledSubscriptionsAnswer(context: FactContext): Compute
       `${quoteText(latest.merchant)} last charged you on ${context.formatDay(latest.lastDate)}.`,
     ],
     figures: listSubscriptionFigures(context, cancelled),
-  };
-}
-
-export function buildUpcomingChargesAnswer(
-  context: FactContext,
-  safeToSpend: SafeToSpend,
-): ComputedAnswer {
-  const { formatAmount, formatDay } = context;
-  const { upcomingCharges, upcomingTotal } = safeToSpend;
-  const detail = describeCycleEnd(context, safeToSpend);
-  const [next] = upcomingCharges;
-  if (!next) {
-    return buildNotice(
-      'Nothing more is due',
-      detail,
-      'No bill or subscription is expected in the rest of this pay cycle.',
-    );
-  }
-  const { merchant, typicalAmount, currency } = next.subscription;
-  return {
-    headline: { title: `${formatAmount(upcomingTotal)} is still due`, detail, tone: 'primary' },
-    sentences: [
-      `You have ${formatCount(upcomingCharges.length, 'payment')} to come, worth ${formatAmount(upcomingTotal)}.`,
-      `The first is ${formatAmount(typicalAmount, currency)} to ${quoteText(merchant)} on ${formatDay(next.date)}.`,
-    ],
-    figures: [
-      ...listSubscriptionFigures(
-        context,
-        upcomingCharges.map(({ subscription }) => subscription),
-      ),
-      {
-        label: 'Due before payday',
-        value: formatAmount(upcomingTotal),
-        isTotal: true,
-        link: { screen: 'safe-to-spend' },
-      },
-    ],
-    caveats: listSafeToSpendCaveats(context, safeToSpend),
   };
 }
