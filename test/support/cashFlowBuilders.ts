@@ -1,7 +1,7 @@
 import { listTransactions } from '@/domain/transactions/partitions';
 import { buildAccount, buildSnapshot, buildStatement, buildTransaction } from './builders';
 
-export const ACCOUNTS = [
+const ACCOUNTS = [
   buildAccount(),
   buildAccount({
     id: 'card',

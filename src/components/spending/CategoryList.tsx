@@ -8,10 +8,11 @@ import { CategoryTrendRow } from './CategoryTrendRow';
 
 export function CategoryList({ overview }: { overview: MonthOverview }): ReactNode {
   const { homeCurrency } = useTable('settings');
-  const { month, totals, categories } = overview;
+  const { month, totals, categories, uncoveredAccounts } = overview;
+  const monthName = formatMonth(month, 'longMonth');
   return (
     <Section
-      title={`Spent in ${formatMonth(month, 'longMonth')}`}
+      title={uncoveredAccounts.length > 0 ? `${monthName} · incomplete` : `Spent in ${monthName}`}
       detail={formatMoney(totals.spend, homeCurrency)}
     >
       <ListCard>

@@ -128,6 +128,14 @@ describe('payer', () => {
     ).toBeNull();
   });
 
+  it('finds the employer among many smaller payers', () => {
+    const customers = Array.from({ length: 40 }, (_item, index) =>
+      buildPay('10-01 11-02', { merchant: `Customer ${index}`, amount: '40.00' }),
+    );
+
+    expect(findSalary(...customers, buildPay('10-23 11-25')).payer).toBe('Northwind');
+  });
+
   it('finds an employer that is also a known shop', () => {
     expect(
       findSalary(buildPay('09-25 10-23 11-25', { merchant: 'Tesco', categoryId: 'groceries' }))

@@ -12,6 +12,7 @@ import {
   groupInflowsByPayer,
   hasSalaryCategory,
   isRecurringPay,
+  type PayerInflows,
   type PaySeries,
 } from './paySeries';
 
@@ -31,6 +32,26 @@ const MAX_EMPLOYER_OVERLAP_DAYS = 35;
 
 /** Met by pay that always arrives within a few days of a payday. */
 const MIN_REGULARITY = 0.4;
+
+/** Fitting a schedule takes about 2 ms on Hermes, and a trader can have hundreds of payers. */
+const MAX_FITTED_PAYER_COUNT = 20;
+
+function selectLargestPayers(payerInflows: readonly PayerInflows[]): PayerInflows[] {
+  return payerInflows
+    .map((inflows) => ({
+      inflows,
+      isLabeled: inflows.some(hasSalaryCategory),
+      total: sumAmounts(inflows.map(({ amount }) => amount)),
+    }))
+    .sort(
+      (a, b) =>
+        Number(b.isLabeled) - Number(a.isLabeled) ||
+        b.total.comparedTo(a.total) ||
+        (a.inflows[0].merchant < b.inflows[0].merchant ? -1 : 1),
+    )
+    .slice(0, MAX_FITTED_PAYER_COUNT)
+    .map(({ inflows }) => inflows);
+}
 
 function compareSeries(a: PaySeries, b: PaySeries): number {
   return (
@@ -103,9 +124,9 @@ function toSalary(series: PaySeries): Salary {
 /** The salary is the largest current inflow with the same payer in 2 consecutive months. */
 export function detectSalary(snapshot: Snapshot): SalaryDetection {
   const payerInflows = groupInflowsByPayer(snapshot);
-  const recurringSeries = payerInflows
-    .filter(isRecurringPay)
-    .flatMap((inflows) => createPaySeries(snapshot, inflows) ?? []);
+  const recurringSeries = selectLargestPayers(payerInflows.filter(isRecurringPay)).flatMap(
+    (inflows) => createPaySeries(snapshot, inflows) ?? [],
+  );
   const employers = listEmployers(dropMinorSeries(recurringSeries).sort(compareSeries));
   const [employer] = employers;
   if (!employer || isNegligible(employer, payerInflows.flat())) {

@@ -19,7 +19,7 @@ import { getUsualAmount, listPayments } from './payments';
 import { PAY_INTERVAL_DAYS } from './paySchedules';
 
 /** One payer's inflows in one currency, oldest first. */
-type PayerInflows = readonly [Transaction, ...Transaction[]];
+export type PayerInflows = readonly [Transaction, ...Transaction[]];
 
 export interface PaySeries extends ScheduleFit {
   payer: string;
