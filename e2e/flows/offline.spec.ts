@@ -6,6 +6,8 @@ test('setup, import, charts and chat work offline and make no request', async ({
   context,
 }) => {
   await launchApp(page);
+  // A phone has the fonts in its app bundle; a browser loads each from Metro on first use.
+  await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
   const requestUrls = [];
   context.on('request', (request) => requestUrls.push(request.url()));
   await context.setOffline(true);

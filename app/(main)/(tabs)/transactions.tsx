@@ -5,19 +5,14 @@ import { TransactionBrowser } from '@/components/transactions/TransactionBrowser
 import { EmptyState, IconButton, Screen, ScreenHeader } from '@/components/ui';
 import { listTransactions } from '@/domain/transactions/partitions';
 import { useTable } from '@/hooks/useStore';
-import { formatCount, groupDigits } from '@/utils/text';
+import { groupDigits } from '@/utils/text';
 
 export default function TransactionsScreen(): ReactNode {
   const transactionCount = listTransactions(useTable('transactionsByMonth')).length;
-  const accountCount = useTable('accounts').length;
   const isEmpty = transactionCount === 0;
   const header = (
     <ScreenHeader
-      overline={
-        isEmpty
-          ? 'Pocketfold'
-          : `${groupDigits(String(transactionCount))} in ${formatCount(accountCount, 'account')}`
-      }
+      overline={isEmpty ? 'Pocketfold' : `${groupDigits(String(transactionCount))} in total`}
       title="Transactions"
     >
       <IconButton

@@ -19,6 +19,9 @@ interface TransactionRowProps {
   onPress?: () => void;
 }
 
+/** The detail is truncated down to this width, and then moves under the category chip. */
+const MIN_DETAIL_WIDTH = 56;
+
 function getAmountColor({ amount, excluded }: DisplayedFields, category: Category): ColorName {
   if (excluded || category.kind === 'transfer') {
     return 'onSurfaceVariant';
@@ -54,5 +57,5 @@ export function TransactionRow({ transaction, detail, onPress }: TransactionRowP
 
 const styles = StyleSheet.create({
   subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  detail: { flexShrink: 1 },
+  detail: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_DETAIL_WIDTH },
 });

@@ -18,6 +18,9 @@ interface ListRowProps extends AccessibilityProps {
   hasChevron?: boolean;
 }
 
+/** A trailing amount that would leave the text less than this moves under it. */
+const MIN_TEXT_WIDTH = 96;
+
 export function ListRow({
   title,
   titleColor,
@@ -32,22 +35,24 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <Text variant="bodyStrong" color={titleColor} numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          {titleAccessory}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <View style={styles.titleLine}>
+            <Text variant="bodyStrong" color={titleColor} numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
+          {typeof subtitle === 'string' ? (
+            <Text variant="caption" color="onSurfaceVariant">
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
         </View>
-        {typeof subtitle === 'string' ? (
-          <Text variant="caption" color="onSurfaceVariant">
-            {subtitle}
-          </Text>
-        ) : (
-          subtitle
-        )}
+        {typeof trailing === 'string' ? <Text color="onSurfaceVariant">{trailing}</Text> : trailing}
       </View>
-      {typeof trailing === 'string' ? <Text color="onSurfaceVariant">{trailing}</Text> : trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />}
     </>
   );
@@ -73,7 +78,15 @@ const styles = StyleSheet.create({
     minHeight: SIZES.button,
     paddingVertical: SPACING.md,
   },
-  text: { flex: 1, gap: SPACING.xxs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, gap: SPACING.xxs },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { ListRow } from './ListRow';
+import { SIZES, SPACING } from '@/constants/theme';
+import { Text } from './Text';
 
 interface SwitchRowProps {
   label: string;
@@ -11,10 +13,21 @@ interface SwitchRowProps {
 
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
   return (
-    <ListRow
-      title={label}
-      subtitle={description}
-      trailing={<Switch accessibilityLabel={label} value={value} onValueChange={onChange} />}
-    />
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <Text color={description === undefined ? 'onSurfaceVariant' : 'onSurface'}>{label}</Text>
+        {description !== undefined && (
+          <Text variant="caption" color="onSurfaceVariant">
+            {description}
+          </Text>
+        )}
+      </View>
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: SIZES.button },
+  text: { flex: 1, gap: SPACING.xxs, paddingVertical: SPACING.md },
+});

@@ -39,17 +39,24 @@ export function TextField({ label, error, hint, unit, ...inputProps }: TextField
       <Text variant="captionStrong" color="onSurfaceVariant" style={styles.text}>
         {label}
       </Text>
-      <TextInput
-        mode="outlined"
-        accessibilityLabel={label}
-        error={error !== undefined}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.onSurfaceVariant}
-        right={unit !== undefined && <TextInput.Affix text={unit} />}
-        outlineStyle={styles.outline}
-        style={[styles.input, { backgroundColor: colors.surface }]}
-        {...inputProps}
-      />
+      <View style={styles.inputRow}>
+        <TextInput
+          mode="outlined"
+          accessibilityLabel={label}
+          error={error !== undefined}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.onSurfaceVariant}
+          contentStyle={unit !== undefined && styles.contentWithUnit}
+          outlineStyle={styles.outline}
+          style={[styles.input, { backgroundColor: colors.surface }]}
+          {...inputProps}
+        />
+        {unit !== undefined && (
+          <Text color="onSurfaceVariant" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+      </View>
       {message !== undefined && (
         <Text
           role={error ? 'alert' : undefined}
@@ -68,5 +75,8 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
   text: { paddingHorizontal: SPACING.xs },
   input: { fontSize: TYPOGRAPHY.button.fontSize },
+  inputRow: { justifyContent: 'center' },
+  contentWithUnit: { paddingRight: 72 },
+  unit: { position: 'absolute', right: SPACING.lg },
   outline: { borderRadius: RADIUS.button },
 });

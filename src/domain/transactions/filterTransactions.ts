@@ -3,7 +3,7 @@ import type { IsoMonth } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
 import type { Transaction, TransactionFilter } from '@/types/transactions';
 import { getMonthOfDate } from '@/utils/dates';
-import { listTransactionMonths } from './partitions';
+import { concatPartitions, listTransactionMonths } from './partitions';
 import type { PartitionSearch } from './searchTransactions';
 
 type FilterTables = Pick<Snapshot, 'accounts' | 'categories' | 'transactionsByMonth'>;
@@ -55,7 +55,7 @@ export function filterTransactions(
   const partitions = listTransactionMonths(tables.transactionsByMonth)
     .filter((month) => isMonthInFilter(month, filter))
     .map((month) => searchPartition(tables.transactionsByMonth[month] ?? []));
-  let rows = ([] as Transaction[]).concat(...partitions);
+  let rows = concatPartitions(partitions);
   for (const predicate of listRowPredicates(tables, filter)) {
     rows = rows.filter(predicate);
   }

@@ -10,17 +10,15 @@ export const listTransactionMonths = memoizeByIdentity(
   (partitions: TransactionsByMonth): readonly IsoMonth[] => Object.keys(partitions).sort(),
 );
 
-function concatPartitions(
-  partitions: TransactionsByMonth,
-  months: readonly IsoMonth[],
-): Transaction[] {
-  return ([] as Transaction[]).concat(...months.map((month) => partitions[month] ?? []));
+/** Faster than `flat` on Hermes. */
+export function concatPartitions(partitions: readonly (readonly Transaction[])[]): Transaction[] {
+  return ([] as Transaction[]).concat(...partitions);
 }
 
 /** Lists every transaction, oldest first. */
 export const listTransactions = memoizeByIdentity(
   (partitions: TransactionsByMonth): readonly Transaction[] =>
-    concatPartitions(partitions, listTransactionMonths(partitions)),
+    concatPartitions(listTransactionMonths(partitions).map((month) => partitions[month] ?? [])),
 );
 
 /** Lists the transactions in `range`, oldest first. Reads only the partitions that overlap it. */
@@ -28,10 +26,16 @@ export function listTransactionsInRange(
   partitions: TransactionsByMonth,
   range: DateRange,
 ): Transaction[] {
-  const months = listTransactionMonths(partitions).filter(
-    (month) => month >= getMonthOfDate(range.start) && month <= getMonthOfDate(range.end),
-  );
-  return concatPartitions(partitions, months).filter(({ date }) => isDateInRange(date, range));
+  const firstMonth = getMonthOfDate(range.start);
+  const lastMonth = getMonthOfDate(range.end);
+  const rowsByMonth = listTransactionMonths(partitions)
+    .filter((month) => month >= firstMonth && month <= lastMonth)
+    .map((month) => {
+      const rows = partitions[month] ?? [];
+      const isBoundaryMonth = month === firstMonth || month === lastMonth;
+      return isBoundaryMonth ? rows.filter(({ date }) => isDateInRange(date, range)) : rows;
+    });
+  return concatPartitions(rowsByMonth);
 }
 
 export function findTransaction(
