@@ -12,6 +12,7 @@ const LAYOUT_SCORE = 100;
 /** How many header names identify a bank when the header is not exactly the layout's. */
 const MIN_SHARED_NAME_COUNT = 8;
 const MIN_SHARED_NAME_COUNT_IN_REGION = 6;
+const MIN_SIMILARITY = 0.85;
 const MIN_SIMILARITY_OF_SHORT_HEADER = 0.9;
 
 function identifiesBank(
@@ -24,7 +25,7 @@ function identifiesBank(
   return (
     isExact ||
     (hasEveryName && !layout.detection) ||
-    sharedCount >= MIN_SHARED_NAME_COUNT ||
+    (sharedCount >= MIN_SHARED_NAME_COUNT && similarity >= MIN_SIMILARITY) ||
     (isInRegion &&
       sharedCount >= MIN_SHARED_NAME_COUNT_IN_REGION &&
       similarity >= MIN_SIMILARITY_OF_SHORT_HEADER)

@@ -179,6 +179,14 @@ describe('accounts', () => {
     });
   });
 
+  it('is not a card when a repayment is one of several kinds of inflow', async () => {
+    const inflows = ['Payment thank you', 'Payroll', 'Interest earned'].map(
+      (text) => `16/03/2026,${text},50.00`,
+    );
+
+    expect((await parseCsv([HEADER, ...inflows, '17/03/2026,Alder,-4.50'])).accountType).toBeNull();
+  });
+
   it('states no currency for a dollar sign', async () => {
     expect((await parseCsv([HEADER, '16/03/2026,Alder,-$4.50'])).currency).toBeNull();
   });

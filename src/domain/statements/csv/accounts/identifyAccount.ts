@@ -10,7 +10,7 @@ import {
 import { findCurrency } from '../../values/currencyText';
 import type { MappedTable } from '../mapping/chooseMapping';
 import type { CsvEntry } from '../rows/readEntries';
-import { hasCardHeader, hasCardRepayment } from '../rows/signConvention';
+import { areMostlyCardRepayments, hasCardHeader } from '../rows/signConvention';
 import { getCell, joinRows } from '../table/cells';
 import { hasRole } from '../table/headerRoles';
 
@@ -32,7 +32,7 @@ export function findFileAccountType(
   const isCard =
     (isInverted && mapping.balanceIndex === undefined) ||
     (!layout && hasCardHeader(mappedTable)) ||
-    hasCardRepayment(entries.filter(({ amount }) => !isNegativeAmount(amount)));
+    areMostlyCardRepayments(entries.filter(({ amount }) => !isNegativeAmount(amount)));
   return isCard ? 'credit_card' : (layout?.accountType ?? null);
 }
 

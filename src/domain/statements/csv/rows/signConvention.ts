@@ -5,7 +5,7 @@ import { findAccountType } from '../../values/accountDetails';
 import { findEntryChain } from '../accounts/entryChain';
 import type { MappedTable } from '../mapping/chooseMapping';
 import { joinRows } from '../table/cells';
-import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
+import { isMostly, SAMPLE_ROW_COUNT } from '../table/describeColumns';
 import { hasRole } from '../table/headerRoles';
 import { ZERO_AMOUNT } from './createMoneyReader';
 import type { CsvEntry } from './readEntries';
@@ -29,8 +29,12 @@ function listSampleTexts(entries: readonly CsvEntry[]): string[] {
   return entries.slice(0, SAMPLE_ROW_COUNT).map(({ row }) => joinRows([row]));
 }
 
-export function hasCardRepayment(entries: readonly CsvEntry[]): boolean {
-  return listSampleTexts(entries).some((text) => classifyWording(text) === 'cardRepayment');
+function isCardRepayment(text: string): boolean {
+  return classifyWording(text) === 'cardRepayment';
+}
+
+export function areMostlyCardRepayments(entries: readonly CsvEntry[]): boolean {
+  return isMostly(listSampleTexts(entries), isCardRepayment);
 }
 
 /** A current account has a card number on some rows only, and usually has a balance. */
@@ -64,7 +68,7 @@ export function inferSignConvention(
     sumBy(listSampleTexts(negatives), getWordingSign);
   const isMostlyPositive = positives.length > negatives.length;
   const isCard = hasCardHeader(mappedTable);
-  const hasRepayment = hasCardRepayment(negatives);
+  const hasRepayment = listSampleTexts(negatives).some(isCardRepayment);
   if (negatives.length > positives.length && !hasRepayment) {
     return { isInverted: false, isAssumed: agreement < 0 };
   }
