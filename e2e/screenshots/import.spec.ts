@@ -88,7 +88,7 @@ test('a file with warnings and two currencies', async ({ page }) => {
     '03/11/26,TESCO STORES 3297,-46.20,GBP,Completed,953.80',
     '04/11/26,TFL TRAVEL CHARGE,-8.90,GBP,Completed,944.90',
     '04/11/26,UNIQLO,see note,GBP,Completed,915.00',
-    '05/11/26,ZZYZX QUARTERMAINE WORKSHOPS AND GALLERY,-15.00,GBP,Completed,900.00',
+    '05/11/26,ZZYZX QWERTYUIOP XYLOGRAPHIC ZETETICS,-15.00,GBP,Completed,900.00',
     '05/11/26,COSTA COFFEE,-3.85,GBP,Pending,',
     '06/11/26,NORTHWIND LTD,12345678.90,EUR,Completed,12345678.90',
   ]);
@@ -118,6 +118,6 @@ test('files that cannot be read', async ({ page }) => {
   await chooseFiles(page, [
     createCsvPayload('export.csv', ['When,Who,How much', 'Monday,TESCO,46.20', 'Friday,TFL,8.90']),
   ]);
-  await expect(page.getByText('No rows can be read yet')).toBeVisible();
+  await expect(page.getByText("The columns weren't recognised")).toBeVisible();
   await captureScreen(page, 'import-columns-not-found');
 });

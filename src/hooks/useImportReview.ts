@@ -28,11 +28,15 @@ export function useReviseReview(review: ImportReview): ServiceMutation<Partial<I
   );
 }
 
-export function useConfirmImport(): ServiceMutation<ImportReview, RowCounts> {
+/** Unmounting cancels the import until its write starts. After that, `onSaved` is still called. */
+export function useConfirmImport(
+  onSaved: (counts: RowCounts) => void,
+): ServiceMutation<ImportReview> {
   const { signal } = useAbortController();
-  return useServiceMutation((context, review) => confirmImport(context, review, { signal }), {
-    rendersError: true,
-  });
+  return useServiceMutation(
+    async (context, review) => onSaved(await confirmImport(context, review, { signal })),
+    { rendersError: true },
+  );
 }
 
 export function useNewAccount(review: ImportReview, plan: SectionPlan): Account {

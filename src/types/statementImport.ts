@@ -1,6 +1,5 @@
-import type { Account, AccountType, StatementFormat } from './accounts';
+import type { Account, StatementFormat } from './accounts';
 import type { BankProfile } from './banks';
-import type { CategoryAssignment } from './categories';
 import type { ParsedAccount, StatementRow, StatementWarning } from './parsedStatement';
 import type { DateRange } from './primitives';
 import type { Transaction } from './transactions';
@@ -39,13 +38,6 @@ export interface PartitionedRows {
   /** Rows that a statement of the other format contains, with another description or date. */
   crossFormatDuplicates: DuplicateRow[];
 }
-
-export interface RowCategorization extends CategoryAssignment {
-  merchant: string;
-  ruleId: string | null;
-}
-
-export type CategorizeRow = (row: StatementRow, accountType: AccountType) => RowCategorization;
 
 /** The user's choices for one section. */
 export interface SectionChoices {

@@ -12,6 +12,6 @@ it('reviews a CSV of 50 rows with its bank, and lists them after Confirm', async
   await pressButton('Confirm');
   await pressControl('tab', 'Transactions');
 
-  expect(screen.getByText('50 in 1 account')).toBeOnTheScreen();
+  expect(screen.getByText('50 in total')).toBeOnTheScreen();
   expect(listTransactions((await app.readStoredSnapshot()).transactionsByMonth)).toHaveLength(50);
 });

@@ -103,6 +103,22 @@ it('opens the column mapping when no columns are recognised', async () => {
   expect(screen.getByRole('heading', { name: 'Match the columns' })).toBeOnTheScreen();
 });
 
+it('imports a file whose columns the user matches from scratch', async () => {
+  const app = await startImport([buildCsvFile('Date,Details,Balance', '2026-11-20,TESCO,-46.20')]);
+
+  await pressButton('Date, Choose');
+  await pressControl('radio', /Date/);
+  await pressButton('Description, Choose');
+  await pressControl('checkbox', /Details/);
+  await pressButton('Done');
+  await pressButton('Amount, Choose');
+  await pressControl('radio', /Balance/);
+  await pressButton('Use these columns');
+  await pressButton('Confirm');
+
+  expect(await readStoredRows(app)).toMatchObject([{ description: 'TESCO', amount: '-46.20' }]);
+});
+
 it('creates the account with the bank, name and type that the user chose', async () => {
   const app = await startImport([buildPlainCsvFile()]);
 
@@ -111,7 +127,8 @@ it('creates the account with the bank, name and type that the user chose', async
   await pressControl('radio', /Monzo/);
   await pressButton(/^Account/);
   await typeText('Name', 'Holiday fund');
-  await pressButton('Savings');
+  await pressButton(/^Type/);
+  await pressControl('radio', /Savings/);
   await pressButton('Use this account');
   await pressButton('Confirm');
 

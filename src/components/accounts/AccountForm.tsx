@@ -4,19 +4,23 @@ import { CurrencySheet } from '@/components/currency/CurrencySheet';
 import {
   Banner,
   Button,
-  ChipGroup,
   ListCard,
   Screen,
-  Section,
+  SelectRow,
   TextField,
   UnsavedChangesGuard,
   ValueRow,
 } from '@/components/ui';
 import { ACCOUNT_TYPES } from '@/constants/accountTypes';
-import { MAX_ACCOUNT_NAME_LENGTH, validateAccountName } from '@/domain/accounts/accountNames';
-import type { Account, AccountDetails } from '@/types/accounts';
+import {
+  createAccountName,
+  MAX_ACCOUNT_NAME_LENGTH,
+  validateAccountName,
+} from '@/domain/accounts/accountNames';
+import type { Account, AccountDetails, AccountType } from '@/types/accounts';
 import { getCurrency } from '@/utils/currencies';
 import { removeRecord } from '@/utils/records';
+import { AccountIcon } from './AccountIcon';
 
 interface AccountFormProps {
   header: ReactNode;
@@ -28,6 +32,13 @@ interface AccountFormProps {
   status: MutationStatus;
   onSubmit: (details: AccountDetails) => void;
 }
+
+const TYPE_OPTIONS = Object.values(ACCOUNT_TYPES).map(({ value, label, description }) => ({
+  value,
+  label,
+  description,
+  leading: <AccountIcon type={value} />,
+}));
 
 export function AccountForm({
   header,
@@ -42,7 +53,16 @@ export function AccountForm({
   const [currency, setCurrency] = useState(account.currency);
   const [isCurrencySheetVisible, setIsCurrencySheetVisible] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const nameError = validateAccountName(name, removeRecord(accounts, account.id));
+  const otherAccounts = removeRecord(accounts, account.id);
+  const nameError = validateAccountName(name, otherAccounts);
+
+  /** A generated name follows the type, so a savings account is not left as "Monzo Current". */
+  function changeType(nextType: AccountType): void {
+    if (name === createAccountName({ ...account, type }, otherAccounts)) {
+      setName(createAccountName({ ...account, type: nextType }, otherAccounts));
+    }
+    setType(nextType);
+  }
 
   function submitForm(): void {
     setHasSubmitted(true);
@@ -65,17 +85,8 @@ export function AccountForm({
         maxLength={MAX_ACCOUNT_NAME_LENGTH}
         returnKeyType="done"
       />
-      <Section title="Type">
-        <ChipGroup options={Object.values(ACCOUNT_TYPES)} value={type} onChange={setType} />
-      </Section>
-      {type === 'loan' && (
-        <Banner
-          tone="neutral"
-          title="A loan's rows aren't spending or income"
-          message="Repayments count on the account that they are paid from."
-        />
-      )}
       <ListCard>
+        <SelectRow label="Type" options={TYPE_OPTIONS} value={type} onSelect={changeType} />
         <ValueRow
           label="Currency"
           value={getCurrency(currency).name}

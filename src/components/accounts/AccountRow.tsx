@@ -29,7 +29,7 @@ export function AccountRow({ account }: { account: Account }): ReactNode {
           <Badge tone="warning" label={`${formatCount(missingCount, 'month')} missing`} />
         )
       }
-      subtitle={`${ACCOUNT_TYPES[account.type].label} · ${describeMonthSpan(months)}`}
+      subtitle={`${ACCOUNT_TYPES[account.type].label}\n${describeMonthSpan(months)}`}
       leading={<AccountIcon type={account.type} />}
       trailing={
         balance && (

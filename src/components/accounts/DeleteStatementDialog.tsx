@@ -17,9 +17,9 @@ function describeDeletion(
 ): string {
   const deletedText =
     exclusiveCount > 0
-      ? `This deletes ${fileName} and ${formatCount(exclusiveCount, 'transaction')}, with any notes and edits.`
-      : `This deletes ${fileName} and no transactions.`;
-  const keptText = `Other statements keep ${formatCount(sharedCount, 'transaction')} from it.`;
+      ? `This deletes ${formatCount(exclusiveCount, 'transaction')} imported from ${fileName}, with any notes and edits.`
+      : 'No transactions will be deleted.';
+  const keptText = `${formatCount(sharedCount, 'transaction')} will stay, as part of another statement.`;
   return sharedCount > 0 ? `${deletedText} ${keptText}` : deletedText;
 }
 

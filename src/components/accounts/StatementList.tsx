@@ -23,11 +23,13 @@ function StatementRow({ statement, accountName, onDelete }: StatementRowProps): 
       title={formatDateRange({ start: periodStart, end: periodEnd })}
       subtitle={
         <>
-          <Text variant="caption" color="onSurfaceVariant">
-            {[accountName, formatCount(rowCount, 'row')].filter(Boolean).join(' · ')}
-          </Text>
+          {accountName !== undefined && (
+            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+              {accountName}
+            </Text>
+          )}
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} ellipsizeMode="middle">
-            {fileName}
+            {formatCount(rowCount, 'row')} · {fileName}
           </Text>
         </>
       }

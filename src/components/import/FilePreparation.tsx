@@ -1,9 +1,11 @@
 import isEmpty from 'lodash/isEmpty';
 import { useState, type ReactNode } from 'react';
+import { Banner } from '@/components/ui';
 import { getImportErrorCode, isPasswordError } from '@/domain/statements/StatementImportError';
 import { useImportPreparation } from '@/hooks/useImportPreparation';
 import type { PickedFile } from '@/types/files';
 import { FailureScreen } from './FailureScreen';
+import { IMPORT_ERROR_WORDING } from './importErrorWording';
 import { getDiscardLabel, ImportHeader, type QueuedFileProps } from './ImportHeader';
 import { getMappingTitle, MappingScreen } from './mapping/MappingScreen';
 import { PasswordScreen } from './PasswordScreen';
@@ -51,7 +53,14 @@ export function FilePreparation({
         header={<ImportHeader title={getMappingTitle(draft)} position={position} />}
         secondaryAction={{ label: getDiscardLabel(position), onPress: onDiscard }}
         onSubmit={(overrides) => retry({ correctedDraft: { ...draft, overrides } })}
-      />
+      >
+        <Banner
+          tone="primary"
+          icon="grid"
+          title={IMPORT_ERROR_WORDING['columns-not-found'].title}
+          message={`Match them once for ${file.name}, and files like it are read the same way.`}
+        />
+      </MappingScreen>
     );
   }
   return (

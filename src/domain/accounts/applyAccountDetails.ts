@@ -1,7 +1,7 @@
 import { isUserAssigned } from '@/domain/cash-flow/baseCategory';
+import type { Categorizer } from '@/domain/statements/import/Categorizer';
 import { updateTransactions } from '@/domain/transactions/partitions';
 import type { AccountDetails } from '@/types/accounts';
-import type { CategorizeRow } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
 import { isNegativeAmount } from '@/utils/money';
@@ -15,7 +15,7 @@ export function applyAccountDetails(
   snapshot: Snapshot,
   accountId: string,
   details: AccountDetails,
-  categorizeRow: CategorizeRow,
+  categorizeRow: Categorizer,
 ): Snapshot {
   const { type, currency } = details;
   const previous = getRecord(snapshot.accounts, accountId);

@@ -1,10 +1,10 @@
+import type { Categorizer } from '@/domain/statements/import/Categorizer';
 import { replaceSourceRow } from '@/domain/statements/import/replaceSourceRow';
 import {
   addTransactions,
   listTransactions,
   updateTransactions,
 } from '@/domain/transactions/partitions';
-import type { CategorizeRow } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
 import { getRecord, removeRecord } from '@/utils/records';
@@ -33,7 +33,7 @@ export function countStatementRows(
 export function removeStatement(
   snapshot: Snapshot,
   statementId: string,
-  categorizeRow: CategorizeRow,
+  categorizeRow: Categorizer,
 ): Snapshot {
   const statements = removeRecord(snapshot.statements, statementId);
   // A restored row is removed and added again, because its date may move it to another partition.

@@ -111,6 +111,14 @@ it('applies a correction to the next file with the same layout', async () => {
   expect(listRows(context).map(({ amount }) => amount)).toEqual(['46.20', '46.20']);
 });
 
+it('applies the chosen bank to the next file with the same layout', async () => {
+  const { context, review } = await reviewFile(buildPlainCsvFile('2026-10-20'));
+  const bankProfile = context.bankProfiles.find(({ bankId }) => bankId === 'monzo');
+  await confirmImport(context, await reviseReview(context, review, { bankProfile }));
+
+  expect((await importWithDefaults(context, buildPlainCsvFile())).bankName).toBe('Monzo');
+});
+
 it('keeps the chosen account when the file is parsed again', async () => {
   const { context, review } = await reviewFile(buildPlainCsvFile());
   const [plan] = review.plans;

@@ -1,10 +1,11 @@
+import type { Categorizer } from '@/domain/statements/import/Categorizer';
 import type { CsvTable } from '@/domain/statements/csv/readCsvTable';
 import type { PdfLayout } from '@/domain/statements/pdf/readPdfLayout';
 import type { Account } from '@/types/accounts';
 import type { BankProfile } from '@/types/banks';
 import type { ModelCategory } from '@/types/categories';
 import type { ParsedStatement, ParseOverrides } from '@/types/parsedStatement';
-import type { CategorizeRow, SectionPlan } from '@/types/statementImport';
+import type { SectionPlan } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
 
 export type StatementSource =
@@ -34,7 +35,7 @@ export interface ImportReview {
   plans: SectionPlan[];
   /** The snapshot that `plans` and `categorizeRow` were computed from. */
   snapshot: Snapshot;
-  categorizeRow: CategorizeRow;
+  categorizeRow: Categorizer;
 }
 
 /** Returns the change that sends the rows of `plan` to `account`. */

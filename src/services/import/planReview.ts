@@ -1,13 +1,14 @@
 import sumBy from 'lodash/sumBy';
 import unionBy from 'lodash/unionBy';
 import { createCategorizer } from '@/domain/categorization/createCategorizer';
+import type { Categorizer } from '@/domain/statements/import/Categorizer';
 import { findTargetAccount } from '@/domain/statements/import/findTargetAccount';
 import { planSection } from '@/domain/statements/import/planSection';
 import { getDefaultType, proposeAccount } from '@/domain/statements/import/proposeAccount';
 import type { Account } from '@/types/accounts';
 import type { ModelCategory } from '@/types/categories';
 import type { ServiceContext } from '@/types/dependencies';
-import type { CategorizeRow, SectionPlan, StatementSection } from '@/types/statementImport';
+import type { SectionPlan, StatementSection } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
 import type { StartStep } from './importProgress';
 import type { ImportDraft, ImportReview } from './importReview';
@@ -50,7 +51,7 @@ function findFreeTargetAccount(
   snapshot: Snapshot,
   section: StatementSection,
   takenAccounts: readonly Account[],
-  categorizeRow: CategorizeRow,
+  categorizeRow: Categorizer,
 ): Account | undefined {
   const takenIds = new Set(takenAccounts.map(({ id }) => id));
   const accounts = snapshot.accounts.filter(({ id }) => !takenIds.has(id));

@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import { MAX_FILE_SIZE_BYTES } from '@/constants/importLimits';
 import { detectCsvBank } from '@/domain/statements/banks/detectCsvBank';
 import { detectPdfBank } from '@/domain/statements/banks/detectPdfBank';
@@ -75,13 +76,27 @@ async function readSource(
   return { format, content: await readPdfLayout(text, startStep('detecting')) };
 }
 
+/** Files of one layout need one profile: it decides the descriptions, and so the rows' hashes. */
+function findPreviousBank(
+  { store, bankProfiles }: ReadContext,
+  layoutKey: string,
+): BankProfile | null {
+  const statement = findLast(store.getSnapshot().statements, { layoutKey });
+  return bankProfiles.find(({ bankId }) => bankId === statement?.bankId) ?? null;
+}
+
 function detectBank(
-  { bankProfiles, locale }: ReadContext,
+  context: ReadContext,
   { format, content }: StatementSource,
 ): BankProfile | null {
-  return format === 'csv'
-    ? detectCsvBank(content, bankProfiles, locale.regionCode)
-    : detectPdfBank(content, bankProfiles, locale.regionCode);
+  const { bankProfiles, locale } = context;
+  if (format === 'pdf') {
+    return detectPdfBank(content, bankProfiles, locale.regionCode);
+  }
+  return (
+    detectCsvBank(content, bankProfiles, locale.regionCode) ??
+    findPreviousBank(context, content.layoutKey)
+  );
 }
 
 /** Reads `file` and detects its bank. Releases `file`, unless it needs another `password`. */

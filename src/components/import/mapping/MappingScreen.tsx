@@ -5,10 +5,9 @@ import { toParseOverrides, type Corrections } from '@/domain/statements/import/c
 import { useDraftPreview } from '@/hooks/useImportReview';
 import type { ImportDraft } from '@/services/import/importReview';
 import type { ParseOverrides } from '@/types/parsedStatement';
-import { formatCount } from '@/utils/text';
 import { FooterActions } from '../FooterActions';
-import { PreviewRows } from '../PreviewRows';
 import { ColumnCard } from './ColumnCard';
+import { MappingPreview } from './MappingPreview';
 import { DateOrderChoice, SignChoice } from './ReadingChoices';
 
 interface MappingScreenProps {
@@ -17,9 +16,9 @@ interface MappingScreenProps {
   secondaryAction?: { label: string; onPress: () => void };
   isSubmitting?: boolean;
   onSubmit: (overrides: ParseOverrides) => void;
+  /** An introduction above the form. */
+  children?: ReactNode;
 }
-
-const PREVIEW_ROW_COUNT = 5;
 
 export function getMappingTitle({ source }: ImportDraft): string {
   return source.format === 'csv' ? 'Match the columns' : 'Fix dates and signs';
@@ -31,14 +30,14 @@ export function MappingScreen({
   secondaryAction,
   isSubmitting,
   onSubmit,
+  children,
 }: MappingScreenProps): ReactNode {
   const { format, content } = draft.source;
   const [corrections, setCorrections] = useState<Corrections>(draft.overrides);
   const overrides = toParseOverrides(corrections);
   const { data: preview, isError } = useDraftPreview(draft, overrides);
-  const isUnreadable = overrides === null || isError;
+  const mapping = corrections.columnMapping ?? preview?.statement.columnMapping;
   const firstRow = preview?.rows[0];
-  const unreadableRows = preview?.statement.skippedRows.filter((row) => row.reason !== 'pending');
 
   function addCorrections(changes: Corrections): void {
     setCorrections({ ...corrections, ...changes });
@@ -46,7 +45,7 @@ export function MappingScreen({
 
   const submitAction = {
     label: format === 'csv' ? 'Use these columns' : 'Use this reading',
-    disabled: isUnreadable,
+    disabled: overrides === null || isError,
     isLoading: isSubmitting,
     onPress: () => overrides && onSubmit(overrides),
   };
@@ -58,10 +57,11 @@ export function MappingScreen({
   const resetAction = { label: 'Reset', onPress: () => setCorrections({}) };
   return (
     <Screen header={header} footer={footer}>
-      {format === 'csv' && (
+      {children}
+      {format === 'csv' && (mapping || isError) && (
         <ColumnCard
           columns={content.columns}
-          mapping={corrections.columnMapping ?? preview?.statement.columnMapping ?? {}}
+          mapping={mapping ?? {}}
           onChange={(columnMapping) => addCorrections({ columnMapping })}
         />
       )}
@@ -78,21 +78,12 @@ export function MappingScreen({
         />
       )}
       <Section title="Preview" action={isEmpty(corrections) ? undefined : resetAction}>
-        {preview && <PreviewRows rows={preview.rows.slice(0, PREVIEW_ROW_COUNT)} />}
-        {isUnreadable && (
-          <Banner
-            tone="primary"
-            title="No rows can be read yet"
-            message="Choose the columns that hold the date, the description and the amount."
-          />
-        )}
-      </Section>
-      {unreadableRows && unreadableRows.length > 0 && (
-        <Banner
-          tone="warning"
-          title={`${formatCount(unreadableRows.length, 'row')} can't be read this way`}
+        <MappingPreview
+          preview={preview}
+          isIncomplete={overrides === null || (isError && !mapping)}
+          isError={isError}
         />
-      )}
+      </Section>
       {format === 'pdf' && (
         <Banner
           tone="neutral"

@@ -1,9 +1,8 @@
 import sortBy from 'lodash/sortBy';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { SelectRow, type Option } from '@/components/ui';
 import { useDependencies } from '@/hooks/useDependencies';
 import type { BankProfile } from '@/types/banks';
-import { memoizeByIdentity } from '@/utils/memoize';
 import { foldText } from '@/utils/text';
 
 interface BankRowProps {
@@ -17,24 +16,37 @@ const OTHER_BANK_OPTION = {
   description: 'Works with any bank that is not listed',
 };
 
-const listBankOptions = memoizeByIdentity(
-  (profiles: readonly BankProfile[]): Option<string | null>[] => [
+/** The banks of `regionCode` come first. */
+function listBankOptions(
+  profiles: readonly BankProfile[],
+  regionCode: string | null,
+): Option<string | null>[] {
+  const sortedProfiles = sortBy(
+    profiles,
+    ({ countries }) => !countries.includes(regionCode ?? ''),
+    ({ displayName }) => foldText(displayName),
+  );
+  return [
     OTHER_BANK_OPTION,
-    ...sortBy(profiles, ({ displayName }) => foldText(displayName)).map((profile) => ({
-      value: profile.bankId,
-      label: profile.displayName,
-      description: profile.countries.join(', ') || undefined,
+    ...sortedProfiles.map(({ bankId, displayName, countries }) => ({
+      value: bankId,
+      label: displayName,
+      description: countries.join(', ') || undefined,
     })),
-  ],
-);
+  ];
+}
 
 export function BankRow({ value, onChange }: BankRowProps): ReactNode {
-  const { bankProfiles } = useDependencies();
+  const { bankProfiles, locale } = useDependencies();
+  const options = useMemo(
+    () => listBankOptions(bankProfiles, locale.regionCode),
+    [bankProfiles, locale],
+  );
   return (
     <SelectRow
       label="Bank"
       searchPlaceholder="Search banks"
-      options={listBankOptions(bankProfiles)}
+      options={options}
       value={value?.bankId ?? null}
       onSelect={(bankId) =>
         onChange(bankProfiles.find((profile) => profile.bankId === bankId) ?? null)

@@ -14,12 +14,13 @@ interface CrossFormatBannerProps {
 
 function toOption({ row, transaction }: DuplicateRow, currency: CurrencyCode): Option<string> {
   const amountText = formatMoney(row.amount, currency, { showPlus: true });
+  const storedText = transaction
+    ? `Matches: ${transaction.description}, ${formatDate(transaction.date)}`
+    : 'Matches a transaction that you deleted';
   return {
     value: row.hash,
-    label: `${amountText} · ${formatDate(row.date)} · ${row.description}`,
-    description: transaction
-      ? `Saved as ${transaction.description}, ${formatDate(transaction.date)}`
-      : 'Matches a transaction that you deleted',
+    label: `${amountText} on ${formatDate(row.date)}`,
+    description: `This file: ${row.description}\n${storedText}`,
   };
 }
 

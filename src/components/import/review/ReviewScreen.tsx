@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Screen, showSuccessToast, Text } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import type { RowCounts } from '@/domain/statements/import/summarizePlans';
 import { useConfirmImport } from '@/hooks/useImportReview';
 import type { ImportReview } from '@/services/import/importReview';
@@ -15,6 +17,12 @@ interface ReviewScreenProps extends QueuedFileProps {
   onConfirmed: () => void;
 }
 
+function showImportToast({ newRowCount }: RowCounts): void {
+  showSuccessToast(
+    newRowCount > 0 ? `${formatCount(newRowCount, 'transaction')} imported` : 'Statement saved',
+  );
+}
+
 export function ReviewScreen({
   review,
   position,
@@ -22,17 +30,11 @@ export function ReviewScreen({
   onConfirmed,
 }: ReviewScreenProps): ReactNode {
   const revision = useRevision(review);
-  const confirmation = useConfirmImport();
+  const confirmation = useConfirmImport(showImportToast);
+  const isBusy = revision.isPending || confirmation.isPending || confirmation.isSuccess;
   const isAlreadyImported = review.plans.every((plan) => plan.isAlreadyImported);
   const hasNewRows = review.plans.some(({ newTransactions }) => newTransactions.length > 0);
   const isLastFile = position.fileNumber === position.fileCount;
-
-  function finishImport({ newRowCount }: RowCounts): void {
-    showSuccessToast(
-      newRowCount > 0 ? `${formatCount(newRowCount, 'transaction')} imported` : 'Statement saved',
-    );
-    onConfirmed();
-  }
 
   const footer = isAlreadyImported ? (
     <Button label={isLastFile ? 'Done' : 'Next file'} onPress={onDiscard} />
@@ -47,8 +49,8 @@ export function ReviewScreen({
         secondary={{ label: getDiscardLabel(position), onPress: onDiscard }}
         primary={{
           label: 'Confirm',
-          isLoading: revision.isPending || confirmation.isPending || confirmation.isSuccess,
-          onPress: () => confirmation.submit(review, finishImport),
+          isLoading: isBusy,
+          onPress: () => confirmation.submit(review, onConfirmed),
         }}
       />
     </>
@@ -69,8 +71,15 @@ export function ReviewScreen({
           }
         />
       )}
-      <ReviewSummary review={review} onRevise={revision.submit} />
-      <FirstRows review={review} />
+      <View style={[styles.content, isBusy && styles.busy]}>
+        <ReviewSummary review={review} onRevise={revision.submit} />
+        <FirstRows review={review} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+  busy: { opacity: 0.6, pointerEvents: 'none' },
+});

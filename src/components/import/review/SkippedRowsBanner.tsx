@@ -1,8 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Banner, Button, Divider, Sheet, Text } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { Fragment, useState, type ReactNode } from 'react';
+import { Banner, Button, Divider, Sheet, Text, TextButton } from '@/components/ui';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import type { SkippedRow } from '@/types/parsedStatement';
 import { formatCount } from '@/utils/text';
 import { WARNING_WORDING } from './warningWording';
@@ -31,6 +29,7 @@ const REASONS = {
 export function SkippedRowsBanner({ reason, rows }: SkippedRowsBannerProps): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { formatTitle, ...bannerProps } = REASONS[reason];
+  const { visibleItems, hasMore, showMore } = usePagedItems(rows);
   const title = formatTitle(rows.length);
 
   function closeSheet(): void {
@@ -48,23 +47,16 @@ export function SkippedRowsBanner({ reason, rows }: SkippedRowsBannerProps): Rea
         onClose={closeSheet}
         title={title}
         message={bannerProps.message}
-        isFullHeight
         footer={<Button label="Done" onPress={closeSheet} />}
       >
-        <FlashList
-          data={rows}
-          ItemSeparatorComponent={Divider}
-          renderItem={({ item }) => (
-            <Text numberOfLines={6} style={styles.row}>
-              {item.text}
-            </Text>
-          )}
-        />
+        {visibleItems.map(({ text }, index) => (
+          <Fragment key={index}>
+            <Divider />
+            <Text numberOfLines={6}>{text}</Text>
+          </Fragment>
+        ))}
+        {hasMore && <TextButton label="Show more" onPress={showMore} />}
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.md },
-});

@@ -8,7 +8,7 @@ export const WARNING_WORDING: Record<ReviewWarning, { title: string; message: st
   },
   'unreadable-rows': {
     title: "Some rows couldn't be read",
-    message: 'They will be left out. You can add them by hand later.',
+    message: 'Left out. Anything missing can be added by hand later.',
   },
   'ambiguous-date-order': {
     title: 'Check the dates',

@@ -111,6 +111,12 @@ it('gives an account the bank and the last digits that it lacked', async () => {
   expect(snapshot.accounts).toMatchObject([{ bankName: 'Monzo', lastFourDigits: '1234' }]);
 });
 
+it('gives a new account the bank that the file was last read with', async () => {
+  const { accounts } = await importSections(buildSection({ bankProfile: null }));
+
+  expect(accounts).toMatchObject([{ bankId: null, bankName: null }]);
+});
+
 it('stores exactly the CSV rows of a period imported in both formats, in either order', async () => {
   const purchaseArbitrary = fc.record({
     dayIndex: fc.nat(26),

@@ -1,7 +1,8 @@
+import type { Categorizer } from '@/domain/statements/import/Categorizer';
 import { addTransactions, updateTransactions } from '@/domain/transactions/partitions';
 import type { Account, Statement } from '@/types/accounts';
 import type { Rule } from '@/types/categories';
-import type { CategorizeRow, DuplicateRow, HashedRow, SectionPlan } from '@/types/statementImport';
+import type { DuplicateRow, HashedRow, SectionPlan } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
 import type { Transaction, TransactionsByMonth } from '@/types/transactions';
 import { updateRecord } from '@/utils/records';
@@ -42,10 +43,15 @@ function saveAccount(
   accounts: readonly Account[],
   { account, isNewAccount, section }: SectionPlan,
 ): Account[] {
-  const { bankProfile } = section.origin;
-  return updateRecord(isNewAccount ? [...accounts, account] : accounts, account.id, {
-    bankId: account.bankId ?? bankProfile?.bankId ?? null,
-    bankName: account.bankName ?? bankProfile?.displayName ?? null,
+  const bankId = section.origin.bankProfile?.bankId ?? null;
+  const bankName = section.origin.bankProfile?.displayName ?? null;
+  if (isNewAccount) {
+    // The user may have changed the bank after editing the new account.
+    return [...accounts, { ...account, bankId, bankName }];
+  }
+  return updateRecord(accounts, account.id, {
+    bankId: account.bankId ?? bankId,
+    bankName: account.bankName ?? bankName,
     lastFourDigits: account.lastFourDigits ?? section.lastFourDigits,
   });
 }
@@ -72,7 +78,7 @@ function linkToStatement(transaction: Transaction, statementId: string): Transac
 function saveRows(
   snapshot: Snapshot,
   plan: SectionPlan,
-  categorizeRow: CategorizeRow,
+  categorizeRow: Categorizer,
 ): TransactionsByMonth {
   const replacements = new Map<Transaction, Transaction | null>();
   const movedRows: Transaction[] = [];
@@ -106,7 +112,7 @@ function saveRows(
 export function applySectionPlan(
   snapshot: Snapshot,
   plan: SectionPlan,
-  { categorizeRow, importedAt }: { categorizeRow: CategorizeRow; importedAt: string },
+  { categorizeRow, importedAt }: { categorizeRow: Categorizer; importedAt: string },
 ): Snapshot {
   if (plan.isAlreadyImported) {
     return snapshot;

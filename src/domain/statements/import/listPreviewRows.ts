@@ -1,11 +1,12 @@
-import type { CategorizeRow, PreviewRow, SectionPlan } from '@/types/statementImport';
+import type { Categorizer } from '@/domain/statements/import/Categorizer';
+import type { PreviewRow, SectionPlan } from '@/types/statementImport';
 
 const PREVIEW_ROW_COUNT = 20;
 
 /** Lists the first rows of the file, in the file's own order. */
 export function listPreviewRows(
   { section, account, exactDuplicates, crossFormatDuplicates, forcedHashes }: SectionPlan,
-  categorizeRow: CategorizeRow,
+  categorizeRow: Categorizer,
 ): PreviewRow[] {
   const rows = section.isNewestFirst
     ? section.rows.slice(-PREVIEW_ROW_COUNT).reverse()

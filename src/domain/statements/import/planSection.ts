@@ -1,7 +1,7 @@
+import type { Categorizer } from '@/domain/statements/import/Categorizer';
 import type { Statement } from '@/types/accounts';
 import type { Checkpoint } from '@/types/primitives';
 import type {
-  CategorizeRow,
   DuplicateRow,
   HashedRow,
   SectionChoices,
@@ -19,7 +19,7 @@ import { partitionDuplicateRows } from './partitionDuplicateRows';
 const MIN_CONFLICTING_ROW_COUNT = 5;
 
 interface PlanOptions {
-  categorizeRow: CategorizeRow;
+  categorizeRow: Categorizer;
   generateId: () => string;
   checkpoint: Checkpoint;
 }

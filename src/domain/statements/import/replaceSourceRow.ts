@@ -1,5 +1,6 @@
 import { isUserAssigned } from '@/domain/cash-flow/baseCategory';
-import type { CategorizeRow, HashedRow } from '@/types/statementImport';
+import type { Categorizer } from '@/domain/statements/import/Categorizer';
+import type { HashedRow } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
 import { getRecord } from '@/utils/records';
@@ -12,7 +13,7 @@ export function replaceSourceRow(
   { accounts, merchantAliases }: Pick<Snapshot, 'accounts' | 'merchantAliases'>,
   transaction: Transaction,
   row: HashedRow,
-  categorizeRow: CategorizeRow,
+  categorizeRow: Categorizer,
 ): Transaction {
   const accountType = getRecord(accounts, transaction.accountId).type;
   const { merchant, categoryId, categorySource } = categorizeRow(row, accountType);

@@ -16,7 +16,7 @@ export function countPlannedRows(plans: readonly SectionPlan[]): RowCounts {
   return { newRowCount, duplicateRowCount: rowCount - newRowCount };
 }
 
-export function hasCurrencyMismatch({ section, account }: SectionPlan): boolean {
+function hasCurrencyMismatch({ section, account }: SectionPlan): boolean {
   return section.currency !== null && section.currency !== account.currency;
 }
 
