@@ -13,6 +13,6 @@ it.each([
 
   await pressButton('Subscriptions');
 
-  expect(screen.getByRole('button', { name: 'Netflix' })).toHaveTextContent(/Monthly.*£9\.99/);
+  expect(screen.getByRole('button', { name: 'Netflix' })).toHaveTextContent(/£9\.99.*Monthly/);
   expect(screen.getByText('1 subscription')).toBeOnTheScreen();
 });

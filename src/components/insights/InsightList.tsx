@@ -16,7 +16,7 @@ export function InsightList(): ReactNode {
         icon="checkmark"
         tone="success"
         title={hasDismissedInsights ? "You're all caught up" : 'Nothing stands out'}
-        message="Each import is checked for double charges, price rises, fees and habits that add up. The more accounts you add, the more shows up."
+        message="Each import is checked for double charges, price rises, fees and habits that add up."
       >
         <ImportButton />
       </EmptyState>

@@ -4,7 +4,7 @@ import type { Subscription } from '@/types/subscriptions';
 import { listExpectedDates } from './schedule';
 import { isActive } from './status';
 
-export interface UpcomingCharge {
+interface UpcomingCharge {
   subscription: Subscription;
   date: IsoDate;
 }
