@@ -6,7 +6,12 @@ import { createFakePicker } from '@test/support/createFakePicker';
 import { pressButton, renderApp } from '@test/support/renderApp';
 
 /** A salary of 3,000 on the 25th, rent of 1,000 on the 2nd, and groceries in two months. */
-async function renderHome({ extraRows = [], periodStart = '2026-09-01', ...options } = {}) {
+async function renderHome({
+  extraRows = [],
+  periodStart = '2026-09-01',
+  extraStatements = [],
+  ...options
+} = {}) {
   const rows = [
     ...buildPay('09-25 10-23 11-25'),
     ...['2026-09-02', '2026-10-02', '2026-11-02'].map((date) =>
@@ -21,7 +26,7 @@ async function renderHome({ extraRows = [], periodStart = '2026-09-01', ...optio
     buildTransaction({ date: '2026-11-12', amount: '-250.00' }),
     ...extraRows,
   ];
-  const statements = [buildPeriod(periodStart, '2026-11-30')];
+  const statements = [buildPeriod(periodStart, '2026-11-30'), ...extraStatements];
   const snapshot = await recomputePatterns(buildHousehold(rows, { statements }));
   return renderApp({ snapshot, ...options });
 }
@@ -47,6 +52,14 @@ it('asks for a newer statement after payday', async () => {
   await pressButton(/Safe to spend is out of date/);
 
   expect(documentPicker.pickStatements).toHaveBeenCalledTimes(1);
+});
+
+it('names an account whose statements end weeks earlier', async () => {
+  await renderHome({
+    extraStatements: [buildPeriod('2026-09-01', '2026-11-10', { accountId: 'card' })],
+  });
+
+  expect(screen.getByText('Nothing is imported for Amex Card after 10 Nov')).toBeOnTheScreen();
 });
 
 it('opens a breakdown with the salary and the bills to come', async () => {

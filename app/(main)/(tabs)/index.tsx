@@ -51,7 +51,10 @@ export default function HomeScreen(): ReactNode {
     <Screen isTab header={header}>
       <MonthSummary overview={overview} />
       <Shortcuts />
-      <MonthBanners overview={overview} hasImportPrompt={overview.needsNewerStatement} />
+      <MonthBanners
+        overview={overview}
+        hasImportPrompt={overview.safeToSpend?.needsNewerStatement}
+      />
       <TransferSuggestionBanner count={overview.transferSuggestionCount} />
       <SubscriptionAlerts />
       <SpendingCard overview={overview} />

@@ -28,7 +28,7 @@ function LeftOverCard({ overview }: { overview: HomeOverview }): ReactNode {
 
 /** Shows safe to spend for the latest month, and what was left over for an earlier one. */
 export function MonthSummary({ overview }: { overview: HomeOverview }): ReactNode {
-  const { safeToSpend, needsNewerStatement } = overview;
+  const { safeToSpend } = overview;
   if (!safeToSpend) {
     return <LeftOverCard overview={overview} />;
   }
@@ -37,7 +37,7 @@ export function MonthSummary({ overview }: { overview: HomeOverview }): ReactNod
       <SafeToSpendCard safeToSpend={safeToSpend} onPress={() => router.push('/safe-to-spend')}>
         <MonthFigures overview={overview} />
       </SafeToSpendCard>
-      {needsNewerStatement && <FreshnessBanner safeToSpend={safeToSpend} />}
+      {safeToSpend.needsNewerStatement && <FreshnessBanner safeToSpend={safeToSpend} />}
     </>
   );
 }

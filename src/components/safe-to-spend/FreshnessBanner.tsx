@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Banner } from '@/components/ui';
+import { Banner, Text } from '@/components/ui';
 import type { SafeToSpend } from '@/domain/cash-flow/safeToSpend';
 import { useStartImport } from '@/hooks/useImportQueue';
 import { formatDate } from '@/utils/formatDate';
@@ -8,7 +8,7 @@ import { formatList } from '@/utils/text';
 /** Asks for a newer statement when the figure is out of date or misses an account's last days. */
 export function FreshnessBanner({ safeToSpend }: { safeToSpend: SafeToSpend }): ReactNode {
   const startImport = useStartImport();
-  const { isOutOfDate, cycleSource, laggingAccounts } = safeToSpend;
+  const { isOutOfDate, cycleSource, laggingAccounts, needsNewerStatement } = safeToSpend;
   if (isOutOfDate) {
     const reason = cycleSource === 'calendar' ? 'That month has ended' : 'That payday has passed';
     return (
@@ -25,12 +25,20 @@ export function FreshnessBanner({ safeToSpend }: { safeToSpend: SafeToSpend }): 
     return null;
   }
   const gaps = laggingAccounts.map(({ name, endDate }) => `${name} after ${formatDate(endDate)}`);
+  const message = `Nothing is imported for ${formatList(gaps)}`;
+  if (!needsNewerStatement) {
+    return (
+      <Text variant="caption" color="onSurfaceVariant" align="center">
+        {message}
+      </Text>
+    );
+  }
   return (
     <Banner
       tone="warning"
       icon="time"
       title="You may have less to spend"
-      message={`Nothing is imported for ${formatList(gaps)}`}
+      message={message}
       onPress={startImport.submit}
     />
   );

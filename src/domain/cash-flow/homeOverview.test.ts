@@ -82,16 +82,3 @@ it('gives a refunded category no share of the donut', () => {
 
   expect(categories.map(({ share }) => share.toFixed())).toEqual(['1', '0']);
 });
-
-it.each([
-  ['2026-11-27', false],
-  ['2026-11-26', true],
-])('with a card imported to %s asks for a newer statement: %s', (cardEnd, expected) => {
-  const statements = [
-    buildPeriod('2026-11-01', '2026-11-30'),
-    buildPeriod('2026-11-01', cardEnd, { accountId: 'card' }),
-  ];
-  const snapshot = buildHousehold([buildTransaction()], { statements });
-
-  expect(calculateHomeOverview(snapshot, '2026-11-30').needsNewerStatement).toBe(expected);
-});

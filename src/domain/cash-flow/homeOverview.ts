@@ -1,6 +1,5 @@
 import type { IsoDate, IsoMonth } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
-import { countDaysBetween } from '@/utils/dates';
 import { sumAmounts, type Decimal } from '@/utils/money';
 import { calculateMonthOverview, type CategorySpend, type MonthOverview } from './monthOverview';
 import { calculateSafeToSpend, type SafeToSpend } from './safeToSpend';
@@ -14,25 +13,11 @@ export interface HomeOverview extends MonthOverview {
   otherSpend: Pick<CategorySpend, 'spend' | 'share'> | null;
   /** Null for any month but the latest. */
   safeToSpend: SafeToSpend | null;
-  /** `safeToSpend` is out of date, or misses more than a few days of an account. */
-  needsNewerStatement: boolean;
   /** The possible transfers in `month` that the user has not decided. */
   transferSuggestionCount: number;
 }
 
 const MAX_CATEGORY_ROW_COUNT = 6;
-
-/** Files exported together end on different dates when an account has a few days with no row. */
-const MAX_IGNORED_LAG_DAYS = 3;
-
-function needsNewerStatement({ isOutOfDate, laggingAccounts, asOfDate }: SafeToSpend): boolean {
-  return (
-    isOutOfDate ||
-    laggingAccounts.some(
-      ({ endDate }) => countDaysBetween(endDate, asOfDate) > MAX_IGNORED_LAG_DAYS,
-    )
-  );
-}
 
 function splitCategories(
   categories: readonly CategorySpend[],
@@ -68,7 +53,6 @@ export function calculateHomeOverview(
     ...splitCategories(categories),
     savingsRate: calculateSavingsRate(totals),
     safeToSpend,
-    needsNewerStatement: safeToSpend !== null && needsNewerStatement(safeToSpend),
     transferSuggestionCount: listTransferSuggestions(snapshot, [month]).length,
   };
 }

@@ -100,3 +100,12 @@ it('is as of today when a printed period ends in the future', async () => {
 
   expect((await calculateWithSalary([], { statements })).asOfDate).toBe(TODAY);
 });
+
+it.each([
+  ['2026-11-25', false],
+  ['2026-11-24', true],
+])('with a card imported to %s needs a newer statement: %s', async (cardEnd, expected) => {
+  const statements = [STATEMENT, buildPeriod('2026-11-01', cardEnd, { accountId: 'card' })];
+
+  expect((await calculateWithSalary([], { statements })).needsNewerStatement).toBe(expected);
+});

@@ -40,8 +40,13 @@ export interface SafeToSpend {
   /** A new cycle has begun that no statement shows. */
   isOutOfDate: boolean;
   laggingAccounts: LaggingAccount[];
+  /** The figure is out of date, or misses more than a few days of an account. */
+  needsNewerStatement: boolean;
   missingCurrencies: CurrencyCode[];
 }
+
+/** Files exported together end on different dates when an account has a few days with no row. */
+const MAX_EXPECTED_LAG_DAYS = 5;
 
 function getAsOfDate(snapshot: Snapshot, today: IsoDate): IsoDate | null {
   const { transactionsByMonth, salary } = snapshot;
@@ -89,6 +94,11 @@ export function calculateSafeToSpend(snapshot: Snapshot, today: IsoDate): SafeTo
   const dailyAmount = Decimal.max(amount, ZERO)
     .dividedBy(Math.max(1, countDaysBetween(asOfDate, nextPayday)))
     .toDecimalPlaces(getCurrency(homeCurrency).minorUnits, Decimal.ROUND_DOWN);
+  const isOutOfDate = today >= nextPayday;
+  const laggingAccounts = listLaggingAccounts(snapshot, asOfDate);
+  const hasLongLag = laggingAccounts.some(
+    ({ endDate }) => countDaysBetween(endDate, asOfDate) > MAX_EXPECTED_LAG_DAYS,
+  );
   return {
     amount,
     dailyAmount,
@@ -101,8 +111,9 @@ export function calculateSafeToSpend(snapshot: Snapshot, today: IsoDate): SafeTo
     cycleSource,
     nextPayday,
     asOfDate,
-    isOutOfDate: today >= nextPayday,
-    laggingAccounts: listLaggingAccounts(snapshot, asOfDate),
+    isOutOfDate,
+    laggingAccounts,
+    needsNewerStatement: isOutOfDate || hasLongLag,
     missingCurrencies: [...new Set([...missingCurrencies, ...missingChargeCurrencies])].sort(),
   };
 }
