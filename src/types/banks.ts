@@ -44,6 +44,8 @@ interface BankSignatures {
 export interface BankProfile {
   bankId: string;
   displayName: string;
+  /** The usual abbreviation of a long `displayName`, for account names. */
+  shortName?: string;
   /** ISO 3166-1 alpha-2 codes of the countries where the bank operates. */
   countries: string[];
   /** Null for a bank that operates in more than one country. */

@@ -45,6 +45,7 @@ const profileSchema = z
   .strictObject({
     bankId: z.string().regex(/^[a-z\d]+(-[a-z\d]+)*$/),
     displayName: z.string().min(2),
+    shortName: z.string().min(2).max(14).optional(),
     countries: z.array(countrySchema).nonempty(),
     currency: z.string().refine(isCurrencyCode).nullable(),
     signatures: z

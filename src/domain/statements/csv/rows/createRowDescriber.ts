@@ -18,8 +18,9 @@ const WHITESPACE_PATTERN = /\s+/g;
 
 function cleanText(cell: string): string {
   const text = cell.slice(0, MAX_DESCRIPTION_LENGTH);
-  // On Hermes, three searches take a fraction of the time of one replacement.
-  const isIrregular = text.includes('  ') || text.includes('\n') || text.includes('\t');
+  // On Hermes, these searches take a fraction of the time of one replacement.
+  const isIrregular =
+    text.includes('  ') || text.includes('\n') || text.includes('\t') || text.includes('\u00a0');
   return isIrregular ? text.replace(WHITESPACE_PATTERN, ' ') : text;
 }
 
