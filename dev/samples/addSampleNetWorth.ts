@@ -1,11 +1,13 @@
+import { calculateNetWorth, type ValuedItem } from '@/domain/net-worth/calculateNetWorth';
 import { listAccountSuggestions } from '@/domain/net-worth/linkedAccounts';
+import { listTransactions } from '@/domain/transactions/partitions';
 import { saveExchangeRate } from '@/services/exchangeRates';
 import { addAccountItems, saveItem, saveItemValue } from '@/services/netWorth';
 import type { ServiceContext } from '@/types/dependencies';
 import type { ItemFields } from '@/types/netWorth';
 import type { IsoDate } from '@/types/primitives';
-import { addDaysToDate, addMonthsToDate, toIsoDate } from '@/utils/dates';
-import { toDecimalString } from '@/utils/money';
+import { addDaysToDate, addMonthsToDate, getMonthOfDate, toIsoDate } from '@/utils/dates';
+import { Decimal, sumAmounts, toDecimalString } from '@/utils/money';
 
 interface SampleItem extends Pick<ItemFields, 'name' | 'kind' | 'currency'> {
   /** Whole units, oldest first, spaced evenly over `HISTORY_MONTH_COUNT` months. */
@@ -13,7 +15,6 @@ interface SampleItem extends Pick<ItemFields, 'name' | 'kind' | 'currency'> {
 }
 
 const HISTORY_MONTH_COUNT = 12;
-const LATEST_VALUE_AGE_DAYS = 12;
 
 const SAMPLE_ITEMS: SampleItem[] = [
   { name: 'Flat', kind: 'property', currency: 'GBP', values: [198000, 199000, 200000] },
@@ -63,18 +64,41 @@ async function addSampleItem(
   }
 }
 
-/** Links every imported account except the cards, so Net Worth has an account to offer. */
+/** Enters the monthly balances that the account's rows imply, so the line has no step. */
+async function addEarlierBalances(
+  context: ServiceContext,
+  { item, latestValue }: ValuedItem,
+  latestDate: IsoDate,
+): Promise<void> {
+  if (item.linkedAccountId === null || !latestValue) {
+    return;
+  }
+  const rows = listTransactions(context.store.getSnapshot().transactionsByMonth).filter(
+    ({ accountId }) => accountId === item.linkedAccountId,
+  );
+  for (let monthCount = 0; monthCount <= HISTORY_MONTH_COUNT; monthCount += 1) {
+    const date = addMonthsToDate(latestDate, -monthCount);
+    const laterAmounts = rows.filter((row) => row.date > date).map(({ amount }) => amount);
+    const value = toDecimalString(Decimal.sub(latestValue.value, sumAmounts(laterAmounts)));
+    await saveItemValue(context, { itemId: item.id, valuePointId: null, date, value });
+  }
+}
+
+/** Adds a year of values for each sample item and for each imported account with a balance. */
 export async function addSampleNetWorth(context: ServiceContext): Promise<void> {
-  const today = toIsoDate(context.clock.getCurrentTime());
+  const { store, clock } = context;
+  const today = toIsoDate(clock.getCurrentTime());
+  const lastMonthEnd = addDaysToDate(`${getMonthOfDate(today)}-01`, -1);
   for (const item of SAMPLE_ITEMS) {
-    await addSampleItem(context, item, addDaysToDate(today, -LATEST_VALUE_AGE_DAYS));
+    await addSampleItem(context, item, lastMonthEnd);
   }
   for (const { ageDays, ...rate } of SAMPLE_RATES) {
     const asOf = addDaysToDate(today, -ageDays);
     await saveExchangeRate(context, { ...rate, baseCurrency: 'GBP', asOf });
   }
-  const accountIds = listAccountSuggestions(context.store.getSnapshot())
-    .filter(({ account }) => account.type !== 'credit_card')
-    .map(({ account }) => account.id);
+  const accountIds = listAccountSuggestions(store.getSnapshot()).map(({ account }) => account.id);
   await addAccountItems(context, accountIds);
+  for (const valuedItem of calculateNetWorth(store.getSnapshot()).items) {
+    await addEarlierBalances(context, valuedItem, lastMonthEnd);
+  }
 }

@@ -5,11 +5,11 @@ import { BackupError, type BackupErrorCode } from '@/storage/backup/BackupError'
 const ERROR_WORDING: Record<BackupErrorCode | 'unreadable', { title: string; advice: string }> = {
   'too-large': {
     title: 'This file is too large to be a backup',
-    advice: 'Choose the file whose name ends in .pocketfold.',
+    advice: 'Look for a file named pocketfold-backup.',
   },
   'not-a-backup': {
     title: "This isn't a Pocketfold backup",
-    advice: 'Choose the file whose name ends in .pocketfold.',
+    advice: 'Look for a file named pocketfold-backup.',
   },
   'newer-format': {
     title: 'This backup is from a newer Pocketfold',

@@ -7,6 +7,7 @@ import {
   Screen,
   ScreenHeader,
   TextField,
+  UnsavedChangesGuard,
 } from '@/components/ui';
 import { parseRecoveryCode } from '@/domain/backup/recoveryCode';
 import { useOpenBackup } from '@/hooks/useBackup';
@@ -36,6 +37,9 @@ export function RestoreCodeStep({
 
   function changeCodeText(text: string): void {
     setCodeError(undefined);
+    if (openBackup.isError) {
+      openBackup.reset();
+    }
     onChangeCodeText(text);
   }
 
@@ -80,6 +84,7 @@ export function RestoreCodeStep({
           leading={<IconBadge icon="document-lock-outline" shape="square" />}
         />
       </ListCard>
+      <UnsavedChangesGuard hasChanges={codeText !== ''} isFinished={false} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { useReducedMotion } from 'react-native-reanimated';
+import { LinearGradient, Stop } from 'react-native-svg';
 import { Text, useLayoutWidth } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -46,6 +47,7 @@ export function HistoryChart({
   const { colors } = useTheme();
   const { width, onLayout } = useLayoutWidth();
   const isMotionReduced = useReducedMotion();
+  const gradientId = useId();
   const [firstPoint] = points;
   const lastPoint = points.at(-1);
   if (!firstPoint || !lastPoint || firstPoint === lastPoint) {
@@ -98,6 +100,8 @@ export function HistoryChart({
             width={width}
             height={PLOT_HEIGHT}
             maxValue={PLOT_HEIGHT}
+            // The area's right edge is computed from this, not from each point's own spacing.
+            spacing={lineWidth / (points.length - 1)}
             initialSpacing={PLOT_INSET}
             endSpacing={PLOT_INSET}
             hideAxesAndRules
@@ -112,10 +116,13 @@ export function HistoryChart({
             dataPointsColor={colors.onGradient}
             dataPointsRadius={MARKER_RADIUS}
             areaChart
-            startFillColor={colors.onGradient}
-            endFillColor={colors.onGradient}
-            startOpacity={0.3}
-            endOpacity={0}
+            areaGradientId={gradientId}
+            areaGradientComponent={() => (
+              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+                <Stop offset="0" stopColor={colors.onGradient} stopOpacity={0.3} />
+                <Stop offset="1" stopColor={colors.onGradient} stopOpacity={0} />
+              </LinearGradient>
+            )}
           />
         )}
       </View>

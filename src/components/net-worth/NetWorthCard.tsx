@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { Text } from '@/components/ui';
 import { calculateNetWorthTrend } from '@/domain/net-worth/calculateNetWorthTrend';
 import { useNetWorthTables } from '@/hooks/useNetWorth';
 import { useToday } from '@/hooks/useToday';
@@ -19,6 +20,7 @@ export function NetWorthCard({ total }: { total: Decimal }): ReactNode {
     [tables, today, monthCount],
   );
   const { homeCurrency } = tables.settings;
+  const hasChart = points.length > 1;
 
   function getCaption(): string {
     if (!change) {
@@ -39,7 +41,12 @@ export function NetWorthCard({ total }: { total: Decimal }): ReactNode {
       caption={getCaption()}
       points={points.map((point) => ({ date: point.date, amount: point.total }))}
     >
-      {points.length > 1 && <RangeSelector value={monthCount} onChange={setMonthCount} />}
+      {hasChart && <RangeSelector value={monthCount} onChange={setMonthCount} />}
+      {hasChart && change && change.addedItems.length > 0 && (
+        <Text variant="axis" color="onGradientVariant" align="center">
+          Adding an item moves the line, but isn&apos;t growth
+        </Text>
+      )}
     </HistoryCard>
   );
 }

@@ -14,7 +14,6 @@ interface ValueFieldProps extends ComponentProps<typeof TextField> {
 export function ValueField({ item, ...fieldProps }: ValueFieldProps): ReactNode {
   return (
     <TextField
-      placeholder="0"
       unit={item.currency}
       keyboardType={allowsNegativeValue(item) ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
       autoCorrect={false}

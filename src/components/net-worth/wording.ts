@@ -1,9 +1,12 @@
 import type { AssetItem } from '@/types/netWorth';
 import type { CurrencyCode, IsoDate } from '@/types/primitives';
+import { countDaysBetween } from '@/utils/dates';
 import { formatDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import type { Decimal } from '@/utils/money';
 import { formatList } from '@/utils/text';
+
+const MAX_RECENT_AGE_DAYS = 180;
 
 /** Returns `↑ £6,240.00`, `↓ £120.00` or `No change`. */
 export function formatChange(
@@ -18,9 +21,10 @@ export function formatChange(
   return `${arrow} ${formatMoney(amount.abs(), currency, { homeCurrency })}`;
 }
 
-/** Omits the year of a `date` in the same year as `today`. */
+/** Omits the year of a recent `date`. */
 export function formatValueDate(date: IsoDate, today: IsoDate): string {
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'dayMonthYear');
+  const isRecent = countDaysBetween(date, today) <= MAX_RECENT_AGE_DAYS;
+  return formatDate(date, isRecent ? 'dayMonth' : 'dayMonthYear');
 }
 
 export function describeUnconvertedItems(items: readonly AssetItem[]): string {

@@ -7,7 +7,7 @@ import { calculateNetWorth } from './calculateNetWorth';
 export type FundUnavailableReason = 'no-cash' | 'missing-rate' | 'no-complete-month' | 'no-spend';
 
 /** Amounts are in the home currency. */
-export type EmergencyFund = {
+type EmergencyFund = {
   /** The sum of the `cash_account` items. Null when none has both a value and a rate. */
   liquidCash: Decimal | null;
   averageSpend: { amount: Decimal; months: IsoMonth[] } | null;

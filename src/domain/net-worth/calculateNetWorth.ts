@@ -23,7 +23,7 @@ export interface NetWorth {
   missingCurrencies: CurrencyCode[];
 }
 
-export function valueItem(tables: NetWorthTables, item: AssetItem): ValuedItem {
+function valueItem(tables: NetWorthTables, item: AssetItem): ValuedItem {
   const latestValue = listItemValues(tables, item).at(-1) ?? null;
   const contribution = latestValue && calculateContribution(tables, item, latestValue.value);
   return { item, latestValue, contribution };

@@ -3,7 +3,7 @@ import { getMonthOfDate, getMonthRange, listMonthsBetween } from '@/utils/dates'
 import { ZERO, type Decimal } from '@/utils/money';
 import { calculateContribution, listItemValues, type NetWorthTables } from './itemValues';
 
-export interface NetWorthPoint {
+interface NetWorthPoint {
   month: IsoMonth;
   /** The month's last day, or `today` in the current month. */
   date: IsoDate;

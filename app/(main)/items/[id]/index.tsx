@@ -1,13 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ItemSummary } from '@/components/net-worth/ItemSummary';
 import { ValueHistory } from '@/components/net-worth/ValueHistory';
-import { SettingsRow } from '@/components/settings/SettingsRow';
 import {
   Button,
-  Chip,
-  ConfirmDialog,
-  ListCard,
+  DeleteAction,
   navigateBack,
   NotFoundScreen,
   Screen,
@@ -15,6 +13,7 @@ import {
   showSuccessToast,
 } from '@/components/ui';
 import { ASSET_KIND_DETAILS } from '@/constants/assetKinds';
+import { SPACING } from '@/constants/theme';
 import { listItemValues } from '@/domain/net-worth/itemValues';
 import { useAssetItem, useDeleteItem, useNetWorthTables } from '@/hooks/useNetWorth';
 
@@ -23,7 +22,6 @@ export default function ItemScreen(): ReactNode {
   const item = useAssetItem(id);
   const tables = useNetWorthTables();
   const deleteItem = useDeleteItem();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   function confirmDelete(): void {
     deleteItem.submit(id, () => {
@@ -36,47 +34,44 @@ export default function ItemScreen(): ReactNode {
     return deleteItem.isIdle ? <NotFoundScreen subject="item" /> : <Screen>{null}</Screen>;
   }
   const values = listItemValues(tables, item);
-  return (
-    <Screen
-      header={
-        <ScreenHeader
-          overline={ASSET_KIND_DETAILS[item.kind].label}
-          title={item.name}
-          navigation="back"
-        >
-          <Chip
-            label="Edit"
-            onPress={() => router.navigate({ pathname: '/items/[id]/edit', params: { id } })}
-          />
-        </ScreenHeader>
-      }
-      footer={
-        <Button
-          label="Add a value"
-          onPress={() => router.navigate({ pathname: '/items/[id]/value', params: { id } })}
-        />
-      }
+  const header = (
+    <ScreenHeader
+      overline={ASSET_KIND_DETAILS[item.kind].label}
+      title={item.name}
+      navigation="back"
     >
-      <ItemSummary item={item} values={values} />
-      <ValueHistory item={item} values={values} />
-      <ListCard>
-        <SettingsRow
-          icon="trash-outline"
-          title="Delete item"
-          isDestructive
-          hasChevron={false}
-          onPress={() => setIsConfirmingDelete(true)}
-        />
-      </ListCard>
-      <ConfirmDialog
-        isVisible={isConfirmingDelete}
-        title={`Delete ${item.name}?`}
-        message="It leaves your net worth, with all its past values. Your statements and transactions stay."
-        confirmLabel="Delete"
+      <DeleteAction
+        subject="item"
+        message={`${item.name} leaves your net worth, with all its past values. Your statements and transactions stay.`}
         isLoading={deleteItem.isPending}
         onConfirm={confirmDelete}
-        onCancel={() => setIsConfirmingDelete(false)}
       />
+    </ScreenHeader>
+  );
+  const footer = (
+    <View style={styles.actions}>
+      <Button
+        label="Edit item"
+        variant="secondary"
+        onPress={() => router.navigate({ pathname: '/items/[id]/edit', params: { id } })}
+        style={styles.action}
+      />
+      <Button
+        label="Add a value"
+        onPress={() => router.navigate({ pathname: '/items/[id]/value', params: { id } })}
+        style={styles.action}
+      />
+    </View>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <ItemSummary item={item} values={values} />
+      <ValueHistory item={item} values={values} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  action: { flexGrow: 1 },
+});
