@@ -1,7 +1,11 @@
+import { calculateNetWorth } from '@/domain/net-worth/calculateNetWorth';
 import { listAccountSuggestions } from '@/domain/net-worth/linkedAccounts';
+import { importWithDefaults } from '@dev/importWithDefaults';
+import { createMemoryFile } from '@dev/stand-ins/memoryFile';
 import { buildAccount, buildStatement, TODAY } from '@test/support/builders';
 import { createTestContext } from '@test/support/createTestContext';
 import { buildItem, buildNetWorthSnapshot } from '@test/support/netWorthBuilders';
+import { deleteStatement } from './accounts';
 import { addAccountItems, deleteItem, saveItem, saveItemValue } from './netWorth';
 
 const FIELDS = {
@@ -91,4 +95,33 @@ it('adds one item for an account that is added twice', async () => {
     { id: 'Savings' },
     { linkedAccountId: 'current', kind: 'debt', isDebt: true },
   ]);
+});
+
+describe('a linked item', () => {
+  function importRows(context, ...rows) {
+    const contents = ['Date,Description,Amount,Balance', ...rows].join('\n');
+    return importWithDefaults(context, createMemoryFile('statement.csv', contents));
+  }
+
+  async function linkOctoberAndImportNovember() {
+    const context = await createTestContext();
+    await importRows(context, '2026-10-05,TESCO,-10.00,990.00', '2026-10-30,LIDL,-20.00,970.00');
+    await addAccountItems(context, [context.store.getSnapshot().accounts[0].id]);
+    await importRows(context, '2026-11-05,TESCO,-30.00,940.00', '2026-11-30,LIDL,-40.00,900.00');
+    return context;
+  }
+
+  it('takes the closing balance of a newly imported statement', async () => {
+    const { store } = await linkOctoberAndImportNovember();
+
+    expect(calculateNetWorth(store.getSnapshot()).total.toFixed()).toBe('900');
+  });
+
+  it('returns to the earlier balance when that statement is deleted', async () => {
+    const context = await linkOctoberAndImportNovember();
+
+    await deleteStatement(context, context.store.getSnapshot().statements[1].id);
+
+    expect(calculateNetWorth(context.store.getSnapshot()).total.toFixed()).toBe('970');
+  });
 });
