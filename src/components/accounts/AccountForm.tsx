@@ -17,6 +17,7 @@ import {
   MAX_ACCOUNT_NAME_LENGTH,
   validateAccountName,
 } from '@/domain/accounts/accountNames';
+import { useDependencies } from '@/hooks/useDependencies';
 import type { Account, AccountDetails, AccountType } from '@/types/accounts';
 import { getCurrency } from '@/utils/currencies';
 import { removeRecord } from '@/utils/records';
@@ -48,6 +49,7 @@ export function AccountForm({
   status,
   onSubmit,
 }: AccountFormProps): ReactNode {
+  const { bankProfiles } = useDependencies();
   const [name, setName] = useState(account.name);
   const [type, setType] = useState(account.type);
   const [currency, setCurrency] = useState(account.currency);
@@ -58,8 +60,9 @@ export function AccountForm({
 
   /** A generated name follows the type, so a savings account is not left as "Monzo Current". */
   function changeType(nextType: AccountType): void {
-    if (name === createAccountName({ ...account, type }, otherAccounts)) {
-      setName(createAccountName({ ...account, type: nextType }, otherAccounts));
+    const bankProfile = bankProfiles.find(({ bankId }) => bankId === account.bankId) ?? null;
+    if (name === createAccountName({ ...account, type }, bankProfile, otherAccounts)) {
+      setName(createAccountName({ ...account, type: nextType }, bankProfile, otherAccounts));
     }
     setType(nextType);
   }

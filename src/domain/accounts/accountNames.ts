@@ -1,4 +1,5 @@
 import type { Account, AccountType } from '@/types/accounts';
+import type { BankProfile } from '@/types/banks';
 import { foldText } from '@/utils/text';
 
 export const MAX_ACCOUNT_NAME_LENGTH = 60;
@@ -16,11 +17,13 @@ function findAccountByName(accounts: readonly Account[], name: string): Account 
 
 /** Returns `Monzo Current`, followed by a currency, last digits or a number when that is taken. */
 export function createAccountName(
-  account: Pick<Account, 'bankName' | 'type' | 'currency' | 'lastFourDigits'>,
+  account: Pick<Account, 'type' | 'currency' | 'lastFourDigits'>,
+  bankProfile: BankProfile | null,
   otherAccounts: readonly Account[],
 ): string {
   const { suffix, genericName } = NAME_PARTS[account.type];
-  const baseName = account.bankName ? `${account.bankName} ${suffix}` : genericName;
+  const bankName = bankProfile?.shortName ?? bankProfile?.displayName;
+  const baseName = bankName ? `${bankName} ${suffix}` : genericName;
   const sameNameAccount = findAccountByName(otherAccounts, baseName);
   if (!sameNameAccount) {
     return baseName;

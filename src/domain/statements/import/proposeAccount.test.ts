@@ -24,3 +24,9 @@ it.each([
 ])('names a section with %j "%s" beside "Monzo Current"', (sectionOverrides, expectedName) => {
   expect(proposeForSection(sectionOverrides, [buildAccount()]).name).toBe(expectedName);
 });
+
+it("prefers the bank's short name", () => {
+  const bankProfile = buildBankProfile({ displayName: 'American Express', shortName: 'Amex' });
+
+  expect(proposeForSection({ bankProfile, accountType: 'credit_card' }).name).toBe('Amex Card');
+});

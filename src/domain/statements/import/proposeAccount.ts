@@ -29,5 +29,9 @@ export function proposeAccount(
     currency: getDefaultCurrency(tables, section),
     lastFourDigits: section.lastFourDigits,
   };
-  return { ...identity, ...attributes, name: createAccountName(attributes, tables.accounts) };
+  return {
+    ...identity,
+    ...attributes,
+    name: createAccountName(attributes, bankProfile, tables.accounts),
+  };
 }
