@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ImportButton } from '@/components/import/ImportButton';
 import { Card, HeroIcon, IconBadge, Text, Touchable } from '@/components/ui';
@@ -11,6 +11,9 @@ import { useToday } from '@/hooks/useToday';
 interface ChatStartProps {
   onAsk: (question: string) => void;
 }
+
+/** With less height, the icon would push the suggestions out of view. */
+const MIN_HEIGHT_WITH_ICON = 480;
 
 function SuggestionGrid({ onAsk }: ChatStartProps): ReactNode {
   const snapshot = useSnapshot();
@@ -38,13 +41,15 @@ function SuggestionGrid({ onAsk }: ChatStartProps): ReactNode {
 /** What an empty thread shows. */
 export function ChatStart({ onAsk }: ChatStartProps): ReactNode {
   const hasData = listTransactionMonths(useTable('transactionsByMonth')).length > 0;
+  const [height, setHeight] = useState(Infinity);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       contentContainerStyle={styles.content}
     >
-      <HeroIcon icon="sparkles" size={62} />
+      {height >= MIN_HEIGHT_WITH_ICON && <HeroIcon icon="sparkles" size={62} />}
       <View style={styles.intro}>
         <Text role="heading" variant="title" align="center">
           Ask about your money

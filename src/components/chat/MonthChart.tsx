@@ -35,7 +35,7 @@ export function MonthChart({ bars }: { bars: readonly ChartBar[] }): ReactNode {
           <Text variant="captionStrong">{`${highlightedBar.label} ${highlightedBar.value}`}</Text>
         )}
       </View>
-      <View style={styles.plot}>
+      <View style={[styles.plot, { paddingLeft: (slotWidth - barWidth) / 2 }]}>
         {width > 0 && (
           <BarChart
             data={bars.map(({ ratio, isHighlighted }) => ({
@@ -48,7 +48,7 @@ export function MonthChart({ bars }: { bars: readonly ChartBar[] }): ReactNode {
             barWidth={barWidth}
             barBorderRadius={BAR_RADIUS}
             spacing={slotWidth - barWidth}
-            initialSpacing={(slotWidth - barWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}

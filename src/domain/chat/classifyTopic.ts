@@ -18,7 +18,7 @@ function isSubscriptionPrice({ has, hasPeriod, hasPurpose, namesSubscription }: 
     );
   }
   if (has('price', 'change', 'raise') && !has('than', 'compare', 'spend')) {
-    return !hasPeriod || !has('howMuch');
+    return !hasPeriod || has('change', 'raise');
   }
   return (
     !hasPeriod &&
@@ -116,6 +116,8 @@ const TOPIC_RULES = {
       !hasKnownPurpose &&
       !hasPeriod &&
       !has('spend', 'income', 'payment', 'total', 'past', 'largest', 'compare')),
+  overview: ({ has }) => has('unsupported'),
+  frequentMerchant: ({ has }) => has('frequent'),
   comparison: isComparison,
   extremeMonth: ({ has }) =>
     has('largest', 'smallest', 'best', 'worst') &&
@@ -133,7 +135,7 @@ const TOPIC_RULES = {
   greeting: ({ has, hasPurpose }) => has('greeting') && !has('overview') && !hasPurpose,
 } satisfies Record<string, (signals: Signals) => boolean>;
 
-export type Topic = keyof typeof TOPIC_RULES | 'overview';
+export type Topic = keyof typeof TOPIC_RULES;
 
 /** These describe the present, so one stray word must not select them for a past period. */
 const PRESENT_TENSE_TOPICS: readonly Topic[] = [
@@ -146,7 +148,7 @@ const PRESENT_TENSE_TOPICS: readonly Topic[] = [
 
 export function classifyTopic(context: FactContext): Topic {
   const signals = readSignals(context);
-  const topics = Object.keys(TOPIC_RULES) as (keyof typeof TOPIC_RULES)[];
+  const topics = Object.keys(TOPIC_RULES) as Topic[];
   const asksPastAmount = signals.hasPastPeriod && signals.has('howMuch', 'spend', 'total');
   const candidates = asksPastAmount
     ? topics.filter((topic) => !PRESENT_TENSE_TOPICS.includes(topic))

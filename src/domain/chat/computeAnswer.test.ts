@@ -150,6 +150,18 @@ it('gives the model the overview for a question with no topic', () => {
   expect(sentences[0]).toBe('You received £3,000.00 and spent £107.45 in November 2026.');
 });
 
+it('says that it has no figure for an unsupported ranking', () => {
+  expect(answerQuestion(buildChatSnapshot(), 'Which day did I spend most?').headline.title).toBe(
+    'I have no exact figure for that',
+  );
+});
+
+it('ranks merchants by their number of payments', () => {
+  expect(
+    answerQuestion(buildChatSnapshot(), 'Where did I go most often this year?').headline.title,
+  ).toBe('Tesco: 2 payments');
+});
+
 it('links a figure to the transactions behind it', () => {
   expect(answerQuestion(buildChatSnapshot(), 'Tesco in October').figures[0].link).toEqual({
     screen: 'transactions',

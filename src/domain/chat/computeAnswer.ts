@@ -17,6 +17,7 @@ import { buildBalanceAnswer } from './topics/balances';
 import { buildComparisonAnswer } from './topics/comparison';
 import { buildEmergencyFundAnswer } from './topics/emergencyFund';
 import { ADVICE_ANSWER, GREETING_ANSWER, NO_DATA_ANSWER } from './topics/fixedAnswers';
+import { buildFrequentMerchantAnswer } from './topics/frequentMerchant';
 import { buildDuplicatesAnswer, buildLeaksAnswer, buildPriceIncreasesAnswer } from './topics/leaks';
 import { buildNetWorthAnswer } from './topics/netWorth';
 import { buildOverviewAnswer } from './topics/overview';
@@ -88,6 +89,7 @@ const ANSWER_BUILDERS: Record<Topic, AnswerBuilder> = {
   duplicates: buildDuplicatesAnswer,
   emergencyFund: buildEmergencyFundAnswer,
   extremeMonth: withSelection(buildExtremeMonthAnswer, { defaultsToAllData: true }),
+  frequentMerchant: withSelection(buildFrequentMerchantAnswer),
   greeting: () => GREETING_ANSWER,
   largestPayment: withSelection(buildLargestPaymentAnswer, { defaultsToAllData: true }),
   latestPayment: withSelection(buildLatestPaymentAnswer, { defaultsToAllData: true }),

@@ -14,6 +14,8 @@ import { matchTemplate, readInteger } from './periodTemplates';
 export interface PeriodOptions {
   today: IsoDate;
   dateOrder: DateOrder;
+  /** Reads a bare number such as `2020` as an amount. */
+  expectsPrice: boolean;
 }
 
 export interface PeriodMatch {
@@ -134,10 +136,15 @@ function readNumericDate(text: string, { today, dateOrder }: PeriodOptions): Dat
   return year ? resolve(year) : resolveLatest(resolve, today);
 }
 
-function readWholeYear(tokens: readonly Token[], start: number, today: IsoDate): DateRange | null {
+function readWholeYear(
+  tokens: readonly Token[],
+  start: number,
+  { today, expectsPrice }: PeriodOptions,
+): DateRange | null {
   const year = readYear(tokens[start]);
   const hasPreposition = includesStem(YEAR_PREPOSITIONS, tokens[start - 1]?.stem);
-  if (!year || (!hasPreposition && Math.abs(year - getYear(today)) > MAX_BARE_YEAR_DISTANCE)) {
+  const isAmount = expectsPrice || Math.abs((year ?? 0) - getYear(today)) > MAX_BARE_YEAR_DISTANCE;
+  if (!year || (isAmount && !hasPreposition)) {
     return null;
   }
   const range = getMonthSpan(year, 1, 12);
@@ -156,7 +163,7 @@ export function matchPeriodAt(
     return undefined;
   }
   const range =
-    readNumericDate(tokens[start]?.stem ?? '', options) ?? readWholeYear(tokens, start, today);
+    readNumericDate(tokens[start]?.stem ?? '', options) ?? readWholeYear(tokens, start, options);
   if (range) {
     return { start, length: 1, range };
   }

@@ -24,6 +24,9 @@ export const MAX_QUESTION_LENGTH = 300;
 /** Their phrases can contain a subject, as `tax return` and `my bills` do, which masks them. */
 const SUBJECT_BEARING_CONCEPTS: Concept[] = ['advice', 'bills'];
 
+/** Matches an abbreviated year: ` '26` in `Oct '26`. */
+const SHORT_YEAR_PATTERN = / ['’‘](\d\d)\b/g;
+
 const getConceptIndex = once(() => indexPhraseLists(conceptPhrases));
 
 function findConcepts(tokens: readonly Token[]): PhraseMatch<Concept>[] {
@@ -43,10 +46,11 @@ function readTokens(question: string, { snapshot, locale }: ChatInputs): Token[]
     ...accounts.map(({ name, bankName }) => `${name} ${bankName ?? ''}`),
     ...categories.map(({ name }) => name),
   ];
-  return correctSpelling(
-    tokenize(question.slice(0, MAX_QUESTION_LENGTH), locale.decimalSeparator),
-    [new Set(names.flatMap(splitWords)), getMerchantIndex(transactionsByMonth).stems],
-  );
+  const text = question.slice(0, MAX_QUESTION_LENGTH).replace(SHORT_YEAR_PATTERN, ' 20$1');
+  return correctSpelling(tokenize(text, locale.decimalSeparator), [
+    new Set(names.flatMap(splitWords)),
+    getMerchantIndex(transactionsByMonth).stems,
+  ]);
 }
 
 /** Drops the category in `coffee at Pret`, where it only describes the merchant. */
@@ -81,6 +85,9 @@ function parseStandaloneQuestion(question: string, inputs: ChatInputs): Query {
       today,
       firstDate: getDataRange(snapshot)?.start ?? today,
       dateOrder: getLocaleDateOrder(locale),
+      expectsPrice:
+        findConcept(unmaskedConcepts, 'hypothetical') !== undefined &&
+        findConcept(unmaskedConcepts, 'afford', 'buy') !== undefined,
       isComparison: findConcept(unmaskedConcepts, 'compare', 'than', 'change') !== undefined,
     }),
   );

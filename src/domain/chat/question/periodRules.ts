@@ -142,6 +142,10 @@ export const CALENDAR_PERIOD_RULES: PeriodRule<number>[] = [
     resolve: ({ month, day }, year) => getSingleDay(year, month, day),
   },
   {
+    templates: ['{count} month to|ending {month}'],
+    resolve: ({ month, count }, year) => getMonthSpan(year, month - count + 1, count),
+  },
+  {
     templates: ['{ordinal} quarter'],
     resolve: ({ ordinal }, year) => getMonthSpan(year, ordinal * 3 - 2, 3),
   },
