@@ -29,7 +29,7 @@ export function buildPdfText(...pageTexts) {
 
 export async function parsePdfText(
   pdfText,
-  { languageTag = 'en-GB', overrides = {}, checkpoint = skipCheckpoint } = {},
+  { languageTag = 'en-GB', overrides = {}, bankProfile = null } = {},
 ) {
   const locale = {
     languageTag,
@@ -37,13 +37,13 @@ export async function parsePdfText(
     currencyCode: null,
     decimalSeparator: '.',
   };
-  const layout = await readPdfLayout(pdfText, checkpoint);
+  const layout = await readPdfLayout(pdfText, skipCheckpoint);
   return parsePdfStatement(layout, {
-    bankProfile: null,
+    bankProfile,
     locale,
     today: '2026-12-02',
     overrides,
-    checkpoint,
+    checkpoint: skipCheckpoint,
   });
 }
 

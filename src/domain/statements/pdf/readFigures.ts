@@ -4,7 +4,6 @@ import type { Figure, Line, PdfAmount, Token } from './types';
 
 const MAX_LABEL_PITCH_EM = 3.6;
 const MAX_LABEL_LINE_COUNT = 3;
-const MAX_TOKENS_PER_LINE = 60;
 
 /** The label and its amount can be aligned to opposite edges of their column. */
 const MAX_LABEL_OFFSET_POINTS = 12;
@@ -39,7 +38,7 @@ function findLabelAbove(lines: readonly Line[], line: Line, token: Token): Figur
     if (!upperLine || measurePitch(upperLine, line) > MAX_LABEL_PITCH_EM) {
       break;
     }
-    const cells = splitCells(upperLine.tokens.slice(0, MAX_TOKENS_PER_LINE));
+    const cells = splitCells(upperLine.tokens);
     const overlaps = cells.map((cell) => measureOverlap(mergeSpans(cell), token));
     const maxOverlap = Math.max(...overlaps);
     const cell = maxOverlap > -MAX_LABEL_OFFSET_POINTS ? cells[overlaps.indexOf(maxOverlap)] : [];
@@ -69,9 +68,6 @@ function findLabelByOrder(
  * with no known label has the kind `total`.
  */
 export function readFigures(lines: readonly Line[], line: Line): Figure[] {
-  if (line.tokens.length > MAX_TOKENS_PER_LINE) {
-    return [];
-  }
   return line.tokens.flatMap((token, index) => {
     const amount = token.amount ?? token.integer;
     if (!amount) {

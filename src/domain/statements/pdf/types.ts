@@ -77,8 +77,8 @@ export interface Table {
 }
 
 /**
- * How much a row's layout suggests a transaction. `unlikely` rows are left out and `likely` rows are
- * kept, unless the opposite reconciles.
+ * How much a row's layout suggests a transaction. `unlikely` rows are left out and `likely` rows
+ * are kept, unless the opposite reconciles.
  */
 export type Confidence = 'certain' | 'likely' | 'unlikely';
 

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { groupByKey } from '@/utils/groupByKey';
 import type { Direction } from '../../values/amountText';
 import { classifyWording, getWordingSign } from '../../values/wording';
-import type { CandidateRow } from '../types';
+import type { CandidateRow, Figure } from '../types';
 
 export type Sign = 1 | -1;
 
@@ -10,13 +10,15 @@ export interface SignConvention {
   isCard: boolean;
   /** Whether a minus marks money in, as on most card statements. */
   isInverted: boolean;
+  /** -1 where an unmarked balance is the amount owed. */
+  balanceSign: Sign;
   usesSections: boolean;
 }
 
-/** `layout` is a column, a marker or a section. `wording` is only a guess. */
-export type SignSource = 'layout' | 'printed-sign' | 'wording';
+/** `layout` is a column, a marker or a section. A `guess` starts from the wording. */
+export type SignSource = 'layout' | 'printed-sign' | 'guess';
 
-export interface RowSign {
+interface RowSign {
   sign: Sign;
   source: SignSource;
 }
@@ -40,7 +42,7 @@ function getSectionDirection({ table }: CandidateRow, isCard: boolean): Directio
 }
 
 /** Whether a card's minus is on its repayments and refunds, or else on the minority of its rows. */
-export function printsCreditsAsNegative(rows: readonly CandidateRow[]): boolean {
+function printsCreditsAsNegative(rows: readonly CandidateRow[]): boolean {
   const minusRows = rows.filter(hasMinus);
   const descriptions = minusRows
     .slice(0, MAX_WORDING_SAMPLE_SIZE)
@@ -51,6 +53,17 @@ export function printsCreditsAsNegative(rows: readonly CandidateRow[]): boolean 
     return inflowLead >= 0 || rows.every(({ balance }) => !balance);
   }
   return inflowLead > 0 && descriptions.map(classifyWording).includes('cardRepayment');
+}
+
+export function detectSignConvention(
+  rows: readonly CandidateRow[],
+  figures: readonly Figure[],
+  isCard: boolean,
+): SignConvention {
+  const isInverted = isCard && printsCreditsAsNegative(rows);
+  const closing = figures.find(({ kind }) => kind === 'closing');
+  const printsAmountOwed = isInverted || (isCard && closing?.amount.sign === null);
+  return { isCard, isInverted, balanceSign: printsAmountOwed ? -1 : 1, usesSections: true };
 }
 
 /** An unmarked amount has the opposite direction to the only one that the file marks. */
@@ -100,6 +113,6 @@ export function assignSigns(
       : unmarkedSign;
     return printedSign
       ? { sign: printedSign, source: 'printed-sign' }
-      : { sign: toSign(getWordingSign(row.description) > 0), source: 'wording' };
+      : { sign: toSign(getWordingSign(row.description) > 0), source: 'guess' };
   });
 }

@@ -1,9 +1,9 @@
 import sum from 'lodash/sum';
-import { groupByKey } from '@/utils/groupByKey';
-import { isNewestFirst, toThousandths, traceChain, type BalanceChain } from '../../balanceChain';
+import { isNewestFirst, traceChain, type BalanceChain } from '../../balanceChain';
 import type { DatedRow, Figure } from '../types';
 import type { Sign } from './assignSigns';
 import { listPrintedBalances, toSignedBalance, type PrintedBalances } from './printedBalances';
+import { matchesTotals, measureTotalsDifference } from './printedTotals';
 
 /** One choice of rows and signs. Amounts are in thousandths. */
 export interface Reading {
@@ -13,19 +13,28 @@ export interface Reading {
   balanceSign: Sign;
 }
 
-export interface ReadingCheck {
+interface Verdict {
   /** What the rows add up to. Null when they add up to nothing that is printed. */
   evidence: 'balances' | 'totals' | 'running-balance' | null;
   /** The printed change minus the sum of the rows. Null when nothing contradicts the rows. */
   difference: number | null;
   opening: number | null;
   closing: number | null;
+}
+
+export interface ReadingCheck extends Verdict {
   isReversed: boolean;
+  /** How many steps of the running balance the rows do not explain. */
   breakCount: number;
 }
 
 export function listRowBalances({ rows, balanceSign }: Reading): (number | null)[] {
   return rows.map(({ balance }) => balance && toSignedBalance(balance, balanceSign));
+}
+
+function getLastBalance({ rows, balanceSign }: Reading, isReversed: boolean): number | null {
+  const balance = rows.at(isReversed ? 0 : -1)?.balance;
+  return balance ? toSignedBalance(balance, balanceSign) : null;
 }
 
 function followRunningBalance(reading: Reading, isReversed: boolean): BalanceChain | null {
@@ -37,47 +46,9 @@ function followRunningBalance(reading: Reading, isReversed: boolean): BalanceCha
       isBeforeRow: false,
     });
   const chain = trace(isReversed);
-  // The dates do not show the order of a statement that covers one day.
-  const oppositeChain =
-    chain?.breakCount && reading.rows[0]?.date === reading.rows.at(-1)?.date
-      ? trace(!isReversed)
-      : null;
+  // Dates do not show the order of a statement that covers one day or sorts by posting date.
+  const oppositeChain = chain?.breakCount ? trace(!isReversed) : null;
   return oppositeChain?.breakCount === 0 ? oppositeChain : chain;
-}
-
-function findStatedTotal(figures: readonly Figure[], kind: Figure['kind']): number | null {
-  const figure = figures.find((candidate) => candidate.kind === kind);
-  return figure ? toThousandths(figure.amount.magnitude) : null;
-}
-
-/** Whether the file prints the sums of the debits and the credits, of each section, or of all. */
-function matchesTotals({ rows, amounts }: Reading, figures: readonly Figure[]): boolean {
-  const rowIndexes = new Set(rows.map(({ lineIndex }) => lineIndex));
-  const printedSizes = new Set(
-    figures
-      .filter(({ lineIndex }) => !rowIndexes.has(lineIndex))
-      .map(({ amount }) => toThousandths(amount.magnitude)),
-  );
-  const isPrinted = (total: number): boolean => total !== 0 && printedSizes.has(Math.abs(total));
-  const matchesSide = (total: number, kind: Figure['kind']): boolean =>
-    total === 0 ? !findStatedTotal(figures, kind) : isPrinted(total);
-  const sections = groupByKey([...amounts.keys()], (index) => rows[index]?.table.section?.title);
-  return (
-    (matchesSide(sum(amounts.filter((amount) => amount < 0)), 'debitTotal') &&
-      matchesSide(sum(amounts.filter((amount) => amount > 0)), 'creditTotal')) ||
-    ((sections.size > 1 || new Set(amounts.map(Math.sign)).size > 1) &&
-      [...sections.values()].every((indexes) =>
-        isPrinted(sum(indexes.map((index) => amounts[index]))),
-      ))
-  );
-}
-
-function measureTotalsDifference(total: number, figures: readonly Figure[]): number | null {
-  const debitTotal = findStatedTotal(figures, 'debitTotal');
-  const creditTotal = findStatedTotal(figures, 'creditTotal');
-  return debitTotal === null || creditTotal === null
-    ? null
-    : creditTotal - debitTotal - total || null;
 }
 
 /** A running balance cannot show a missing first or last row, but a stated balance can. */
@@ -94,58 +65,61 @@ function measureChainDifference(chain: BalanceChain, balances: PrintedBalances):
   return null;
 }
 
-/** Checks `reading` against the opening and closing balances, the totals and the running balance. */
-export function checkReading(reading: Reading, figures: readonly Figure[]): ReadingCheck {
-  const total = sum(reading.amounts);
-  const hasDescendingDates = isNewestFirst(reading.rows);
-  const chain = followRunningBalance(reading, hasDescendingDates);
-  const isReversed = chain?.isReversed ?? hasDescendingDates;
-  const order = { isReversed, breakCount: chain?.breakCount ?? 0 };
-  const balances = listPrintedBalances(reading.rows, figures, reading.balanceSign, isReversed);
-  const lastBalance = reading.rows.at(isReversed ? 0 : -1)?.balance;
-  const closings =
-    lastBalance && !balances.isClosingStated
-      ? [...balances.closings, toSignedBalance(lastBalance, reading.balanceSign)]
-      : balances.closings;
-  const matchingOpening = balances.openings.find((opening) => closings.includes(opening + total));
-  if (matchingOpening !== undefined) {
-    return {
-      ...order,
-      evidence: 'balances',
-      difference: null,
-      opening: matchingOpening,
-      closing: matchingOpening + total,
-    };
-  }
+function matchBalances(
+  total: number,
+  balances: PrintedBalances,
+  lastBalance: number | null,
+): Verdict | null {
+  const closings = balances.isClosingStated
+    ? balances.closings
+    : [...balances.closings, lastBalance];
+  const opening = balances.openings.find((value) => closings.includes(value + total));
+  return opening === undefined
+    ? null
+    : { evidence: 'balances', difference: null, opening, closing: opening + total };
+}
 
+/** For a reading that no pair of balances confirms. */
+function weighOtherEvidence(
+  reading: Reading,
+  figures: readonly Figure[],
+  balances: PrintedBalances,
+  chain: BalanceChain | null,
+): Verdict {
+  const total = sum(reading.amounts);
+  const opening = (balances.isOpeningStated ? balances.openings[0] : chain?.opening) ?? null;
+  const closing = (balances.isClosingStated ? balances.closings[0] : chain?.closing) ?? null;
+  const statesBothBalances = balances.isOpeningStated && balances.isClosingStated;
   const isChainIntact =
-    chain !== null && chain.stepCount > 0 && chain.breakCount === 0 && Boolean(lastBalance);
-  const statedOpening = balances.isOpeningStated ? balances.openings[0] : undefined;
-  const statedClosing = balances.isClosingStated ? balances.closings[0] : undefined;
-  const hasMatchingTotals = matchesTotals(reading, figures);
+    chain !== null &&
+    chain.stepCount > 0 &&
+    chain.breakCount === 0 &&
+    getLastBalance(reading, chain.isReversed) !== null;
+  // Totals and a running balance together outweigh stated balances, which may be another account's.
   if (
-    statedOpening !== undefined &&
-    statedClosing !== undefined &&
-    !(isChainIntact && hasMatchingTotals)
+    (isChainIntact || !statesBothBalances) &&
+    matchesTotals(reading.rows, reading.amounts, figures)
   ) {
-    return {
-      ...order,
-      evidence: null,
-      difference: statedClosing - statedOpening - total,
-      opening: statedOpening,
-      closing: statedClosing,
-    };
+    return { evidence: 'totals', difference: null, opening, closing };
   }
-  const ends = {
-    opening: statedOpening ?? chain?.opening ?? null,
-    closing: statedClosing ?? chain?.closing ?? null,
-  };
-  if (hasMatchingTotals) {
-    return { ...order, ...ends, evidence: 'totals', difference: null };
+  if (statesBothBalances && opening !== null && closing !== null) {
+    return { evidence: null, difference: closing - opening - total, opening, closing };
   }
   const difference = chain?.stepCount
     ? measureChainDifference(chain, balances)
     : measureTotalsDifference(total, figures);
-  const isFollowed = isChainIntact && difference === null;
-  return { ...order, ...ends, evidence: isFollowed ? 'running-balance' : null, difference };
+  const evidence = isChainIntact && difference === null ? 'running-balance' : null;
+  return { evidence, difference, opening, closing };
+}
+
+/** Checks `reading` against the printed balances, then the totals, then the running balance. */
+export function checkReading(reading: Reading, figures: readonly Figure[]): ReadingCheck {
+  const hasDescendingDates = isNewestFirst(reading.rows);
+  const chain = followRunningBalance(reading, hasDescendingDates);
+  const isReversed = chain?.isReversed ?? hasDescendingDates;
+  const balances = listPrintedBalances(reading.rows, figures, reading.balanceSign, isReversed);
+  const verdict =
+    matchBalances(sum(reading.amounts), balances, getLastBalance(reading, isReversed)) ??
+    weighOtherEvidence(reading, figures, balances, chain);
+  return { ...verdict, isReversed, breakCount: chain?.breakCount ?? 0 };
 }

@@ -1,4 +1,10 @@
-import { listRowValues, parsePages } from '@test/support/pdfText';
+import {
+  buildPdfText,
+  buildTextItem,
+  listRowValues,
+  parsePages,
+  parsePdfText,
+} from '@test/support/pdfText';
 
 async function readAmounts(pageText) {
   return listRowValues(await parsePages(pageText), 'amount');
@@ -89,4 +95,13 @@ Date         Description       Amount
 16/03/2026   Paid in           200.00`);
 
   expect(amounts).toEqual(['-64.50', '200.00']);
+});
+
+it('signs rows by a large heading that sits directly on the header', async () => {
+  const pdfText = buildPdfText(`
+Date         Description       Amount
+15/03/2026   ALPHA              64.50`);
+  pdfText.pages[0].push(buildTextItem('Deposits and other additions', 0, 10, 16));
+
+  expect(listRowValues(await parsePdfText(pdfText), 'amount')).toEqual(['64.50']);
 });

@@ -1,9 +1,9 @@
 import minBy from 'lodash/minBy';
-import { toThousandths } from '../../balanceChain';
+import { isNewestFirst, toThousandths } from '../../balanceChain';
 import type { DatedRow, Figure } from '../types';
 import {
   assignSigns,
-  printsCreditsAsNegative,
+  detectSignConvention,
   type SignConvention,
   type SignSource,
 } from './assignSigns';
@@ -22,7 +22,7 @@ function createReading(rows: DatedRow[], convention: SignConvention): SignedRead
   return {
     rows,
     amounts: rows.map(({ size }, index) => size * (signs[index]?.sign ?? 1)),
-    balanceSign: convention.isInverted ? -1 : 1,
+    balanceSign: convention.balanceSign,
     signSources: new Set(signs.map(({ source }) => source)),
   };
 }
@@ -57,7 +57,9 @@ function* listReadings(
   if (rows.some(({ table }) => table.section)) {
     yield createReading(rows, { ...convention, usesSections: false });
   }
-  yield { ...reading, ...solveSigns(reading, figures), signSources: new Set(['wording']) };
+  for (const isReversed of isNewestFirst(rows) ? [true, false] : [false, true]) {
+    yield { ...solveSigns(reading, figures, isReversed), signSources: new Set(['guess']) };
+  }
 }
 
 /**
@@ -71,11 +73,7 @@ export async function chooseReading(
   yieldThread: () => Promise<void>,
 ): Promise<CheckedReading> {
   const likelyRows = allRows.filter(({ confidence }) => confidence !== 'unlikely');
-  const convention = {
-    isCard,
-    isInverted: isCard && printsCreditsAsNegative(likelyRows),
-    usesSections: true,
-  };
+  const convention = detectSignConvention(likelyRows, figures, isCard);
   const check = (reading: SignedReading): CheckedReading => ({
     ...reading,
     ...checkReading(reading, figures),

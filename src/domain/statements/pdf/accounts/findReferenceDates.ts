@@ -17,6 +17,9 @@ const MIN_IN_PERIOD_RATIO = 0.6;
 /** Matches text that can hold a year: `2026`, `31/12/26`, `31 Dec 26`. */
 const POSSIBLE_YEAR_PATTERN = /(?:19|20)\d\d|\d[-./]\d\d?[-./]\d\d|\d[- ]?[A-Za-z]{3}[- ]?\d\d/;
 
+/** Matches the label that interrupts a range: `Date : ` in `01/01/2026 To Date : 31/01/2026`. */
+const DATE_LABEL_PATTERN = /\bdate ?:? /gi;
+
 export function listFullDates(lines: readonly Line[]): PrintedDate[] {
   return lines.flatMap(({ tokens }) => tokens.flatMap(({ date }) => (date?.year ? date : [])));
 }
@@ -84,7 +87,8 @@ export function findStatementPeriod(
   order: DateOrder,
   today: IsoDate,
 ): DateRange | null {
-  for (const { text } of dateLines) {
+  for (const line of dateLines) {
+    const text = line.text.replace(DATE_LABEL_PATTERN, '');
     const printedPeriod = findPrintedPeriod(text);
     const period = printedPeriod && findPeriod(text, order, getYearLimit(printedPeriod[1], today));
     if (

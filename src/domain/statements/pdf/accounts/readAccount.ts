@@ -71,7 +71,7 @@ function toFigures(
 
 /** Only an opening balance confirms the first row's sign, and a one-sided total confirms none. */
 function isConfirmed({ evidence, signSources, amounts }: CheckedReading): boolean {
-  if (evidence === 'balances' || !signSources.has('wording')) {
+  if (evidence === 'balances' || !signSources.has('guess')) {
     return evidence !== null;
   }
   return evidence === 'totals' && new Set(amounts.map(Math.sign)).size > 1;

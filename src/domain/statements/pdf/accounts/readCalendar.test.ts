@@ -67,6 +67,12 @@ describe('the order of day and month', () => {
     expect(warnings).toContain('ambiguous-date-order');
   });
 
+  it("follows the bank's country before the locale", async () => {
+    expect(await readDates('', ['03/04/2026'], { bankProfile: { countries: ['US'] } })).toEqual([
+      '2026-03-04',
+    ]);
+  });
+
   it('follows the override', async () => {
     expect(
       await readDates('', ['03/04/2026'], { overrides: { dateOrder: 'month-first' } }),

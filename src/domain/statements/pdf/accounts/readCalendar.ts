@@ -57,13 +57,16 @@ function findStatedOrder(lines: readonly Line[]): DateOrder | undefined {
 /** Decides the one order of day and month for the whole file. */
 export function chooseDateOrder(
   part: StatementPart,
-  { locale, today, overrides }: ParseOptions,
+  { bankProfile, locale, today, overrides }: ParseOptions,
 ): DateOrderDecision {
   const dates = listRowDates(part);
   const dateLines = listDateLines(part);
+  // A bank's country is a better default than the device's, but no proof: the warning remains.
+  const regionCode =
+    (bankProfile?.countries.length === 1 && bankProfile.countries[0]) || locale.regionCode;
   const sources = {
     overrideOrder: overrides.dateOrder,
-    localeOrder: getLocaleDateOrder(locale),
+    localeOrder: getLocaleDateOrder({ ...locale, regionCode }),
     referenceDate: today,
     otherDates: listFullDates(dateLines),
   };
@@ -71,9 +74,9 @@ export function chooseDateOrder(
   if (decision.dateReading === null) {
     return decision;
   }
-  const profileOrder =
+  const statedOrder =
     findOrderByPeriod(dateLines, uniqBy(dates, 'text'), today) ?? findStatedOrder(part.otherLines);
-  return resolveDateOrder(dates, { ...sources, profileOrder });
+  return resolveDateOrder(dates, { ...sources, profileOrder: statedOrder });
 }
 
 export function readCalendar(

@@ -1,5 +1,4 @@
 import sum from 'lodash/sum';
-import { isNewestFirst } from '../../balanceChain';
 import type { Figure } from '../types';
 import { listRowBalances, type Reading } from './checkReading';
 import { listPrintedBalances } from './printedBalances';
@@ -7,7 +6,10 @@ import { listPrintedBalances } from './printedBalances';
 /** The search tries every combination of signs, and more rows would match by coincidence. */
 const MAX_ROWS_PER_BALANCE = 10;
 
-/** Returns `amounts` with the signs that add up to `change`, keeping the earlier signs if it can. */
+/**
+ * Returns `amounts` with the signs that add up to `change`, keeping the earlier signs if it
+ * can.
+ */
 function findSigns(amounts: readonly number[], change: number): number[] | null {
   const [amount, ...otherAmounts] = amounts;
   if (amount === undefined || Math.abs(change) > sum(amounts.map(Math.abs))) {
@@ -23,8 +25,11 @@ function findSigns(amounts: readonly number[], change: number): number[] | null 
 }
 
 /** Signs the rows between each two balances so that they add up to the change. */
-export function solveSigns(reading: Reading, figures: readonly Figure[]): Reading {
-  const isReversed = isNewestFirst(reading.rows);
+export function solveSigns(
+  reading: Reading,
+  figures: readonly Figure[],
+  isReversed: boolean,
+): Reading {
   const printed = listPrintedBalances(reading.rows, figures, reading.balanceSign, isReversed);
   const toChronological = <Item>(items: readonly Item[]): Item[] =>
     isReversed ? [...items].reverse() : [...items];

@@ -12,6 +12,9 @@ interface Interval {
   figures: Figure[];
 }
 
+/** More starts than this are labels in one table, not accounts or monthly statements. */
+const MAX_PART_COUNT = 300;
+
 const MAX_HEADING_TOKEN_COUNT = 14;
 
 /** How many lines above a table are searched for the name of its account. */
@@ -42,7 +45,10 @@ function namesOtherAccount(lines: readonly Line[], accountLines: readonly Line[]
   });
 }
 
-/** Whether the two balances differ by neither row's amount, whatever the signs and the row order. */
+/**
+ * Whether the two balances differ by neither row's amount, whatever the signs and the row
+ * order.
+ */
 function breaksRunningBalance({ previousRow, nextRow }: Interval): boolean {
   if (!previousRow.balance || !nextRow.balance) {
     return false;
@@ -83,7 +89,10 @@ function findNewOpening(
   return previousRow.balance && !isCarried ? forward : undefined;
 }
 
-/** A new account starts at its page or its heading, after the previous account's closing balance. */
+/**
+ * A new account starts at its page or its heading, after the previous account's closing
+ * balance.
+ */
 function findStartIndex(
   { previousRow, nextRow, lines, figures }: Interval,
   opening: Figure | undefined,
@@ -146,6 +155,9 @@ function findAccountStarts({ rows: allRows, figures, otherLines }: StatementPart
 /** Splits at each new opening balance, currency or account heading. Returns at least one part. */
 export function splitAccounts(document: StatementPart): StatementPart[] {
   const starts = findAccountStarts(document);
+  if (starts.length === 0 || starts.length >= MAX_PART_COUNT) {
+    return [document];
+  }
   const figures = groupByRange(document.figures, ({ lineIndex }) => lineIndex, starts);
   const lines = groupByRange(document.otherLines, ({ index }) => index, starts);
   return [...groupByRange(document.rows, ({ lineIndex }) => lineIndex, starts)].map(

@@ -4,7 +4,7 @@ import { joinTexts } from '../geometry';
 import type { PdfAmount, Word, WordLine } from '../types';
 import type { NumberFormat } from './numberFormat';
 
-export interface AmountMatch {
+interface AmountMatch {
   amount: PdfAmount;
   /** True when the number has no separator and no currency. */
   isInteger: boolean;
@@ -32,8 +32,8 @@ const SIGN_PATTERN = /^[-+–−]$/;
 /** Matches a debit or credit marker on its own: `CR`, `(Dr)`, `S`. */
 const MARKER_PATTERN = /^\(?(?:[CD][Rr]|cr|dr|DB|OD|[CDSH])\.?\)?$/;
 
-/** Matches a rate or a reference, not money: `1.2276`, `004512`. */
-const NON_MONEY_PATTERN = /[.,]\d{4,}$|^0\d+$/;
+/** Matches a rate or a reference, not money: `1.2276`, `004512`, `9203732095`. */
+const NON_MONEY_PATTERN = /[.,]\d{4,}$|^0\d+$|^\d{10,}$/;
 
 /** Matches a decimal or grouping separator: `,`. */
 const SEPARATOR_PATTERN = /[.,'’]/;

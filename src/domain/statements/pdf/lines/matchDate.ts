@@ -4,7 +4,7 @@ import { parseDateText, type PrintedDate } from '../../values/dateText';
 import { joinTexts } from '../geometry';
 import type { Word, WordLine } from '../types';
 
-export interface DateMatch {
+interface DateMatch {
   date: PrintedDate;
   wordCount: number;
 }

@@ -24,6 +24,12 @@ describe('lines', () => {
     );
   });
 
+  it('keep a date apart from the description that touches it', async () => {
+    expect(await readTexts(buildTextItem('15/03', 0, 100), buildTextItem('CAFE', 24, 100))).toEqual(
+      ['15/03 CAFE'],
+    );
+  });
+
   it('hold overprinted bold text once', async () => {
     expect(
       await readTexts(buildTextItem('4.50', 200, 100), buildTextItem('4.50', 200.3, 100)),

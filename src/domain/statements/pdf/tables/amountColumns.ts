@@ -66,7 +66,8 @@ function inferColumns(amountLines: readonly Token[][]): Column[] {
     .map(({ left, right }, index) => ({ text: '', left, right, role: roles[index] ?? null }));
 }
 
-function listLastAmounts({ tokens }: Line): Token[] {
+/** Returns the last run of amounts in a line, with the dashes of its empty cells. */
+function listLastCells({ tokens }: Line): Token[] {
   const end = tokens.findLastIndex(({ amount }) => amount) + 1;
   return takeRightWhile(
     tokens.slice(0, end),
@@ -74,21 +75,25 @@ function listLastAmounts({ tokens }: Line): Token[] {
   );
 }
 
+function listLastAmounts(line: Line): Token[] {
+  return listLastCells(line).filter(({ amount }) => amount);
+}
+
 /** For rows that are plain text, where only the order of the amounts tells them apart. */
 function createOrderReader(columns: readonly Column[], datedLines: readonly Line[]): CellReader {
   const roles = columns.map(({ role }) => role).filter(isAmountRole);
-  const listAmounts = (line: Line): Token[] => listLastAmounts(line).filter(({ amount }) => amount);
-  const pairedCount = datedLines.filter((line) => listAmounts(line).length > 1).length;
+
+  const pairedCount = datedLines.filter((line) => listLastAmounts(line).length > 1).length;
   const hasBalance =
     roles.includes('balance') || pairedCount >= datedLines.length * MIN_PAIRED_BALANCE_RATIO;
   return (line) => {
-    const tokens = listLastAmounts(line);
+    const tokens = listLastCells(line);
     if (tokens.length === roles.length) {
       return Object.fromEntries(
         roles.flatMap((role, index) => (tokens[index]?.amount ? [[role, tokens[index]]] : [])),
       );
     }
-    const amounts = listAmounts(line);
+    const amounts = listLastAmounts(line);
     const balance = hasBalance && amounts.length > 1 ? amounts.pop() : undefined;
     return pickBy({
       amount: amounts.findLast(({ amount }) => amount?.magnitude !== '0.00'),
@@ -109,16 +114,12 @@ export function createCellReader(
   );
   const datedAmounts = datedLines.map(listAmountTokens);
 
-  const explainsRows = (readCells: CellReader): boolean => {
-    const explainedLines = datedLines.filter((line) => {
-      const cellCount = Object.keys(readCells(line)).length;
-      return (
-        cellCount >= Math.min(2, listLastAmounts(line).filter(({ amount }) => amount).length) ||
-        (cellCount > 0 && !columns.some(({ role }) => role === 'balance'))
-      );
-    });
-    return explainedLines.length >= datedLines.length * MIN_EXPLAINED_RATIO;
-  };
+  const maxCellCount = columns.some(({ role }) => role === 'balance') ? 2 : 1;
+  const explainsLine = (cells: AmountCells, line: Line): boolean =>
+    Object.keys(cells).length >= Math.min(maxCellCount, listLastAmounts(line).length);
+  const explainsRows = (readCells: CellReader): boolean =>
+    datedLines.filter((line) => explainsLine(readCells(line), line)).length >=
+    datedLines.length * MIN_EXPLAINED_RATIO;
 
   const readByHeader = createPositionReader(columns, labelSide);
   if (columns.length > 0 && explainsRows(readByHeader)) {

@@ -11,7 +11,7 @@ import {
 } from './columnLabels';
 import { readSectionHeading } from './sectionHeading';
 
-export interface ColumnHeader {
+interface ColumnHeader {
   columns: Column[];
   lineCount: number;
 }
@@ -106,6 +106,19 @@ function isTableHeader(columns: readonly Column[]): boolean {
   return [...roles].some(isAmountRole) && ([...roles].some(isDateRole) || roles.size >= 3);
 }
 
+/** Tells the heading `Deposits` from the first half of the label `Deposits/Additions`. */
+function isSectionHeading(line: Line, labels: readonly TextSpan[], headerLine: Line): boolean {
+  const cellCount = splitCells(line.tokens).length;
+  const isStaggered = Math.abs(line.y - headerLine.y) <= headerLine.height * MAX_STAGGER_PITCH_EM;
+  const startsAtLeftEdge = (line.tokens[0]?.left ?? 0) < (headerLine.tokens[0]?.right ?? 0);
+  return (
+    !isStaggered &&
+    (cellCount === 1 || (cellCount === 2 && startsAtLeftEdge)) &&
+    readSectionHeading(line) !== null &&
+    !isTableHeader(nameColumns(labels))
+  );
+}
+
 /** Reads the column header that starts at `lines[start]`, whose labels may wrap. */
 export function readColumnHeader(lines: readonly Line[], start: number): ColumnHeader | null {
   const labelLines: TextSpan[][] = [];
@@ -115,14 +128,9 @@ export function readColumnHeader(lines: readonly Line[], start: number): ColumnH
     if (!line || !labels) {
       break;
     }
-    const neighbor = lines[index === start ? index + 1 : index - 1];
-    const pitch = neighbor ? Math.abs(measurePitch(neighbor, line)) : Infinity;
-    const isHeading =
-      pitch > MAX_STAGGER_PITCH_EM &&
-      splitCells(line.tokens).length === 1 &&
-      !isTableHeader(nameColumns(labels)) &&
-      readSectionHeading(line) !== null;
-    if (isHeading || (index > start && pitch > MAX_HEADER_PITCH_EM)) {
+    const previousLine = index > start ? lines[index - 1] : undefined;
+    const isDetached = previousLine && measurePitch(previousLine, line) > MAX_HEADER_PITCH_EM;
+    if (isDetached || isSectionHeading(line, labels, previousLine ?? lines[index + 1] ?? line)) {
       break;
     }
     labelLines.push(labels);

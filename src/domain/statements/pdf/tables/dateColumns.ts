@@ -3,7 +3,7 @@ import { clusterSpans, findLargestOverlap, type Cluster } from '../geometry';
 import type { Column, ColumnRole, Line, Table, Token } from '../types';
 import { isDateRole } from './columnLabels';
 
-export interface DateColumns {
+interface DateColumns {
   /** The tokens that give rows their dates. */
   datesByToken: ReadonlyMap<Token, PrintedDate | null>;
   /** The tokens of every date column, which belong to no description. */
@@ -23,14 +23,25 @@ function createDayDate({ text }: Token): PrintedDate {
   return { text, year: null, month: UNKNOWN_MONTH, day: Number(text), isOrderDependent: false };
 }
 
+/** Whether the line starts with a period: `01/03/2026 to 31/03/2026`. */
+function startsWithRange({ tokens: [start, connector, end] }: Line): boolean {
+  return Boolean(
+    start?.date && end?.date && !connector?.startsCell && !end.startsCell && end.endsCell,
+  );
+}
+
 /** A date can follow a reference or another date with only a space between them. */
-function listLeadingDates({ tokens }: Line, dateLabels: readonly Column[]): Token[] {
+function listLeadingDates(line: Line, dateLabels: readonly Column[]): Token[] {
+  const { tokens } = line;
+  const followsReference = (token: Token): boolean =>
+    token === tokens[1] &&
+    (dateLabels.length === 0 || findLargestOverlap(dateLabels, token) !== undefined);
+  if (startsWithRange(line) && tokens.every(({ amount }) => !amount)) {
+    return [];
+  }
   return tokens.filter(
     (token, index) =>
-      token.date &&
-      (token.startsCell ||
-        tokens[index - 1]?.date ||
-        (index === 1 && (dateLabels.length === 0 || findLargestOverlap(dateLabels, token)))),
+      token.date && (token.startsCell || tokens[index - 1]?.date || followsReference(token)),
   );
 }
 

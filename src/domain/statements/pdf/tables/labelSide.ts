@@ -46,7 +46,10 @@ function voteForLeft(columns: readonly Column[], token: Token): number {
   return countColumns('left') - countColumns('right');
 }
 
-/** Decides for all `tables` together, because a sparse page can have amounts only between labels. */
+/**
+ * Decides for all `tables` together, because a sparse page can have amounts only between
+ * labels.
+ */
 export function findLabelSide(tables: readonly Table[]): LabelSide {
   const cells = tables
     .flatMap(({ columns, lines }) =>

@@ -10,6 +10,8 @@ import { readTable, type TableContent } from './readTable';
 import { splitSideBySideTable } from './sideBySideTables';
 import { splitTables } from './splitTables';
 
+const MAX_SUMMARY_ROW_COUNT = 2;
+
 function demoteRow(row: CandidateRow): CandidateRow {
   return { ...row, confidence: 'unlikely' };
 }
@@ -19,17 +21,24 @@ function isLabelledTable({ columns, section }: Table): boolean {
   return hasRowLabels || (section !== null && section.kind !== 'neutral');
 }
 
-/** Where a header or a heading marks most rows, a date and an amount elsewhere is a summary. */
+/** Where a header or a heading marks most rows, a few dates and amounts elsewhere are a summary. */
 function demoteUnlabelledRows(rows: readonly CandidateRow[]): CandidateRow[] {
-  const certainRows = rows.filter(({ confidence }) => confidence === 'certain');
+  const isCertain = ({ confidence }: CandidateRow): boolean => confidence === 'certain';
+  const certainRows = rows.filter(isCertain);
   const labelledCount = certainRows.filter(({ table }) => isLabelledTable(table)).length;
   const hasLabelledMajority = labelledCount > 0 && labelledCount * 2 >= certainRows.length;
-  return rows.map((row) =>
-    hasLabelledMajority && !isLabelledTable(row.table) ? demoteRow(row) : row,
-  );
+  return [...groupByKey(rows, ({ table }) => table)].flatMap(([table, tableRows]) => {
+    const fullRows = tableRows.filter((row) => isCertain(row) && (row.description || row.balance));
+    const isSummary =
+      hasLabelledMajority && !isLabelledTable(table) && fullRows.length <= MAX_SUMMARY_ROW_COUNT;
+    return isSummary ? tableRows.map(demoteRow) : tableRows;
+  });
 }
 
-/** A table with no descriptions that repeats earlier rows, such as a cheque summary, is an index. */
+/**
+ * A table with no descriptions that repeats earlier rows, such as a cheque summary, is an
+ * index.
+ */
 function demoteRepeatedRows(rows: readonly CandidateRow[]): CandidateRow[] {
   const getKey = ({ printedDate, amount }: CandidateRow): string =>
     `${printedDate?.day} ${printedDate?.month} ${amount.magnitude}`;

@@ -5,7 +5,7 @@ import type { ColumnRole, Section, Token } from '../types';
 import type { AssessedRow } from './rowConfidence';
 import { MAX_SYMBOL_LENGTH, type TextCell } from './textCells';
 
-export interface RowText {
+interface RowText {
   description: string;
   /** The value of a cell such as `CR` or `Debit`. */
   indicator: Direction | null;
@@ -53,13 +53,12 @@ export function readRowText(
 ): RowText {
   const cells = row.lines.flatMap(({ textCells }) => textCells);
   const balanceLeft = row.main.cells.balance?.left ?? Infinity;
-  const indicatorCells = cells.filter(readIndicator);
-  const indicatorCell = indicatorCells.findLast(
-    ({ left, role }) => left < balanceLeft || role === 'description',
-  );
+  const indicatorCell = cells
+    .filter(readIndicator)
+    .findLast(({ left, role }) => left < balanceLeft || role === 'description');
   // `Deposit` in the first cell is a description as well as an indicator.
   const isOnlyIndicator = (cell: TextCell): boolean =>
-    indicatorCells.includes(cell) && (cell !== cells[0] || cell.text.length <= MAX_SYMBOL_LENGTH);
+    readIndicator(cell) !== null && (cell !== cells[0] || cell.text.length <= MAX_SYMBOL_LENGTH);
   const description = joinTexts(
     cells.filter((cell) => !isOnlyIndicator(cell) && isDescriptive(cell, row, amountToken)),
   );

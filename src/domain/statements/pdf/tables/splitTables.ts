@@ -5,6 +5,7 @@ import { getColumnsKey, readColumnHeader } from './columnHeader';
 import { readSectionHeading } from './sectionHeading';
 
 const MAX_ALIGNMENT_OFFSET_POINTS = 4;
+const MIN_HEADING_SIZE_RATIO = 1.15;
 
 /** A wrapped description follows its row more closely than this. */
 const MIN_HEADING_PITCH_EM = 1.6;
@@ -38,6 +39,9 @@ function isRowLine(line: Line): boolean {
 function isHeadingPosition(lines: readonly Line[], line: Line, lastRowLine: Line | null): boolean {
   const previousLine = lines[line.index - 1];
   if (!lastRowLine || !previousLine || readColumnHeader(lines, line.index + 1)) {
+    return true;
+  }
+  if (line.height >= lastRowLine.height * MIN_HEADING_SIZE_RATIO) {
     return true;
   }
   const pitch = measurePitch(previousLine, line);

@@ -74,9 +74,9 @@ function isEmptyCell({ text, tokens }: TextCell): boolean {
   return tokens.length === 1 && (PLACEHOLDER_PATTERN.test(text) || isCurrencyText(text));
 }
 
-function isSecondDate({ text, tokens, role }: TextCell): boolean {
+function isSecondDate({ text, tokens, role }: TextCell, isBesideValues: boolean): boolean {
   if (tokens.length === 1) {
-    return Boolean(tokens[0]?.date) && role !== 'description';
+    return Boolean(tokens[0]?.date) && (role !== null || isBesideValues) && role !== 'description';
   }
   const label = LABELLED_DATE_PATTERN.exec(text)?.[1];
   return (
@@ -94,5 +94,8 @@ export function createTextCellReader(
   return ({ tokens }, valueTokens) =>
     splitRemainingCells(tokens, valueTokens)
       .map((cellTokens) => createTextCell(cellTokens, table.columns))
-      .filter((cell) => isInTable(cell) && !isEmptyCell(cell) && !isSecondDate(cell));
+      .filter(
+        (cell) =>
+          isInTable(cell) && !isEmptyCell(cell) && !isSecondDate(cell, valueTokens.length > 0),
+      );
 }
