@@ -56,6 +56,19 @@
     }
   };
 
+  // As on a phone, no timer runs until the microtask queue is empty.
+  const microtasks = [];
+  function drainMicrotasks() {
+    while (microtasks.length > 0) {
+      microtasks.splice(0).forEach((microtask) => microtask());
+    }
+  }
+  function enqueueMicrotask(microtask) {
+    if (microtasks.push(microtask) === 1) {
+      enqueueTask(drainMicrotasks);
+    }
+  }
+
   // The native host that React Native's initialisation expects.
   global.RN$Bridgeless = true;
   global.RN$registerCallableModule = doNothing;
@@ -63,7 +76,7 @@
     print(message);
   };
   global.nativeModuleProxy = {
-    NativeMicrotasksCxx: { queueMicrotask: global.setImmediate },
+    NativeMicrotasksCxx: { queueMicrotask: enqueueMicrotask },
     NativeReactNativeFeatureFlagsCxx: new Proxy({}, { get: () => doNothing }),
     PlatformConstants: { getConstants: () => ({}) },
     SourceCode: { getConstants: () => ({ scriptURL: 'file:///main.jsbundle' }) },

@@ -1,4 +1,4 @@
-import type { Category, CategoryKind } from '@/types/categories';
+import type { Category, CategoryAssignment, CategoryKind } from '@/types/categories';
 import type { IconName } from '@/types/icons';
 
 export const CATEGORY_COLORS = {
@@ -50,6 +50,11 @@ export const REQUIRED_CATEGORY_IDS: readonly string[] = [
   CATEGORY_IDS.otherIncome,
   CATEGORY_IDS.transfers,
 ];
+
+export const UNCATEGORIZED_ASSIGNMENT: CategoryAssignment = {
+  categoryId: CATEGORY_IDS.uncategorized,
+  categorySource: 'default',
+};
 
 function defineCategory(
   key: keyof typeof CATEGORY_IDS,

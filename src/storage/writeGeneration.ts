@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import type { FileSystem } from '@/types/files';
 import type { Snapshot } from '@/types/store';
+import { createYieldingCheckpoint } from '@/utils/createYieldingCheckpoint';
 import { toAsciiJson } from '@/utils/toAsciiJson';
 import {
   FIRST_GENERATION,
@@ -44,10 +45,14 @@ export async function writeGeneration(
     partitions: {},
   };
 
+  // The device's writes are synchronous, so awaiting them does not yield the thread.
+  const checkpoint = createYieldingCheckpoint();
+
   async function writeEntry(baseName: string, value: unknown): Promise<FileEntry> {
     const fileName = getFileName(baseName, generation);
     const contents = toAsciiJson(value);
     await fileSystem.writeFile(fileName, contents);
+    await checkpoint(0);
     return { fileName, sizeBytes: contents.length };
   }
 

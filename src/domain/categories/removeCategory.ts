@@ -1,14 +1,8 @@
-import { CATEGORY_IDS, REQUIRED_CATEGORY_IDS } from '@/constants/categories';
+import { REQUIRED_CATEGORY_IDS, UNCATEGORIZED_ASSIGNMENT } from '@/constants/categories';
 import { assignCategory } from '@/domain/transactions/assignCategory';
 import { updateTransactions } from '@/domain/transactions/partitions';
-import type { CategoryAssignment } from '@/types/categories';
 import type { Snapshot } from '@/types/store';
 import { removeRecord } from '@/utils/records';
-
-const UNCATEGORIZED: CategoryAssignment = {
-  categoryId: CATEGORY_IDS.uncategorized,
-  categorySource: 'default',
-};
 
 /** Moves the category's rows to Uncategorised, and deletes its rules and cached model replies. */
 export function removeCategory(snapshot: Snapshot, categoryId: string): Snapshot {
@@ -22,7 +16,7 @@ export function removeCategory(snapshot: Snapshot, categoryId: string): Snapshot
     modelCategories: snapshot.modelCategories.filter((reply) => reply.categoryId !== categoryId),
     transactionsByMonth: updateTransactions(snapshot.transactionsByMonth, (row) =>
       (row.baseCategory ?? row).categoryId === categoryId
-        ? assignCategory(row, UNCATEGORIZED)
+        ? assignCategory(row, UNCATEGORIZED_ASSIGNMENT)
         : row,
     ),
   };

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { CATEGORY_IDS } from '@/constants/categories';
+import { CATEGORY_IDS, UNCATEGORIZED_ASSIGNMENT } from '@/constants/categories';
 import { getBaseCategory, isUserAssigned } from '@/domain/cash-flow/baseCategory';
 import { listPatternRows } from '@/domain/cash-flow/patternRows';
 import { detectSalary } from '@/domain/cash-flow/salary/detectSalary';
@@ -16,12 +16,8 @@ const TRANSFER: CategoryAssignment = {
   categorySource: 'transfer',
 };
 const SALARY: CategoryAssignment = { categoryId: CATEGORY_IDS.salary, categorySource: 'salary' };
-const UNCATEGORIZED: CategoryAssignment = {
-  categoryId: CATEGORY_IDS.uncategorized,
-  categorySource: 'default',
-};
 
-function assignCategory(row: Transaction, assignment: CategoryAssignment): Transaction {
+function overrideCategory(row: Transaction, assignment: CategoryAssignment): Transaction {
   if (isUserAssigned(row) || row.categoryId === assignment.categoryId) {
     return row;
   }
@@ -34,13 +30,13 @@ function restoreCategory(snapshot: Snapshot, { baseCategory, ...row }: Transacti
     return row;
   }
   const isDeleted = !findRecord(snapshot.categories, baseCategory.categoryId);
-  return { ...row, ...(isDeleted ? UNCATEGORIZED : baseCategory) };
+  return { ...row, ...(isDeleted ? UNCATEGORIZED_ASSIGNMENT : baseCategory) };
 }
 
 function linkRow(row: Transaction, { id, date, accountId }: Transaction): Transaction {
   const current = row.transferCounterpart;
   const isLinked = current?.id === id && current.date === date && current.accountId === accountId;
-  return assignCategory(
+  return overrideCategory(
     isLinked ? row : { ...row, transferCounterpart: { id, date, accountId } },
     TRANSFER,
   );
@@ -98,7 +94,7 @@ export function applySalary(snapshot: Snapshot): Snapshot {
   );
   return {
     ...updateRows(snapshot, [...transactions, ...staleRows], (row) =>
-      salaryRows.has(row) ? assignCategory(row, SALARY) : restoreCategory(snapshot, row),
+      salaryRows.has(row) ? overrideCategory(row, SALARY) : restoreCategory(snapshot, row),
     ),
     salary: isEqual(salary, snapshot.salary) ? snapshot.salary : salary,
   };

@@ -8,7 +8,7 @@ import {
   findRow,
 } from '@test/support/cashFlowBuilders';
 import {
-  recomputeMerchantPatterns,
+  recomputeEditedPatterns,
   recomputePatterns,
   recomputeRowPatterns,
 } from './recomputePatterns';
@@ -105,7 +105,7 @@ it.each(['transactionsByMonth', 'salary', 'subscriptions'])(
   },
 );
 
-describe('recomputeMerchantPatterns', () => {
+describe('recomputeEditedPatterns', () => {
   const setCategory =
     (categoryId) =>
     ({ baseCategory: _baseCategory, ...row }) => ({ ...row, categoryId, categorySource: 'user' });
@@ -125,13 +125,10 @@ describe('recomputeMerchantPatterns', () => {
       buildInflow({ accountId: 'savings' }),
       buildTransaction(),
     ];
-    const edited = editMerchantRows(
-      await recomputePatterns(buildHousehold(rows)),
-      merchant,
-      editRow,
-    );
+    const original = await recomputePatterns(buildHousehold(rows));
+    const edited = editMerchantRows(original, merchant, editRow);
 
-    expect(recomputeMerchantPatterns(edited, [merchant])).toEqual(await recomputePatterns(edited));
+    expect(recomputeEditedPatterns(original, edited)).toEqual(await recomputePatterns(edited));
   });
 });
 

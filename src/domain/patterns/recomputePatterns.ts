@@ -3,7 +3,7 @@ import {
   detectSubscriptions,
   redetectMerchantSubscriptions,
 } from '@/domain/subscriptions/detectSubscriptions';
-import { listTransactions } from '@/domain/transactions/partitions';
+import { concatPartitions, listTransactionMonths } from '@/domain/transactions/partitions';
 import type { Checkpoint } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
@@ -26,23 +26,25 @@ export async function recomputePatterns(
   return { ...withSalary, subscriptions: await detectSubscriptions(withSalary, checkpoint) };
 }
 
-/** Lists the merchants of the rows that differ between two snapshots with the same row order. */
-function listChangedMerchants(previous: Snapshot, next: Snapshot): string[] {
-  return Object.entries(next.transactionsByMonth).flatMap(([month, rows]) => {
-    const previousRows = previous.transactionsByMonth[month];
-    return rows === previousRows
-      ? []
-      : rows.filter((row, index) => row !== previousRows?.[index]).map(({ merchant }) => merchant);
-  });
+/** Lists the rows of `snapshot` that differ from those of `other`, which has the same row order. */
+function listChangedRows(snapshot: Snapshot, other: Snapshot): Transaction[] {
+  return concatPartitions(
+    listTransactionMonths(snapshot.transactionsByMonth).map((month) => {
+      const rows = snapshot.transactionsByMonth[month] ?? [];
+      const otherRows = other.transactionsByMonth[month];
+      return rows === otherRows ? [] : rows.filter((row, index) => row !== otherRows?.[index]);
+    }),
+  );
 }
 
+/** Covers the merchants of `changedRows`, and of the rows that differ between the snapshots. */
 function redetectSubscriptions(
   previous: Snapshot,
   next: Snapshot,
-  merchants: readonly string[],
+  changedRows: readonly Pick<Transaction, 'merchant'>[],
 ): Snapshot {
-  const affectedMerchants = new Set([...merchants, ...listChangedMerchants(previous, next)]);
-  return { ...next, subscriptions: redetectMerchantSubscriptions(next, [...affectedMerchants]) };
+  const merchants = changedRows.concat(listChangedRows(next, previous)).map((row) => row.merchant);
+  return { ...next, subscriptions: redetectMerchantSubscriptions(next, [...new Set(merchants)]) };
 }
 
 /**
@@ -53,25 +55,19 @@ export function recomputeRowPatterns(
   snapshot: Snapshot,
   changedRows: readonly Pick<Transaction, 'merchant'>[],
 ): Snapshot {
-  const merchants = changedRows.map(({ merchant }) => merchant);
-  return redetectSubscriptions(snapshot, applySalary(applyTransfers(snapshot)), merchants);
+  return redetectSubscriptions(snapshot, applySalary(applyTransfers(snapshot)), changedRows);
 }
 
 /**
- * Equals `recomputePatterns` after the category, name or `excluded` flag of rows of `merchants`
- * changed. After a rename, `merchants` holds both names.
+ * Equals `recomputePatterns(edited)` when its rows differ from those of `original` only in their
+ * category, merchant or `excluded` flag.
  */
-export function recomputeMerchantPatterns(
-  snapshot: Snapshot,
-  merchants: readonly string[],
-): Snapshot {
-  const merchantSet = new Set(merchants);
-  const rows = listTransactions(snapshot.transactionsByMonth).filter((row) =>
-    merchantSet.has(row.merchant),
-  );
-  if (canAffectTransfers(snapshot, rows)) {
-    return redetectSubscriptions(snapshot, applySalary(applyTransfers(snapshot)), merchants);
+export function recomputeEditedPatterns(original: Snapshot, edited: Snapshot): Snapshot {
+  const editedRows = listChangedRows(edited, original);
+  const changedRows = editedRows.concat(listChangedRows(original, edited));
+  if (canAffectTransfers(edited, editedRows)) {
+    return recomputeRowPatterns(edited, changedRows);
   }
-  const hasInflow = rows.some(({ amount }) => !isNegativeAmount(amount));
-  return redetectSubscriptions(snapshot, hasInflow ? applySalary(snapshot) : snapshot, merchants);
+  const hasInflow = editedRows.some(({ amount }) => !isNegativeAmount(amount));
+  return redetectSubscriptions(edited, hasInflow ? applySalary(edited) : edited, changedRows);
 }

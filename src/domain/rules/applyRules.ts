@@ -1,6 +1,6 @@
 import { createCategorizer } from '@/domain/categorization/createCategorizer';
 import { createRuleMatcher } from '@/domain/categorization/rules';
-import { recomputeMerchantPatterns } from '@/domain/patterns/recomputePatterns';
+import { recomputeEditedPatterns } from '@/domain/patterns/recomputePatterns';
 import { assignCategory } from '@/domain/transactions/assignCategory';
 import { listTransactions, updateTransactions } from '@/domain/transactions/partitions';
 import type { Rule } from '@/types/categories';
@@ -36,7 +36,6 @@ export function applyRules(snapshot: Snapshot, regionCode: string | null): Snaps
   const findRule = createRuleMatcher(snapshot.rules, snapshot.merchantAliases);
   const categorizeRow = createCategorizer({ ...snapshot, rules: [] }, regionCode);
   const newHitCounts = new Map<Rule, number>();
-  const changedMerchants = new Set<string>();
 
   const transactionsByMonth = updateTransactions(snapshot.transactionsByMonth, (row) => {
     const rule = row.categorySource === 'user' ? undefined : findRule(row.merchant);
@@ -44,7 +43,6 @@ export function applyRules(snapshot: Snapshot, regionCode: string | null): Snaps
     if (rule?.categoryId === ruleCategoryId) {
       return row;
     }
-    changedMerchants.add(row.merchant);
     if (!rule) {
       return assignCategory(
         row,
@@ -61,7 +59,5 @@ export function applyRules(snapshot: Snapshot, regionCode: string | null): Snaps
     const newHitCount = newHitCounts.get(rule);
     return newHitCount ? { ...rule, hits: rule.hits + newHitCount } : rule;
   });
-  return recomputeMerchantPatterns({ ...snapshot, rules, transactionsByMonth }, [
-    ...changedMerchants,
-  ]);
+  return recomputeEditedPatterns(snapshot, { ...snapshot, rules, transactionsByMonth });
 }

@@ -1,4 +1,4 @@
-import { recomputeMerchantPatterns } from '@/domain/patterns/recomputePatterns';
+import { recomputeEditedPatterns } from '@/domain/patterns/recomputePatterns';
 import type { Snapshot } from '@/types/store';
 import type { Transaction, TransactionKey } from '@/types/transactions';
 import { getMonthOfDate } from '@/utils/dates';
@@ -29,8 +29,7 @@ export function applyTransactionChanges(
     (row) => (row === previous ? updated : row),
     [getMonthOfDate(key.date)],
   );
-  return recomputeMerchantPatterns({ ...snapshot, transactionsByMonth }, [
-    previous.merchant,
-    updated.merchant,
-  ]);
+  const edited = { ...snapshot, transactionsByMonth };
+  const isNoteOnly = Object.keys(changes).every((field) => field === 'note');
+  return isNoteOnly ? edited : recomputeEditedPatterns(snapshot, edited);
 }

@@ -1,5 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
-import { recomputeMerchantPatterns } from '@/domain/patterns/recomputePatterns';
+import { recomputeEditedPatterns } from '@/domain/patterns/recomputePatterns';
 import type { MerchantAlias } from '@/types/categories';
 import type { Snapshot } from '@/types/store';
 import { updateTransactions } from './partitions';
@@ -23,8 +23,5 @@ export function applyMerchantAlias(snapshot: Snapshot, rename: MerchantAlias): S
     row.merchant === rename.merchant ? { ...row, merchant: rename.alias } : row,
   );
   const merchantAliases = addAlias(snapshot.merchantAliases, rename);
-  return recomputeMerchantPatterns({ ...snapshot, transactionsByMonth, merchantAliases }, [
-    rename.merchant,
-    rename.alias,
-  ]);
+  return recomputeEditedPatterns(snapshot, { ...snapshot, transactionsByMonth, merchantAliases });
 }
