@@ -105,3 +105,12 @@ Date         Description       Amount
 
   expect(listRowValues(await parsePdfText(pdfText), 'amount')).toEqual(['64.50']);
 });
+
+it('warns when debits raise the balance and no text names a card', async () => {
+  const { warnings } = await parsePages(`
+Date         Description        Debit      Credit     Balance
+15/03/2026   ALPHA              64.50                   64.50
+16/03/2026   BETA               35.50                  100.00`);
+
+  expect(warnings).toEqual(['unverified']);
+});

@@ -111,6 +111,8 @@ export async function readAccount(
   const isDebt = accountType === 'credit_card' || accountType === 'loan';
   await yieldThread();
   const reading = await chooseReading(rows, part.figures, isDebt, yieldThread);
+  // Swapped debit and credit columns reconcile in the same way as a card that no text names.
+  const isDebtAssumed = !isDebt && reading.balanceSign === -1;
   return {
     account: {
       ...identity,
@@ -119,6 +121,7 @@ export async function readAccount(
       ...toFigures(reading),
     },
     skippedRows: [...skippedRows, ...skipRows(listDroppedRows(rows, reading.rows), 'unreadable')],
-    isUnverified: calendar.isYearAssumed || (!reading.difference && !isConfirmed(reading)),
+    isUnverified:
+      calendar.isYearAssumed || isDebtAssumed || (!reading.difference && !isConfirmed(reading)),
   };
 }
