@@ -10,7 +10,7 @@ import { useServiceContext, useServiceMutation, type ServiceMutation } from './u
 import { useSnapshot, useTable } from './useStore';
 
 /** `failed` also covers a question that the app was closed before answering. */
-export type UnansweredState = 'thinking' | 'timed-out' | 'failed';
+type UnansweredState = 'thinking' | 'timed-out' | 'failed';
 
 const ASK_MUTATION_KEY = ['askQuestion'];
 

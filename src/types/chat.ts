@@ -15,7 +15,7 @@ export interface Headline {
   tone: 'primary' | 'success' | 'warning' | 'error' | 'neutral';
 }
 
-export type LinkedScreen =
+type LinkedScreen =
   'safe-to-spend' | 'subscriptions' | 'insights' | 'net-worth' | 'exchange-rates' | 'accounts';
 
 export type FigureLink =

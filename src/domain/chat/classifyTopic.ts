@@ -3,12 +3,23 @@ import { readSignals, type Signals } from './topicSignals';
 
 function isAffordability({ has, hasAmount, hasPrice, hasPastPeriod }: Signals): boolean {
   const isBarePrice =
-    hasPrice && !hasPastPeriod && !has('past', 'payment', 'income', 'savings', 'howMuch');
+    (hasPrice || (hasAmount && !has('largest', 'smallest', 'latest'))) &&
+    !hasPastPeriod &&
+    !has('past', 'payment', 'income', 'savings', 'howMuch');
   return (
     has('afford') ||
     isBarePrice ||
     (hasAmount && has('hypothetical', 'safeToSpend', 'buy') && !has('largest'))
   );
+}
+
+function isSafeToSpend({ has, hasPastPeriod }: Signals): boolean {
+  const looksToPayday = has('deadline') && has('salary', 'payday') && !has('raise', 'count');
+  const asksPermission =
+    has('hypothetical') &&
+    has('spend') &&
+    !has('past', 'leaks', 'change', 'breakdown', 'request', 'average', 'largest');
+  return asksPermission || (!hasPastPeriod && (has('safeToSpend') || looksToPayday));
 }
 
 function isSubscriptionPrice({ has, hasPeriod, hasPurpose, namesSubscription }: Signals): boolean {
@@ -27,10 +38,10 @@ function isSubscriptionPrice({ has, hasPeriod, hasPurpose, namesSubscription }: 
   );
 }
 
-function isSalary({ has, hasPeriod, hasKnownPurpose }: Signals): boolean {
+function isSalary({ has, hasPeriod, hasKnownPurpose, namesPayer }: Signals): boolean {
   return (
     has('raise') ||
-    (has('salary', 'payday') &&
+    ((has('salary', 'payday') || (namesPayer && !has('past'))) &&
       !hasPeriod &&
       !has('total', 'savings', 'average', 'rate') &&
       !(hasKnownPurpose && has('spend')))
@@ -45,7 +56,10 @@ function hasFixedBaseline({ has, hasAmount }: Signals): boolean {
 function isComparison(signals: Signals): boolean {
   const { has, periodCount, hasAlternatives, hasShortPeriod } = signals;
   if (periodCount > 1 || hasAlternatives) {
-    return has('compare', 'than', 'change', 'most', 'choice', 'minus');
+    return (
+      has('compare', 'than', 'change', 'most', 'choice', 'minus') ||
+      (periodCount === 2 && !has('conjunction'))
+    );
   }
 
   return (
@@ -90,13 +104,9 @@ const TOPIC_RULES = {
   duplicates: ({ has }) => has('duplicate'),
   subscriptionPrice: isSubscriptionPrice,
   upcomingCharges: ({ has }) => has('upcoming'),
-  safeToSpend: ({ has, hasPastPeriod }) =>
-    (has('safeToSpend') && !hasPastPeriod) ||
-    (has('hypothetical') &&
-      has('spend') &&
-      !has('past', 'leaks', 'change', 'breakdown', 'request')),
+  safeToSpend: isSafeToSpend,
   unusedSubscriptions: ({ has }) => has('unused'),
-  leaks: ({ has, hasKnownPurpose }) => has('leaks') && !hasKnownPurpose,
+  leaks: ({ has, hasKnownPurpose }) => has('leaks') && !has('than', 'compare') && !hasKnownPurpose,
   cancelledSubscriptions: ({ has }) => has('cancelled'),
   priceIncreases: ({ has, periodCount }) =>
     has('subscriptions', 'price') &&
@@ -111,7 +121,8 @@ const TOPIC_RULES = {
     !hasPurpose &&
     (has('transfer') || (hasSavingsAccount && hasPeriod && !has('income', 'balance', 'spend'))),
   balance: ({ has, hasKnownPurpose, hasAccount, hasPeriod }) =>
-    has('debt', 'balance') ||
+    has('debt') ||
+    (has('balance') && !has('income', 'salary', 'spend', 'payment') && !hasKnownPurpose) ||
     (hasAccount &&
       !hasKnownPurpose &&
       !hasPeriod &&

@@ -29,6 +29,7 @@ export interface Signals {
   hasSavingsAccount: boolean;
   hasAlternatives: boolean;
   namesSubscription: boolean;
+  namesPayer: boolean;
   namesBillsCategory: boolean;
 }
 
@@ -60,6 +61,7 @@ export function readSignals(context: FactContext): Signals {
     namesBillsCategory: subjects.some(
       (subject) => subject.kind === 'category' && subject.categoryIds.includes(CATEGORY_IDS.bills),
     ),
+    namesPayer: subjects.some(({ name }) => name === snapshot.salary?.payer),
     namesSubscription: listNamedSubscriptions(context).length > 0,
   };
 }

@@ -36,9 +36,8 @@ function listCategoryIds({ snapshot }: FactContext, subject: Subject): string[] 
 
 function resolveMeasure(context: FactContext, subjects: readonly Subject[]): Measure {
   const { query, snapshot } = context;
-  const kinds = subjects
-    .flatMap((subject) => listCategoryIds(context, subject))
-    .map((id) => findRecord(snapshot.categories, id)?.kind);
+  const categoryIds = subjects.flatMap((subject) => listCategoryIds(context, subject));
+  const kinds = categoryIds.map((id) => findRecord(snapshot.categories, id)?.kind);
   if (kinds.length > 0 && kinds.every((kind) => kind === 'income')) {
     return 'income';
   }
@@ -47,7 +46,9 @@ function resolveMeasure(context: FactContext, subjects: readonly Subject[]): Mea
   if (
     subjects.length === 0 &&
     (hasConcept(query, 'savings', 'safeToSpend') ||
-      (isIncome && isSpend && hasConcept(query, 'than', 'compare', 'conjunction', 'minus')))
+      (isIncome &&
+        isSpend &&
+        hasConcept(query, 'than', 'compare', 'conjunction', 'minus', 'change')))
   ) {
     return 'savings';
   }
@@ -56,7 +57,8 @@ function resolveMeasure(context: FactContext, subjects: readonly Subject[]): Mea
   const hasOnlyExpenses =
     kinds.length > 0 &&
     !kinds.includes('income') &&
-    subjects.every(({ kind }) => kind === 'category');
+    !categoryIds.includes(CATEGORY_IDS.uncategorized) &&
+    subjects.every(({ kind }) => kind !== 'group');
   return isIncome && !isSpend && !isAboutPayments && !hasOnlyExpenses ? 'income' : 'spend';
 }
 

@@ -57,7 +57,9 @@ function findCorrection({ stem, text }: Token, knownStems: readonly string[]): s
     candidates.find((candidate) => isSingleTypo(text.toLowerCase(), candidate)) ??
     candidates.find((candidate) => stem.includes('s') && isSingleTypo(stem, `${candidate}s`)) ??
     candidates.find(
-      (candidate) => text.length >= MIN_TWO_EDIT_LENGTH && isWithinEdits(stem, candidate, 2),
+      (candidate) =>
+        Math.min(text.length, candidate.length) >= MIN_TWO_EDIT_LENGTH &&
+        isWithinEdits(stem, candidate, 2),
     )
   );
 }

@@ -63,7 +63,7 @@ function isFollowUp(question: string, query: Query): boolean {
   const hasDetail =
     query.periods.length > 0 || query.amount !== null || hasConcept(query, ...PERIOD_CONCEPTS);
   return (
-    hasConcept(query, 'reference') ||
+    (hasConcept(query, 'reference') && !query.amount) ||
     (query.subjects.length === 0 &&
       hasDetail &&
       isFragment(query) &&

@@ -22,7 +22,7 @@ import { toCategorySubject } from '../question/findCategories';
 import { hasConcept, type Query, type Subject } from '../question/query';
 import { quoteText } from '../text/quoting';
 
-export type RankingKind = 'category' | 'merchant';
+type RankingKind = 'category' | 'merchant';
 
 const MAX_LIST_LENGTH = 10;
 
