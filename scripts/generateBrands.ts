@@ -33,6 +33,9 @@ const WORLDWIDE_LOCATIONS = ['001', '150'];
 /** The source's code for metropolitan France, and its alternative code for the UK. */
 const REGION_CODE_ALIASES: Record<string, string> = { FX: 'FR', UK: 'GB' };
 
+/** Most of these operators are utilities, whose name on a statement is an energy bill. */
+const CHARGING_OPERATORS_PATH = 'operators/amenity/charging_station';
+
 interface SourceItem {
   displayName: string;
   locationSet: { include?: unknown[] };
@@ -78,6 +81,7 @@ function listBrands(source: SourceIndex): Brand[] {
   const brands = Object.entries(tagsByCategory).flatMap(([categoryId, tags]) =>
     tags
       .flatMap((tag) => [`brands/${tag}`, `operators/${tag}`])
+      .filter((path) => path !== CHARGING_OPERATORS_PATH)
       .flatMap((path) => source[path]?.items ?? [])
       .flatMap((item) => {
         const name = findName(item);

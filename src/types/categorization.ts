@@ -2,6 +2,8 @@
 export type WordingRole =
   /** Bank boilerplate before the merchant: `card payment`. */
   | 'prefix'
+  /** A prefix that a date and a city follow, before the merchant: `paiement psc`. */
+  | 'cityPrefix'
   /** Boilerplate only when more boilerplate follows: `online`. */
   | 'qualifier'
   /** Links a prefix to the merchant: `to`. */
@@ -44,6 +46,8 @@ export type WordingRole =
   /** A payment method that employers use and shops do not refund by: `bacs`. */
   | 'bankCredit'
   | 'refund'
+  /** A debit card transaction, which as an inflow is a refund: `card payment`. */
+  | 'cardTransaction'
   | 'interest'
   /** A fee that only a bank charges: `overdraft fee`. */
   | 'bankFee'
@@ -60,6 +64,8 @@ export type WordingRole =
   | 'ownAccount'
   /** A credit card repayment, as either account prints it: `payment thank you`. */
   | 'cardRepayment'
+  /** A loan instalment, which is spend despite transfer or interest wording: `home loan`. */
+  | 'loanPayment'
   /** A repayment when it is an inflow on a card: `payment`. */
   | 'payment'
   /** Starts a note on the amount, which cancels every later phrase: `exchange rate`. */

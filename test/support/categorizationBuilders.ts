@@ -15,8 +15,15 @@ export function buildMerchantRule(merchantPattern, overrides = {}) {
 /** Categorises one row, by default an outflow on a UK current account. */
 export function categorizeDescription(
   description,
-  { amount = '-10.00', payee, accountType = 'current', regionCode = 'GB', ...tables } = {},
+  {
+    amount = '-10.00',
+    payee,
+    typeLabel,
+    accountType = 'current',
+    regionCode = 'GB',
+    ...tables
+  } = {},
 ) {
   const categorizeRow = createCategorizer(buildSnapshot(tables), regionCode);
-  return categorizeRow({ description, amount, payee }, accountType);
+  return categorizeRow({ description, amount, payee, typeLabel }, accountType);
 }

@@ -147,3 +147,16 @@ it('returns a trimmed name of 1 to 60 characters for any text', () => {
 it('reads only the beginning of a very long description', () => {
   expect(getName(`ZORBLAX ${'1 '.repeat(500_000)} NETFLIX`)).toBe('Zorblax');
 });
+
+it.each([
+  [
+    'keeps a particle that is a field label elsewhere',
+    'CB BOUCHERIE DES ALPES',
+    'Boucherie des Alpes',
+  ],
+  ['drops the city before the name', 'PAIEMENT PSC 1203 LYON ZORBLAX CARTE 1234', 'Zorblax'],
+  ['names a processor that only its city follows', 'KLARNA STOCKHOLM', 'Klarna'],
+  ['names a repayment to an unnamed card', 'AB123 TFR-TO C/C', 'Card repayment'],
+])('%s', (_name, description, expectedMerchant) => {
+  expect(categorizeDescription(description, { regionCode: 'FR' }).merchant).toBe(expectedMerchant);
+});

@@ -13,6 +13,10 @@ import type { Word, WordRange } from './words';
 
 const UNKNOWN_MERCHANT = 'Unknown';
 
+/** Matches a bank's reference to the user's own account: `Transfer to xx1234`, `TFR-TO 12345`. */
+const OWN_ACCOUNT_NUMBER_PATTERN =
+  /^(?:online )?transfer (?:to|from) (?:account )?[x*.]{2,16}\d|\btfr-(?:to|fr) \d/i;
+
 /** What a description says, whatever the amount's sign and the account. */
 export interface DescriptionAnalysis {
   /** Never empty. */
@@ -67,6 +71,13 @@ function findFallbackName(scan: ScannedDescription): WordRange {
   return { start, end: end === -1 ? words.length : end };
 }
 
+function listRoles({ wording }: ScannedDescription, description: string): WordingRole[] {
+  const roles = wording.flatMap(({ value }) => value);
+  const namesOwnAccount =
+    roles.includes('transfer') && OWN_ACCOUNT_NUMBER_PATTERN.test(description);
+  return namesOwnAccount ? [...roles, 'ownTransfer'] : roles;
+}
+
 /** `description` is a result of `maskNumbers`. */
 export function analyzeDescription(description: string, regionCode: string): DescriptionAnalysis {
   const scan = scanDescription(description, regionCode);
@@ -81,7 +92,7 @@ export function analyzeDescription(description: string, regionCode: string): Des
     merchantCategoryId: knownMerchant && findMerchantCategory(scan, name, knownMerchant),
     keywordCategoryId: findKeywordCategory(scan, name, false),
     weakKeywordCategoryId: findKeywordCategory(scan, name, true),
-    roles: scan.wording.flatMap(({ value }) => value),
+    roles: listRoles(scan, description),
   };
 }
 
@@ -90,16 +101,39 @@ export function mergeAnalyses(
   payee: DescriptionAnalysis,
   description: DescriptionAnalysis,
 ): DescriptionAnalysis {
-  const { isDistinctiveMerchant, merchantCategoryId, keywordCategoryId } =
+  const { merchant } = description.hasCounterparty && !payee.hasCounterparty ? description : payee;
+  const categorySource =
     (payee.merchantCategoryId ?? payee.keywordCategoryId) ? payee : description;
   return {
-    merchant:
-      description.hasCounterparty && !payee.hasCounterparty ? description.merchant : payee.merchant,
+    merchant,
     hasCounterparty: payee.hasCounterparty || description.hasCounterparty,
-    isDistinctiveMerchant,
-    merchantCategoryId,
-    keywordCategoryId,
+    // A brand in a friend's memo does not make the friend that brand.
+    isDistinctiveMerchant:
+      categorySource.isDistinctiveMerchant && categorySource.merchant === merchant,
+    merchantCategoryId: categorySource.merchantCategoryId,
+    keywordCategoryId: categorySource.keywordCategoryId,
     weakKeywordCategoryId: payee.weakKeywordCategoryId ?? description.weakKeywordCategoryId,
     roles: payee.roles.concat(description.roles),
+  };
+}
+
+/** Adds the wording of a statement's transaction type column, which never names the merchant. */
+export function addTypeWording(
+  analysis: DescriptionAnalysis,
+  typeAnalysis: DescriptionAnalysis,
+): DescriptionAnalysis {
+  // A pot's name, such as `Tesco` or `Wages`, says nothing about a transfer to it.
+  if (typeAnalysis.roles.includes('ownTransfer')) {
+    return { ...typeAnalysis, merchant: analysis.merchant };
+  }
+  // Object spread is several times slower on Hermes, and this runs for every row.
+  return {
+    merchant: analysis.merchant,
+    hasCounterparty: analysis.hasCounterparty,
+    isDistinctiveMerchant: analysis.isDistinctiveMerchant,
+    merchantCategoryId: analysis.merchantCategoryId,
+    keywordCategoryId: analysis.keywordCategoryId,
+    weakKeywordCategoryId: analysis.weakKeywordCategoryId,
+    roles: analysis.roles.concat(typeAnalysis.roles),
   };
 }

@@ -31,6 +31,14 @@ describe('an outflow', () => {
     ['a pot without transfer wording', 'THE ZORBLAX POT', 'uncategorized'],
     ['a transfer to a person', 'TRANSFER TO A CUSTOMER', 'uncategorized'],
     ['the paying account', 'TRANSFER TO A CUSTOMER FROM SAVINGS', 'uncategorized'],
+    ['a masked account number', 'Transfer to xx1234 car rego', 'transfers'],
+    ["a bank's code for an own transfer", 'AB123 TFR-TO 1234567', 'transfers'],
+    ['a full account number', 'Transfer to 12345678', 'uncategorized'],
+    ['an internal transfer to a mortgage', 'INTERNAL TRANSFER TO MORTGAGE', 'housing'],
+    ['a transfer to a pot for the mortgage', 'TRANSFER TO MORTGAGE POT', 'transfers'],
+    ['a transfer to an investment company', 'STANDING ORDER OAK INVESTMENTS LTD RENT', 'housing'],
+    ["a shop's card", 'BEST BUY AUTO PYMT', 'debt-repayments'],
+    ['a name joined to a booking number', 'PREMIER INN12345678', 'travel'],
     ['salary wording', 'A CUSTOMER WAGES', 'uncategorized'],
   ])('with %s: "%s" is %s', (_, description, expectedCategoryId) => {
     expect(categorizeDescription(description).categoryId).toBe(expectedCategoryId);
@@ -40,6 +48,8 @@ describe('an outflow', () => {
     ['DE', 'STADTBAECKEREI ZORBLAX', 'eating-out'],
     ['DE', 'Zorblax Hausratversicherung', 'insurance'],
     ['DE', 'Kontoführungsgebühr', 'fees'],
+    ['DE', 'Darlehen 12345 Tilgung 210,00 Zinsen 39,00', 'debt-repayments'],
+    ['DE', 'Stadtwerke Stuttgart', 'bills'],
     ['FR', 'RETRAIT DAB 12/03', 'cash'],
     ['FR', 'REMBOURSEMENT DE PRET 12345', 'debt-repayments'],
     ['ES', 'RECIBO ALQUILER MARZO', 'housing'],
@@ -63,6 +73,9 @@ describe('an inflow on a current account', () => {
     ['TESCO STORES 3297', 'groceries'],
     ['TESCO STORES PAYROLL', 'salary'],
     ['REFUND ZORBLAX CAFE', 'eating-out'],
+    ['CARD PAYMENT ZORBLAX CAFE', 'eating-out'],
+    ['VISA DEBIT EBAY PAYOUT', 'other-income'],
+    ['ZORBLAX LOAN ADVANCE', 'debt-repayments'],
     ['INTEREST', 'other-income'],
     ['HMRC REFUND', 'other-income'],
     ['EBAY PAYOUT', 'other-income'],
@@ -82,6 +95,8 @@ describe('an inflow on a current account', () => {
     'ORION LTD',
     'ZORBLAX CAFE',
     'BGC TESCO STORES',
+    'DOORDASH PPD ID: 1234567890',
+    'DEBIT CARD ATM DEPOSIT',
     'TRANSFER FROM A CUSTOMER',
   ])('"%s" is Other income and needs a category', (description) => {
     expect(categorizeDescription(description, INFLOW)).toMatchObject({
@@ -99,6 +114,7 @@ describe('an inflow on a card', () => {
     ['ZORBLAX CAFE', 'eating-out'],
     ['INTEREST ADJUSTMENT', 'fees'],
     ['CASHBACK', 'other-income'],
+    ['CASHBACK REDEMPTION PYMT', 'other-income'],
     ['ZORBLAX', 'uncategorized'],
   ])('"%s" is %s', (description, expectedCategoryId) => {
     expect(categorizeDescription(description, CARD_INFLOW).categoryId).toBe(expectedCategoryId);

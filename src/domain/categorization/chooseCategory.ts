@@ -46,26 +46,29 @@ function isBankCharge(analysis: DescriptionAnalysis): boolean {
   const { roles } = analysis;
   return (
     roles.includes('bankFee') ||
-    (roles.includes('interest') && !isPurchase(analysis)) ||
+    (roles.includes('interest') && !roles.includes('loanPayment') && !isPurchase(analysis)) ||
     (roles.includes('fee') && !isPurchaseCategory(getListedCategory(analysis)))
   );
 }
 
 export function chooseOutflowCategory(analysis: DescriptionAnalysis): string | undefined {
+  const { roles } = analysis;
   if (isBankCharge(analysis)) {
     return CATEGORY_IDS.fees;
   }
-  if (analysis.roles.includes('cash')) {
+  if (roles.includes('cash')) {
     return CATEGORY_IDS.cash;
   }
-  if (analysis.roles.includes('cardRepayment') && !isPurchase(analysis)) {
+  if (roles.includes('cardRepayment') && !isPurchase(analysis)) {
     return CATEGORY_IDS.debtRepayments;
   }
   const categoryId = getListedCategory(analysis);
-  // A transfer to the user's card or loan is a repayment until that account's row is imported.
-  const isRepayment =
-    categoryId === CATEGORY_IDS.debtRepayments && !analysis.roles.includes('ownAccount');
-  return !isRepayment && isOwnTransfer(analysis) ? CATEGORY_IDS.transfers : categoryId;
+  const isRepayment = categoryId === CATEGORY_IDS.debtRepayments || roles.includes('loanPayment');
+  // A transfer to the user's loan is spend, and so is one to a card until its row is imported.
+  if (isRepayment && !roles.includes('ownAccount')) {
+    return categoryId ?? CATEGORY_IDS.debtRepayments;
+  }
+  return isOwnTransfer(analysis) ? CATEGORY_IDS.transfers : categoryId;
 }
 
 function isRepaymentReceived(analysis: DescriptionAnalysis, accountType: AccountType): boolean {
@@ -73,13 +76,18 @@ function isRepaymentReceived(analysis: DescriptionAnalysis, accountType: Account
   if (roles.includes('refund') || isPurchase(analysis)) {
     return false;
   }
-  const hasPaymentWording = roles.includes('payment') || roles.includes('transfer');
+  // Card issuers print redeemed cashback as a payment.
+  const hasPaymentWording =
+    roles.includes('transfer') || (roles.includes('payment') && !roles.includes('income'));
   return roles.includes('cardRepayment') || (isDebtAccount(accountType) && hasPaymentWording);
 }
 
 /** Whether an inflow is a refund even if it comes from a business that could be an employer. */
 export function isEvidentRefund({ roles }: DescriptionAnalysis, accountType: AccountType): boolean {
-  return accountType === 'credit_card' || roles.includes('refund');
+  // Cash deposits and payouts also arrive by debit card.
+  const isDebitCardRefund =
+    roles.includes('cardTransaction') && !roles.includes('cash') && !roles.includes('income');
+  return accountType === 'credit_card' || roles.includes('refund') || isDebitCardRefund;
 }
 
 function chooseRefundCategory(
@@ -91,7 +99,12 @@ function chooseRefundCategory(
     // Tax offices also pay benefits, and most refunded tax was never a transaction.
     return CATEGORY_IDS.otherIncome;
   }
-  if (categoryId === CATEGORY_IDS.transfers || isEvidentRefund(analysis, accountType)) {
+  const isBorrowing = analysis.keywordCategoryId === CATEGORY_IDS.debtRepayments;
+  if (
+    isBorrowing ||
+    categoryId === CATEGORY_IDS.transfers ||
+    isEvidentRefund(analysis, accountType)
+  ) {
     return categoryId;
   }
   const isFromKnownSeller =

@@ -100,3 +100,31 @@ it("prefers the payee's keyword to a merchant in the description", () => {
 
   expect(result.categoryId).toBe('eating-out');
 });
+
+it("does not read a brand in a friend's memo as a refund", () => {
+  const result = categorizeDescription('Netflix', { payee: 'A Friend', amount: '5.00' });
+
+  expect(result.categoryId).toBe('other-income');
+});
+
+describe('a transaction type column', () => {
+  it.each([
+    ['Pot transfer', 'Holiday', '-10.00', 'transfers'],
+    ['Pot transfer', 'Car Loan', '-10.00', 'transfers'],
+    ['Pot transfer', 'Tesco', '10.00', 'transfers'],
+    ['Pot transfer', 'Wages', '10.00', 'transfers'],
+    ['ATM', 'Tesco', '-10.00', 'cash'],
+    ['Card payment', 'Next', '10.00', 'shopping'],
+    ['BGC', 'Tesco', '10.00', 'other-income'],
+  ])('"%s" puts "%s" of %s in %s', (typeLabel, description, amount, expectedCategoryId) => {
+    expect(categorizeDescription(description, { typeLabel, amount }).categoryId).toBe(
+      expectedCategoryId,
+    );
+  });
+
+  it('does not change the merchant', () => {
+    expect(categorizeDescription('Holiday', { typeLabel: 'Pot transfer' }).merchant).toBe(
+      'Holiday',
+    );
+  });
+});

@@ -6,7 +6,12 @@ import type { Snapshot } from '@/types/store';
 import { memoizeByValue } from '@/utils/memoize';
 import { isNegativeAmount } from '@/utils/money';
 import { findRecord } from '@/utils/records';
-import { analyzeDescription, type DescriptionAnalysis, mergeAnalyses } from './analyzeDescription';
+import {
+  addTypeWording,
+  analyzeDescription,
+  type DescriptionAnalysis,
+  mergeAnalyses,
+} from './analyzeDescription';
 import {
   chooseInflowCategory,
   chooseOutflowCategory,
@@ -30,6 +35,8 @@ interface CategorizerRow {
   amount: DecimalString;
   /** The counterparty, where the statement has a separate column for it. */
   payee?: string | null;
+  /** The statement's transaction type, such as `Pot transfer`. */
+  typeLabel?: string;
 }
 
 interface Categorization extends CategoryAssignment {
@@ -41,19 +48,26 @@ type Categorizer = (row: CategorizerRow, accountType: AccountType) => Categoriza
 
 function createRowAnalyzer(regionCode: string): (row: CategorizerRow) => DescriptionAnalysis {
   const analyzeText = memoizeByValue((text: string) => analyzeDescription(text, regionCode));
-  return ({ description, payee }) => {
-    const analysis = analyzeText(maskNumbers(description));
-    return payee ? mergeAnalyses(analyzeText(maskNumbers(payee)), analysis) : analysis;
+  // Payees and types repeat exactly, so their cache also saves the masking.
+  const analyzeCell = memoizeByValue((cell: string) => analyzeText(maskNumbers(cell)));
+  return ({ description, payee, typeLabel }) => {
+    const descriptionAnalysis = analyzeText(maskNumbers(description));
+    const analysis = payee
+      ? mergeAnalyses(analyzeCell(payee), descriptionAnalysis)
+      : descriptionAnalysis;
+    return typeLabel ? addTypeWording(analysis, analyzeCell(typeLabel)) : analysis;
   };
 }
 
 /** A cash machine's address and a card issuer's thanks do not name a counterparty. */
-function chooseName({ merchant, roles }: DescriptionAnalysis, categoryId?: string): string {
+function chooseName(analysis: DescriptionAnalysis, categoryId?: string): string {
+  const { merchant, roles, hasCounterparty } = analysis;
   if (categoryId === CATEGORY_IDS.cash && roles.includes('cash')) {
     return CASH_MERCHANT;
   }
-  const isCardRepayment = categoryId === CATEGORY_IDS.transfers && roles.includes('cardRepayment');
-  return isCardRepayment ? CARD_REPAYMENT_MERCHANT : merchant;
+  const isUnnamedRepayment =
+    roles.includes('cardRepayment') && (categoryId === CATEGORY_IDS.transfers || !hasCounterparty);
+  return isUnnamedRepayment ? CARD_REPAYMENT_MERCHANT : merchant;
 }
 
 /**

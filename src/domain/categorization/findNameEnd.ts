@@ -26,7 +26,9 @@ function followsParticle(scan: ScannedDescription, index: number): boolean {
 function isDetailWording(scan: ScannedDescription, index: number): boolean {
   // In `CAR PAYMENT`, `payment` belongs to the keyword.
   const isInsideKeyword = scan.keywords.some(({ start, end }) => start < index && index < end);
-  return !isInsideKeyword && findWordingFrom(scan, index, DETAIL_ROLES) !== undefined;
+  const detail = isInsideKeyword ? undefined : findWordingFrom(scan, index, DETAIL_ROLES);
+  // `DES` labels a field in the US, and is a particle in `BOUCHERIE DES HALLES`.
+  return detail !== undefined && detail.end !== findWordingFrom(scan, index, ['particle'])?.end;
 }
 
 /** Whether the word at `index` is boilerplate that introduces a number: `CARD 1234`. */

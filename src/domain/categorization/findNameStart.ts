@@ -115,13 +115,31 @@ function isLeadingPurpose(scan: ScannedDescription, index: number): boolean {
   );
 }
 
-const SKIPPED_WORD_TESTS = [
+/** Whether the word is `LYON` in `PAIEMENT PSC 1203 LYON ACME`. */
+function isLeadingCity(scan: ScannedDescription, index: number): boolean {
+  return (
+    findWordingUntil(scan, index - 1, ['cityPrefix']) !== undefined &&
+    findWordingFrom(scan, index, ['city'])?.end === index + 1
+  );
+}
+
+/** Whether the only text after a processor is its own address: `AFTERPAY MELBOURNE AUS`. */
+function isProcessorAddress(scan: ScannedDescription, index: number): boolean {
+  return (
+    findWordingUntil(scan, index, ['processor']) !== undefined &&
+    findWordingFrom(scan, index, ['city'])?.end === findNameEnd(scan, index) &&
+    !CODE_SEPARATOR_PATTERN.test(scan.words[index]?.separator ?? '')
+  );
+}
+
+const SKIPPED_WORD_PREDICATES = [
   isLeadingReference,
   isCode,
   isMonthOfDate,
   isQualifier,
   isLegalFormOfProcessor,
   isLeadingPurpose,
+  isLeadingCity,
 ];
 
 /** Returns the index after the boilerplate at `index`, or `index` when the name starts there. */
@@ -138,7 +156,7 @@ function skipBoilerplate(scan: ScannedDescription, index: number): number {
   if (boilerplateEnd > index) {
     return boilerplateEnd;
   }
-  return SKIPPED_WORD_TESTS.some((isSkipped) => isSkipped(scan, index)) ? index + 1 : index;
+  return SKIPPED_WORD_PREDICATES.some((isSkipped) => isSkipped(scan, index)) ? index + 1 : index;
 }
 
 /** Returns the index of the merchant's first word, or null when every word is boilerplate. */
@@ -147,7 +165,7 @@ export function findNameStart(scan: ScannedDescription): number | null {
   while (index < scan.words.length) {
     const nextIndex = skipBoilerplate(scan, index);
     if (nextIndex === index) {
-      return index;
+      return isProcessorAddress(scan, index) ? null : index;
     }
     index = nextIndex;
   }

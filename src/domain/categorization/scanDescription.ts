@@ -18,8 +18,9 @@ const LONG_NUMBER_PATTERN = /\d{5,}/g;
 /** Matches a date, a time or an amount: `2026-03-16`, `16/03`, `12:45`, `9.99`. */
 const DATE_PATTERN = /\b\d{1,4}(?:-\d\d-\d{2,4}|[./:]\d\d?(?:[./:]\d{2,4})?)\b/g;
 
-/** Matches a name that is joined to its store number: `TESCO3297`. */
-const JOINED_NUMBER_PATTERN = /\b([a-z]{5,}(?=\d\d(?:\d|\b))|[a-z]{4}(?=\d{2,4}\b))/gi;
+/** Matches a name that is joined to its store or ticket number: `TESCO3297`, `AIR00121`. */
+const JOINED_NUMBER_PATTERN =
+  /\b([a-z]{5,}(?=\d\d(?:\d|\b))|[a-z]{4}(?=\d{2,4}\b)|(?:air|inn)(?=\d))/gi;
 
 /** Matches an upper-case word that is joined to a capitalised one: `ACME` in `ACMEDebit`. */
 const JOINED_WORD_PATTERN = /\b([A-Z]{3,})(?=[A-Z][a-z]{3})/g;

@@ -1,7 +1,7 @@
 import partition from 'lodash/partition';
 import { CATEGORY_IDS } from '@/constants/categories';
 import genericBankWords from '@/data/cash-flow/genericBankWords.json';
-import { hasTransferWording } from '@/domain/categorization/transferWording';
+import { hasTransferWording } from '@/domain/categorization/descriptionWording';
 import type { Account } from '@/types/accounts';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
@@ -9,6 +9,7 @@ import { memoizeByIdentity } from '@/utils/memoize';
 import { getRecord } from '@/utils/records';
 import { getBaseCategory, getBaseKind } from '../baseCategory';
 import { hasPhrase, listWords } from '../descriptionPhrases';
+import { hasSharedName } from './sharedName';
 
 export interface TransferPair {
   outflow: Transaction;
@@ -32,6 +33,7 @@ const EVIDENCE_SCORES = {
   none: 0,
   wording: 1,
   ownAccountWording: 2,
+  holderName: 2,
   bankName: 3,
   accountNumber: 4,
 };
@@ -94,7 +96,16 @@ function getRequiredScore(row: Transaction, { type }: Account): number {
     : EVIDENCE_SCORES.ownAccountWording;
 }
 
-export function assessTransfer(
+/** A purchase and its refund also share a name, so cards and refunds are ruled out. */
+function namesAccountHolder(tables: EvidenceTables, { outflow, inflow }: TransferPair): boolean {
+  return (
+    getRecord(tables.accounts, outflow.accountId).type !== 'credit_card' &&
+    getBaseKind(tables, inflow) !== 'expense' &&
+    hasSharedName(outflow, inflow)
+  );
+}
+
+function assessWording(
   tables: EvidenceTables,
   { outflow, inflow }: TransferPair,
 ): TransferCandidate {
@@ -117,5 +128,19 @@ export function assessTransfer(
     isSupported:
       score > 0 &&
       recognizedSides.every(({ row, account }) => score >= getRequiredScore(row, account)),
+  };
+}
+
+export function assessTransfer(tables: EvidenceTables, pair: TransferPair): TransferCandidate {
+  const candidate = assessWording(tables, pair);
+  if (candidate.isSupported || !namesAccountHolder(tables, pair)) {
+    return candidate;
+  }
+  return {
+    ...pair,
+    score: candidate.score + EVIDENCE_SCORES.holderName,
+    supportingRowCount: 2,
+    recognizedRowCount: 0,
+    isSupported: true,
   };
 }

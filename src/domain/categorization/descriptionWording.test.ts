@@ -1,4 +1,4 @@
-import { hasTransferWording } from './transferWording';
+import { hasRefundWording, hasTransferWording } from './descriptionWording';
 
 it.each([
   'TRANSFER TO A CUSTOMER',
@@ -20,3 +20,11 @@ it.each(['CARD PAYMENT TO TESCO', 'VIRGIN MEDIA', 'TED BAKER', 'DOC MARTENS', ''
     expect(hasTransferWording(description)).toBe(false);
   },
 );
+
+it.each([
+  ['CURRYS REFUND', true],
+  ['CARD PAYMENT CURRYS', true],
+  ['CURRYS GROUP LTD', false],
+])('tells whether "%s" has refund wording', (description, expected) => {
+  expect(hasRefundWording(description)).toBe(expected);
+});
