@@ -4,7 +4,7 @@ import type { Transaction, TransactionsByMonth } from '@/types/transactions';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { isNegativeAmount } from '@/utils/money';
 
-const listPartitionPatternRows = memoizeByIdentity((partition: readonly Transaction[]) =>
+export const listPartitionPatternRows = memoizeByIdentity((partition: readonly Transaction[]) =>
   partition.filter((row) => !isNegativeAmount(row.amount) || row.transferCounterpart !== undefined),
 );
 

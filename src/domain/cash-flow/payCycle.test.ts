@@ -1,8 +1,12 @@
+import { buildHousehold, buildPay } from '@test/support/cashFlowBuilders';
 import { getPayCycle } from './payCycle';
 
 function getRange({ lastDate, nextExpected = '2026-12-25', paydayDay = null }, asOfDate) {
   const salary = lastDate ? { lastDate, nextExpected } : null;
-  const { start, end } = getPayCycle({ salary, settings: { paydayDay } }, asOfDate).range;
+  const { start, end } = getPayCycle(
+    buildHousehold([], { salary, settings: { paydayDay } }),
+    asOfDate,
+  ).range;
   return [start, end];
 }
 
@@ -49,4 +53,15 @@ it('extends the cycle while the salary is a few days late', () => {
 
 it('returns to the calendar month when the salary has stopped', () => {
   expect(getRange({ lastDate: '2026-11-25' }, '2027-02-10')).toEqual(['2027-02-01', '2027-02-28']);
+});
+
+it("starts a set payday's cycle with an early salary that is the only one imported", () => {
+  const snapshot = buildHousehold(buildPay('10-23', { categoryId: 'salary' }), {
+    settings: { paydayDay: 25 },
+  });
+
+  expect(getPayCycle(snapshot, '2026-10-31').range).toEqual({
+    start: '2026-10-23',
+    end: '2026-11-24',
+  });
 });

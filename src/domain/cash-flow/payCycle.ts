@@ -1,6 +1,9 @@
+import findLast from 'lodash/findLast';
+import { CATEGORY_IDS } from '@/constants/categories';
 import type { DateRange, IsoDate } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
 import { addDaysToDate } from '@/utils/dates';
+import { listInflows } from './patternRows';
 import { getNextMonthlyDate, getPreviousMonthlyDate, isPayOverdue } from './salary/paySchedules';
 
 export interface PayCycle {
@@ -11,26 +14,38 @@ export interface PayCycle {
   source: 'salary' | 'setting' | 'calendar';
 }
 
+type PayCycleTables = Pick<Snapshot, 'salary' | 'settings' | 'transactionsByMonth'>;
+
 const MAX_EARLY_SALARY_DAYS = 5;
 
-function getSalaryCycle(
-  { salary, settings: { paydayDay } }: Pick<Snapshot, 'salary' | 'settings'>,
-  asOfDate: IsoDate,
-): PayCycle | null {
-  if (!salary) {
+/** One imported payment is no detected salary yet, but it can start the cycle of a set payday. */
+function findLastSalaryDate({ salary, transactionsByMonth }: PayCycleTables): IsoDate | undefined {
+  return (
+    salary?.lastDate ??
+    findLast(
+      listInflows(transactionsByMonth),
+      ({ categoryId, excluded }) => categoryId === CATEGORY_IDS.salary && !excluded,
+    )?.date
+  );
+}
+
+function getSalaryCycle(tables: PayCycleTables, asOfDate: IsoDate): PayCycle | null {
+  const { paydayDay } = tables.settings;
+  const lastDate = findLastSalaryDate(tables);
+  if (!lastDate) {
     return null;
   }
   const nextPayday =
     paydayDay === null
-      ? salary.nextExpected
-      : getNextMonthlyDate(addDaysToDate(salary.lastDate, MAX_EARLY_SALARY_DAYS), paydayDay);
-  if (isPayOverdue(nextPayday, asOfDate)) {
+      ? tables.salary?.nextExpected
+      : getNextMonthlyDate(addDaysToDate(lastDate, MAX_EARLY_SALARY_DAYS), paydayDay);
+  if (!nextPayday || isPayOverdue(nextPayday, asOfDate)) {
     return null;
   }
   // While the salary is a few days late, the previous one still funds what is spent.
   const end = asOfDate < nextPayday ? addDaysToDate(nextPayday, -1) : asOfDate;
   return {
-    range: { start: salary.lastDate, end },
+    range: { start: lastDate, end },
     nextPayday,
     source: paydayDay === null ? 'salary' : 'setting',
   };
@@ -50,9 +65,6 @@ function getMonthlyCycle(paydayDay: number | null, asOfDate: IsoDate): PayCycle 
 }
 
 /** Returns the cycle that contains `asOfDate`. A salary that has stopped defines no cycle. */
-export function getPayCycle(
-  tables: Pick<Snapshot, 'salary' | 'settings'>,
-  asOfDate: IsoDate,
-): PayCycle {
+export function getPayCycle(tables: PayCycleTables, asOfDate: IsoDate): PayCycle {
   return getSalaryCycle(tables, asOfDate) ?? getMonthlyCycle(tables.settings.paydayDay, asOfDate);
 }

@@ -114,7 +114,7 @@ describe('payer', () => {
     ['that are excluded', '10-23 11-25', { excluded: true }],
     ['on a card', '10-23 11-25', { accountId: 'card' }],
     ['that the user put in Other income', '10-23 11-25', { categorySource: 'user' }],
-    ['that are irregular refunds', '09-03 10-21 11-09', { categoryId: 'shopping' }],
+    ['that are refunds', '09-03 10-21 11-09', { categoryId: 'shopping', description: 'REFUND' }],
   ])('finds no salary in inflows %s', (_name, monthDays, overrides) => {
     expect(findSalary(buildPay(monthDays, overrides))).toBeNull();
   });

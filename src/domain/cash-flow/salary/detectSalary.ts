@@ -1,9 +1,11 @@
 import max from 'lodash/max';
+import union from 'lodash/union';
 import type { Salary } from '@/types/cashFlow';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
 import { countDaysBetween } from '@/utils/dates';
 import { sumAmounts } from '@/utils/money';
+import { getBaseKind } from '../baseCategory';
 import { getLatestImportedDate } from '../coverage';
 import { getCurrentPay } from './payLevel';
 import { isPayOverdue } from './paySchedules';
@@ -18,7 +20,7 @@ import {
 
 interface SalaryDetection {
   salary: Salary | null;
-  /** The pay from the current employer and from earlier ones. */
+  /** The pay from the current employer, from earlier ones and from any that is a known merchant. */
   transactions: Transaction[];
 }
 
@@ -129,8 +131,11 @@ export function detectSalary(snapshot: Snapshot): SalaryDetection {
   );
   const employers = listEmployers(dropMinorSeries(recurringSeries).sort(compareSeries));
   const [employer] = employers;
-  if (!employer || isNegligible(employer, payerInflows.flat())) {
-    return { salary: null, transactions: [] };
+  const allInflows = payerInflows.flat();
+  // Left in an expense category, this pay would count as refunds.
+  const merchantPay = allInflows.filter((inflow) => getBaseKind(snapshot, inflow) === 'expense');
+  if (!employer || isNegligible(employer, allInflows)) {
+    return { salary: null, transactions: merchantPay };
   }
   // After a missed payday, a new payer whose pay is labelled as salary needs no second month.
   const hasMissedPayday = (getLatestImportedDate(snapshot) ?? '') > employer.nextExpected;
@@ -140,6 +145,6 @@ export function detectSalary(snapshot: Snapshot): SalaryDetection {
     .sort(compareSeries);
   return {
     salary: toSalary(newEmployer ?? employer),
-    transactions: employers.flatMap(({ transactions }) => transactions),
+    transactions: union(merchantPay, ...employers.map(({ transactions }) => transactions)),
   };
 }

@@ -15,6 +15,7 @@ import { getBaseCategory, getBaseKind, isUserAssigned } from '../baseCategory';
 import { hasPhrase } from '../descriptionPhrases';
 import { listInflows } from '../patternRows';
 import { fitPaySchedule, type ScheduleFit } from './fitPaySchedule';
+import { createMerchantPayPredicate } from './merchantPay';
 import { getUsualAmount, listPayments } from './payments';
 import { PAY_INTERVAL_DAYS } from './paySchedules';
 
@@ -32,10 +33,6 @@ export interface PaySeries extends ScheduleFit {
   /** The rows that belong in Salary if this series is the salary. */
   transactions: readonly Transaction[];
 }
-
-/** An employer can also be a known shop, whose inflows are refunds unless they look like pay. */
-const MIN_MERCHANT_PAYMENT_COUNT = 3;
-const MIN_MERCHANT_REGULARITY = 0.85;
 
 const isInterest = memoizeByIdentity((inflow: Transaction): boolean =>
   interestPhrases.some((phrase) => hasPhrase(inflow, phrase)),
@@ -58,10 +55,13 @@ export function hasSalaryCategory(inflow: Transaction): boolean {
   return getBaseCategory(inflow).categoryId === CATEGORY_IDS.salary;
 }
 
-/** Groups the inflows that could be pay. Transfers are left out. */
+/** Groups the inflows that could be pay. Transfers and refunds are left out. */
 export function groupInflowsByPayer(snapshot: Snapshot): PayerInflows[] {
-  const inflows = listInflows(snapshot.transactionsByMonth).filter((inflow) =>
-    canBeSalary(snapshot, inflow),
+  const isMerchantPay = createMerchantPayPredicate(snapshot);
+  const inflows = listInflows(snapshot.transactionsByMonth).filter(
+    (inflow) =>
+      canBeSalary(snapshot, inflow) &&
+      (getBaseKind(snapshot, inflow) === 'income' || isMerchantPay(inflow)),
   );
   return [...groupByKey(inflows, ({ currency, merchant }) => currency + merchant).values()];
 }
@@ -79,31 +79,23 @@ export function isRecurringPay(inflows: PayerInflows): boolean {
   );
 }
 
-function isEstablished({ regularity, regularPayments }: ScheduleFit): boolean {
-  return (
-    regularity >= MIN_MERCHANT_REGULARITY && regularPayments.length >= MIN_MERCHANT_PAYMENT_COUNT
-  );
-}
-
 /** Fitting is the slow step, and a commit changes the rows of few payers. */
 const fitInflows = memoizeByItems((inflows: PayerInflows) => fitPaySchedule(listPayments(inflows)));
 
-/** Returns null when `inflows` are refunds. */
+/** Returns null when no schedule fits `inflows`. */
 export function createPaySeries(
   snapshot: Snapshot,
   inflows: PayerInflows,
   expectedCadence?: PayCadence,
 ): PaySeries | null {
-  const incomeRows = inflows.filter((inflow) => getBaseKind(snapshot, inflow) === 'income');
   const fit = expectedCadence
     ? fitPaySchedule(listPayments(inflows), expectedCadence)
     : fitInflows(inflows);
-  if (!fit || (incomeRows.length === 0 && !isEstablished(fit))) {
+  if (!fit) {
     return null;
   }
   const { merchant: payer, currency, date: firstDate } = inflows[0];
   const dailyAmount = getUsualAmount(fit.regularPayments).dividedBy(PAY_INTERVAL_DAYS[fit.cadence]);
-  const paydayRows = fit.regularPayments.flatMap(({ transactions }) => transactions);
   return {
     ...fit,
     payer,
@@ -111,6 +103,6 @@ export function createPaySeries(
     firstDate,
     dailyAmount: convertToHome(snapshot, dailyAmount, currency) ?? dailyAmount,
     isUserConfirmed: inflows.some(isUserAssigned),
-    transactions: [...new Set([...incomeRows, ...paydayRows])],
+    transactions: inflows,
   };
 }
