@@ -26,12 +26,16 @@ export interface Statement {
   fileName: string;
   format: StatementFormat;
   bankId: string | null;
+  /** Differs from the account's after a card is replaced. Omitted when the file has none. */
+  lastFourDigits?: string;
   /** Identifies the file's column layout. */
   layoutKey: string | null;
   /** The printed period when `hasPrintedPeriod` is true, else the first and last row dates. */
   periodStart: IsoDate;
   periodEnd: IsoDate;
   hasPrintedPeriod: boolean;
+  /** The balance before the first row. Omitted when the file has none. */
+  openingBalance?: DecimalString;
   /** The balance at `periodEnd`. Negative when the user owes money, on cards too. */
   closingBalance: DecimalString | null;
   rowCount: number;

@@ -8,12 +8,16 @@ export interface HashedRow extends StatementRow {
   hash: string;
 }
 
+/** A currency symbol that several currencies use. */
+export type SharedSymbol = '$' | '¥';
+
 /** What identifies the file that a section comes from. */
 export interface StatementOrigin {
   fileName: string;
   format: StatementFormat;
   layoutKey: string | null;
   bankProfile: BankProfile | null;
+  sharedSymbol: SharedSymbol | undefined;
 }
 
 /** One account's part of a parsed file. */
@@ -28,22 +32,22 @@ export interface DuplicateRow {
   row: HashedRow;
   /** Null when the user deleted the stored row. */
   transaction: Transaction | null;
-  /** The stored row's hash. It differs from `row.hash` in a cross-format match. */
+  /** The stored row's hash. It differs from `row.hash` in a likely duplicate. */
   storedHash: string;
 }
 
 export interface PartitionedRows {
   newRows: HashedRow[];
   exactDuplicates: DuplicateRow[];
-  /** Rows that a statement of the other format contains, with another description or date. */
-  crossFormatDuplicates: DuplicateRow[];
+  /** Rows that the account holds with another description or, in the other format, date. */
+  likelyDuplicates: DuplicateRow[];
 }
 
 /** The user's choices for one section. */
 export interface SectionChoices {
   /** A stored account, or a new one whose `id` is not stored yet. */
   account: Account;
-  /** Hashes of the cross-format duplicates to import anyway. */
+  /** Hashes of the likely duplicates to import anyway. */
   forcedHashes: ReadonlySet<string>;
 }
 
@@ -56,10 +60,14 @@ export interface SectionPlan extends SectionChoices {
   isAlreadyImported: boolean;
   /** True when the account's statements cover these dates but lack most of the rows. */
   hasConflictingRows: boolean;
+  /** Another account that already holds most of the new rows, which would then count twice. */
+  duplicateAccount: Account | undefined;
+  /** True for a new account whose file has only a shared symbol, which the home currency lacks. */
+  isCurrencyGuessed: boolean;
   newTransactions: Transaction[];
   exactDuplicates: DuplicateRow[];
   /** Includes the rows in `forcedHashes`, which are also in `newTransactions`. */
-  crossFormatDuplicates: DuplicateRow[];
+  likelyDuplicates: DuplicateRow[];
   hitCountsByRuleId: ReadonlyMap<string, number>;
 }
 
@@ -70,4 +78,9 @@ export interface PreviewRow extends Pick<
   isDuplicate: boolean;
 }
 
-export type ReviewWarning = StatementWarning | 'conflicting-rows' | 'currency-mismatch';
+export type ReviewWarning =
+  | StatementWarning
+  | 'conflicting-rows'
+  | 'duplicate-account'
+  | 'currency-mismatch'
+  | 'ambiguous-currency';

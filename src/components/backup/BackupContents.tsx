@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ListCard, ValueRow } from '@/components/ui';
-import { countTransactions } from '@/domain/backup/countTransactions';
+import { listTransactions } from '@/domain/transactions/partitions';
 import type { Snapshot } from '@/types/store';
 import { groupDigits } from '@/utils/text';
 
 export function BackupContents({ snapshot }: { snapshot: Snapshot }): ReactNode {
   const rows = [
-    { label: 'Transactions', count: countTransactions(snapshot.transactionsByMonth) },
+    { label: 'Transactions', count: listTransactions(snapshot.transactionsByMonth).length },
     { label: 'Accounts', count: snapshot.accounts.length },
     { label: 'Statements', count: snapshot.statements.length },
     { label: 'Net worth items', count: snapshot.assetItems.length },

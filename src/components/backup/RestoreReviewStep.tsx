@@ -8,7 +8,7 @@ import {
   ScreenHeader,
   showSuccessToast,
 } from '@/components/ui';
-import { countTransactions } from '@/domain/backup/countTransactions';
+import { listTransactions } from '@/domain/transactions/partitions';
 import { useRestoreBackup } from '@/hooks/useBackup';
 import { useSnapshot } from '@/hooks/useStore';
 import type { Backup } from '@/storage/backup/backupPayload';
@@ -26,7 +26,7 @@ export function RestoreReviewStep({ backup, onBack }: RestoreReviewStepProps): R
   const { settings, transactionsByMonth, assetItems } = useSnapshot();
   const restoreBackup = useRestoreBackup();
   const [isConfirming, setIsConfirming] = useState(false);
-  const transactionsText = formatCount(countTransactions(transactionsByMonth), 'transaction');
+  const transactionsText = formatCount(listTransactions(transactionsByMonth).length, 'transaction');
   const itemsText = formatCount(assetItems.length, 'net worth item');
 
   function replaceData(): void {

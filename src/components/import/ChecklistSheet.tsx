@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import {
@@ -6,6 +5,7 @@ import {
   Divider,
   Icon,
   ListRow,
+  ScreenList,
   Section,
   Sheet,
   type Option,
@@ -57,7 +57,8 @@ export function ChecklistSheet<Value extends string | number>({
           onPress: () => setEditedValues(isAllChecked ? [] : allValues),
         }}
       />
-      <FlashList
+      <ScreenList
+        contentContainerStyle={undefined}
         data={options}
         extraData={checkedValues}
         keyExtractor={({ value }) => String(value)}

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { Banner, Button, Sheet } from '@/components/ui';
-import { countTransactions } from '@/domain/backup/countTransactions';
+import { listTransactions } from '@/domain/transactions/partitions';
 import { useShareTransactionsCsv } from '@/hooks/useBackup';
 import { useTable } from '@/hooks/useStore';
 import { formatCount } from '@/utils/text';
 import { SettingsRow } from './SettingsRow';
 
 export function ExportRow(): ReactNode {
-  const transactionCount = countTransactions(useTable('transactionsByMonth'));
+  const transactionCount = listTransactions(useTable('transactionsByMonth')).length;
   const shareCsv = useShareTransactionsCsv();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = (): void => setIsSheetVisible(false);

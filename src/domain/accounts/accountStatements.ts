@@ -11,7 +11,9 @@ export function listAccountStatements(
 }
 
 /** Returns a test of whether the period of one of `statements` contains a date. */
-export function createCoverageTest(statements: readonly Statement[]): (date: IsoDate) => boolean {
+export function createCoverageTest(
+  statements: readonly Pick<Statement, 'periodStart' | 'periodEnd'>[],
+): (date: IsoDate) => boolean {
   return memoizeByValue((date: IsoDate) =>
     statements.some(({ periodStart, periodEnd }) => date >= periodStart && date <= periodEnd),
   );

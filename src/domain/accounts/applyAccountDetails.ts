@@ -1,4 +1,5 @@
 import { isUserAssigned } from '@/domain/cash-flow/baseCategory';
+import { updateLinkedItem } from '@/domain/net-worth/updateLinkedItem';
 import type { Categorizer } from '@/domain/statements/import/Categorizer';
 import { updateTransactions } from '@/domain/transactions/partitions';
 import type { AccountDetails } from '@/types/accounts';
@@ -41,8 +42,6 @@ export function applyAccountDetails(
     ...snapshot,
     accounts: updateRecord(snapshot.accounts, accountId, details),
     transactionsByMonth: updateTransactions(snapshot.transactionsByMonth, updateRow),
-    assetItems: snapshot.assetItems.map((item) =>
-      item.linkedAccountId === accountId ? { ...item, currency } : item,
-    ),
+    ...updateLinkedItem(snapshot, previous, details),
   };
 }

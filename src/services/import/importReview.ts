@@ -17,7 +17,7 @@ export interface ImportChoices {
   overrides: ParseOverrides;
   /** A section with no entry gets its default account. */
   accountsBySectionIndex: ReadonlyMap<number, Account>;
-  /** Hashes of the cross-format duplicates to import anyway. */
+  /** Hashes of the likely duplicates to import anyway. */
   forcedHashes: ReadonlySet<string>;
   modelCategories: readonly ModelCategory[];
 }

@@ -99,5 +99,11 @@ export async function planReview(
     );
     plans.push(plan);
   }
+  for (const plan of plans) {
+    // Two sections cannot share an account, so the review must not offer another section's.
+    if (takenAccounts.some(({ id }) => id === plan.duplicateAccount?.id)) {
+      plan.duplicateAccount = undefined;
+    }
+  }
   return { draft, statement, plans, snapshot, categorizeRow };
 }

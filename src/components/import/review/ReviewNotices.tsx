@@ -4,11 +4,16 @@ import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui';
 import { swapDateReading, type DateReading } from '@/domain/statements/import/corrections';
-import { listReviewWarnings } from '@/domain/statements/import/summarizePlans';
-import type { ImportChoices, ImportReview } from '@/services/import/importReview';
+import { findPlanWithWarning, listReviewWarnings } from '@/domain/statements/import/summarizePlans';
+import {
+  chooseAccount,
+  type ImportChoices,
+  type ImportReview,
+} from '@/services/import/importReview';
 import type { DateOrder } from '@/types/primitives';
-import type { ReviewWarning } from '@/types/statementImport';
+import type { ReviewWarning, SectionPlan } from '@/types/statementImport';
 import { formatDate } from '@/utils/formatDate';
+import { openNewAccountForm } from './openNewAccountForm';
 import { SkippedRowsBanner } from './SkippedRowsBanner';
 import { WARNING_WORDING } from './warningWording';
 
@@ -20,6 +25,33 @@ export interface ReviewPartProps {
 interface DateOrderBannerProps {
   reading: DateReading;
   onChange: (order: DateOrder) => void;
+}
+
+interface AccountBannerProps extends ReviewPartProps {
+  plan: SectionPlan;
+  warning: ReviewWarning;
+}
+
+/** A warning about the target account, which a tap corrects. */
+function AccountBanner({ review, onRevise, plan, warning }: AccountBannerProps): ReactNode {
+  const { duplicateAccount } = plan;
+  if (warning === 'duplicate-account' && duplicateAccount) {
+    return (
+      <Banner
+        tone="warning"
+        title={`These rows are already in ${duplicateAccount.name}`}
+        message={WARNING_WORDING[warning].message}
+        onPress={() => onRevise(chooseAccount(review, plan, duplicateAccount))}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="warning"
+      {...WARNING_WORDING[warning]}
+      onPress={() => openNewAccountForm(review.plans.indexOf(plan))}
+    />
+  );
 }
 
 function DateOrderBanner({ reading, onChange }: DateOrderBannerProps): ReactNode {
@@ -52,6 +84,18 @@ export function ReviewNotices({ review, onRevise }: ReviewPartProps): ReactNode 
           key={warning}
           reading={statement.dateReading}
           onChange={(dateOrder) => onRevise({ overrides: { ...draft.overrides, dateOrder } })}
+        />
+      );
+    }
+    const plan = findPlanWithWarning(plans, warning);
+    if (plan) {
+      return (
+        <AccountBanner
+          key={warning}
+          review={review}
+          onRevise={onRevise}
+          plan={plan}
+          warning={warning}
         />
       );
     }

@@ -4,7 +4,7 @@ import { countPlannedRows } from '@/domain/statements/import/summarizePlans';
 import { chooseAccount } from '@/services/import/importReview';
 import type { SectionPlan } from '@/types/statementImport';
 import { formatDateRange } from '@/utils/formatDate';
-import { CrossFormatBanner } from './CrossFormatBanner';
+import { LikelyDuplicatesBanner } from './LikelyDuplicatesBanner';
 import type { ReviewPartProps } from './ReviewNotices';
 import { RowCountTiles } from './RowCountTiles';
 import { TargetAccountRow } from './TargetAccountRow';
@@ -33,7 +33,7 @@ export function SectionSummary({
         <ValueRow label="Dates" value={formatDateRange(plan.section.period)} />
       </ListCard>
       <RowCountTiles {...countPlannedRows([plan])} />
-      <CrossFormatBanner plan={plan} onChange={(forcedHashes) => onRevise({ forcedHashes })} />
+      <LikelyDuplicatesBanner plan={plan} onChange={(forcedHashes) => onRevise({ forcedHashes })} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { AccountIcon } from '@/components/accounts/AccountIcon';
 import { describeAccount } from '@/components/accounts/describeAccount';
@@ -8,6 +7,7 @@ import type { Account } from '@/types/accounts';
 import type { SectionPlan } from '@/types/statementImport';
 import { getRecord } from '@/utils/records';
 import { ChoiceRow } from '../ChoiceRow';
+import { openNewAccountForm } from './openNewAccountForm';
 
 interface TargetAccountRowProps {
   plan: SectionPlan;
@@ -23,9 +23,9 @@ export function TargetAccountRow({ plan, plans, onChange }: TargetAccountRowProp
     ({ id }) => !plans.some((other) => other !== plan && other.account.id === id),
   );
 
-  function openNewAccountForm(): void {
+  function editNewAccount(): void {
     setIsSheetVisible(false);
-    router.navigate({ pathname: '/import/account', params: { section: plans.indexOf(plan) } });
+    openNewAccountForm(plans.indexOf(plan));
   }
 
   return (
@@ -34,7 +34,7 @@ export function TargetAccountRow({ plan, plans, onChange }: TargetAccountRowProp
         label="Account"
         value={account.name}
         detail={isNewAccount ? `New account in ${account.currency}` : undefined}
-        onPress={accounts.length > 0 ? () => setIsSheetVisible(true) : openNewAccountForm}
+        onPress={accounts.length > 0 ? () => setIsSheetVisible(true) : editNewAccount}
       />
       <OptionSheet
         isVisible={isSheetVisible}
@@ -53,7 +53,7 @@ export function TargetAccountRow({ plan, plans, onChange }: TargetAccountRowProp
             label={isNewAccount ? 'Edit the new account' : 'Create a new account'}
             icon={isNewAccount ? 'create-outline' : 'add'}
             variant="secondary"
-            onPress={openNewAccountForm}
+            onPress={editNewAccount}
           />
         }
       />

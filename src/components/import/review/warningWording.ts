@@ -24,7 +24,15 @@ export const WARNING_WORDING: Record<ReviewWarning, { title: string; message: st
   },
   'conflicting-rows': {
     title: 'Is this the right account?',
-    message: 'It already has different transactions for these dates.',
+    message: 'It already has different transactions for these dates. Tap to use a new account.',
+  },
+  'duplicate-account': {
+    title: 'These rows are already in another account',
+    message: 'They would count twice. If it is the same account, tap to import into it.',
+  },
+  'ambiguous-currency': {
+    title: 'Check the currency',
+    message: "Several currencies use this file's symbol. Tap to change it.",
   },
   'currency-mismatch': {
     title: 'The file is in another currency',

@@ -1,22 +1,19 @@
+import union from 'lodash/union';
 import type { Categorizer } from '@/domain/statements/import/Categorizer';
 import { addTransactions, updateTransactions } from '@/domain/transactions/partitions';
 import type { Account, Statement } from '@/types/accounts';
 import type { Rule } from '@/types/categories';
-import type { DuplicateRow, HashedRow, SectionPlan } from '@/types/statementImport';
+import type { HashedRow, SectionPlan } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
 import type { Transaction, TransactionsByMonth } from '@/types/transactions';
 import { updateRecord } from '@/utils/records';
+import { listMergedDuplicates } from './planSection';
 import { replaceSourceRow } from './replaceSourceRow';
-
-function listMergedDuplicates({
-  crossFormatDuplicates,
-  forcedHashes,
-}: SectionPlan): DuplicateRow[] {
-  return crossFormatDuplicates.filter(({ row }) => !forcedHashes.has(row.hash));
-}
+import { getHashFormat } from './rowHash';
 
 function createStatement(plan: SectionPlan, importedAt: string): Statement {
-  const { origin, period, printedPeriod, closingBalance, rows } = plan.section;
+  const { origin, period, printedPeriod, lastFourDigits, openingBalance, closingBalance, rows } =
+    plan.section;
   const deletedRowHashes = plan.exactDuplicates
     .concat(listMergedDuplicates(plan))
     .filter(({ transaction }) => transaction === null)
@@ -27,15 +24,32 @@ function createStatement(plan: SectionPlan, importedAt: string): Statement {
     fileName: origin.fileName,
     format: origin.format,
     bankId: origin.bankProfile?.bankId ?? null,
+    ...(lastFourDigits !== null && { lastFourDigits }),
     layoutKey: origin.layoutKey,
     periodStart: period.start,
     periodEnd: period.end,
     hasPrintedPeriod: printedPeriod !== null,
+    ...(openingBalance !== null && { openingBalance }),
     closingBalance,
     rowCount: rows.length,
     deletedRowHashes: [...new Set(deletedRowHashes)],
     importedAt,
   };
+}
+
+/** A deleted row's statements also take the hash of its match, so it matches no second row. */
+function pairDeletedRows(statements: readonly Statement[], plan: SectionPlan): Statement[] {
+  const hashesByStoredHash = new Map(
+    listMergedDuplicates(plan)
+      .filter(({ transaction }) => transaction === null)
+      .map(({ row, storedHash }) => [storedHash, row.hash]),
+  );
+  return statements.map((statement) => {
+    const hashes = statement.deletedRowHashes.flatMap((hash) => hashesByStoredHash.get(hash) ?? []);
+    return hashes.length > 0
+      ? { ...statement, deletedRowHashes: union(statement.deletedRowHashes, hashes) }
+      : statement;
+  });
 }
 
 /** A stored account takes the bank and the last digits that it lacks from the file. */
@@ -80,6 +94,7 @@ function saveRows(
   plan: SectionPlan,
   categorizeRow: Categorizer,
 ): TransactionsByMonth {
+  const { format } = plan.section.origin;
   const replacements = new Map<Transaction, Transaction | null>();
   const movedRows: Transaction[] = [];
   for (const { transaction } of plan.exactDuplicates) {
@@ -87,12 +102,14 @@ function saveRows(
       replacements.set(transaction, linkToStatement(transaction, plan.statementId));
     }
   }
-  for (const { row, transaction } of listMergedDuplicates(plan)) {
+  for (const { row, transaction, storedHash } of listMergedDuplicates(plan)) {
     if (!transaction) {
       continue;
     }
     const linkedRow = linkToStatement(transaction, plan.statementId);
-    if (plan.section.origin.format === 'pdf') {
+    if (getHashFormat(storedHash) === format) {
+      replacements.set(transaction, linkedRow);
+    } else if (format === 'pdf') {
       replacements.set(transaction, { ...linkedRow, pdfRow: toPdfRow(row) });
     } else {
       // Removed and added again, because the CSV's date may be in another partition.
@@ -120,7 +137,7 @@ export function applySectionPlan(
   return {
     ...snapshot,
     accounts: saveAccount(snapshot.accounts, plan),
-    statements: [...snapshot.statements, createStatement(plan, importedAt)],
+    statements: [...pairDeletedRows(snapshot.statements, plan), createStatement(plan, importedAt)],
     transactionsByMonth: saveRows(snapshot, plan, categorizeRow),
     rules: addRuleHits(snapshot.rules, plan),
   };

@@ -2,6 +2,7 @@ import type { ParsedAccount } from '@/types/parsedStatement';
 import type { Checkpoint, DateRange } from '@/types/primitives';
 import type { StatementOrigin, StatementSection } from '@/types/statementImport';
 import { mapInChunks } from '@/utils/chunks';
+import { inferAccountType } from './inferAccountType';
 import { createRowHasher } from './rowHash';
 
 /** Returns the range from the earliest to the latest date of `rows`, which must be non-empty. */
@@ -22,7 +23,8 @@ export async function createSections(
   for (const parsedAccount of parsedAccounts) {
     const rows = await mapInChunks(parsedAccount.rows, createRowHasher(origin.format), checkpoint);
     const period = parsedAccount.printedPeriod ?? getRowDateRange(rows);
-    sections.push({ ...parsedAccount, origin, period, rows });
+    const accountType = inferAccountType(parsedAccount, origin.format);
+    sections.push({ ...parsedAccount, accountType, origin, period, rows });
   }
   return sections;
 }

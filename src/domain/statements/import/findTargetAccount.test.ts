@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { buildAccount, buildSnapshot, buildStatement } from '@test/support/builders';
 import {
   buildBankProfile,
@@ -85,4 +86,33 @@ it('keeps to an account whose type and currency the user chose for this layout',
   const snapshot = buildAccountSnapshot({ type: 'savings', currency: 'EUR' });
 
   expect(findTargetId(snapshot, { layoutKey: 'stored' })).toBe('current');
+});
+
+it('picks the account that an earlier statement of a replaced card went to', async () => {
+  const snapshot = await importSection(
+    buildAccountSnapshot({ lastFourDigits: '1234' }),
+    buildSection({ lastFourDigits: '9999' }),
+  );
+
+  expect(findTargetId(snapshot, { lastFourDigits: '9999' })).toBe('current');
+});
+
+it('rejects the only account of the bank when it lacks five rows on dates that it covers', async () => {
+  const snapshot = await importSection(buildSnapshot(), buildSection());
+  const rows = times(5, () => buildRow({ amount: '-1.00' }));
+
+  expect(findTargetId(snapshot, { rows })).toBeUndefined();
+});
+
+it.each([
+  ['812.40', 'current'],
+  ['0.00', undefined],
+])('of two accounts, picks for a continued balance of %s: %s', async (balance, expectedId) => {
+  const snapshot = await importSection(
+    buildAccountSnapshot({ id: 'joint' }),
+    buildSection({ closingBalance: balance }),
+  );
+  const december = { rows: [buildRow({ date: '2026-12-01' })], printedPeriod: null };
+
+  expect(findTargetId(snapshot, { ...december, openingBalance: balance })).toBe(expectedId);
 });

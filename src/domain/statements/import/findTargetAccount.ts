@@ -1,23 +1,34 @@
 import maxBy from 'lodash/maxBy';
+import reject from 'lodash/reject';
 import { listAccountStatements } from '@/domain/accounts/accountStatements';
 import type { Account } from '@/types/accounts';
 import type { StatementSection } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
-import { measureOverlap } from './measureOverlap';
-import { partitionDuplicateRows, type GetMerchant } from './partitionDuplicateRows';
-import { getDefaultCurrency, getDefaultType } from './proposeAccount';
+import { Decimal } from '@/utils/money';
+import type { GetMerchant } from './findCrossFormatDuplicates';
+import { holdsMostRows, measureOverlap, provesAnotherAccount } from './measureOverlap';
+import { partitionDuplicateRows } from './partitionDuplicateRows';
+import { getDefaultType } from './proposeAccount';
+import { allowsCurrency, getDefaultCurrency } from './sectionCurrency';
 
 type Tables = Pick<Snapshot, 'settings' | 'accounts' | 'statements' | 'transactionsByMonth'>;
 
-/** Null when either side is unknown. A bank may print fewer than four digits in one format. */
-function hasSameDigits(account: Account, { lastFourDigits }: StatementSection): boolean | null {
-  if (account.lastFourDigits === null || lastFourDigits === null) {
+/**
+ * Null when either side is unknown. The digits of the account's statements count too, because a
+ * replaced card has new ones. A bank may print fewer than four digits in one format.
+ */
+function hasSameDigits(
+  tables: Tables,
+  account: Account,
+  section: StatementSection,
+): boolean | null {
+  const fileDigits = section.lastFourDigits;
+  if (account.lastFourDigits === null || fileDigits === null) {
     return null;
   }
-  return (
-    account.lastFourDigits.endsWith(lastFourDigits) ||
-    lastFourDigits.endsWith(account.lastFourDigits)
-  );
+  return [account, ...listAccountStatements(tables, account.id)]
+    .flatMap(({ lastFourDigits }) => lastFourDigits ?? [])
+    .some((digits) => digits.endsWith(fileDigits) || fileDigits.endsWith(digits));
 }
 
 /** Null when either side is unknown. */
@@ -29,20 +40,6 @@ function findOnlyAccount(accounts: readonly Account[]): Account | undefined {
   return accounts.length === 1 ? accounts[0] : undefined;
 }
 
-function findAccountHoldingRows(
-  tables: Tables,
-  accounts: readonly Account[],
-  section: StatementSection,
-  getMerchant: GetMerchant,
-): Account | undefined {
-  const overlaps = accounts.map((account) => {
-    const rows = partitionDuplicateRows(tables, section, account.id, getMerchant);
-    return { account, ...measureOverlap(tables, account.id, rows) };
-  });
-  const majorities = overlaps.filter(({ heldCount, missingCount }) => heldCount > missingCount);
-  return maxBy(majorities, 'heldCount')?.account;
-}
-
 /** Where the file states no bank, type or currency, an earlier file of the same layout stands in. */
 function hasSameAttributes(tables: Tables, account: Account, section: StatementSection): boolean {
   const hasSameLayout = listAccountStatements(tables, account.id).some(
@@ -52,7 +49,41 @@ function hasSameAttributes(tables: Tables, account: Account, section: StatementS
     (hasSameBank(account, section) ?? hasSameLayout) &&
     (account.type === getDefaultType(section) || (section.accountType === null && hasSameLayout)) &&
     (account.currency === getDefaultCurrency(tables, section) ||
-      (section.currency === null && hasSameLayout))
+      (allowsCurrency(section, account.currency) && hasSameLayout))
+  );
+}
+
+/** True when the file opens at a balance, other than zero, that a statement like it closed with. */
+function continuesBalance(tables: Tables, account: Account, section: StatementSection): boolean {
+  const { openingBalance, period, origin } = section;
+  return (
+    openingBalance !== null &&
+    !new Decimal(openingBalance).isZero() &&
+    allowsCurrency(section, account.currency) &&
+    listAccountStatements(tables, account.id).some(
+      ({ closingBalance, periodEnd, layoutKey }) =>
+        closingBalance === openingBalance &&
+        periodEnd <= period.start &&
+        layoutKey === origin.layoutKey,
+    )
+  );
+}
+
+function findAccountByContents(
+  tables: Tables,
+  accounts: readonly Account[],
+  section: StatementSection,
+  getMerchant: GetMerchant,
+): Account | undefined {
+  const overlaps = accounts.map((account) => {
+    const rows = partitionDuplicateRows(tables, section, account.id, getMerchant);
+    return { account, ...measureOverlap(tables, account.id, rows) };
+  });
+  const candidates = reject(overlaps, provesAnotherAccount).map(({ account }) => account);
+  return (
+    maxBy(overlaps.filter(holdsMostRows), 'heldCount')?.account ??
+    findOnlyAccount(candidates.filter((account) => continuesBalance(tables, account, section))) ??
+    findOnlyAccount(candidates.filter((account) => hasSameAttributes(tables, account, section)))
   );
 }
 
@@ -64,19 +95,15 @@ export function findTargetAccount(
 ): Account | undefined {
   const possibleAccounts = tables.accounts.filter(
     (account) =>
-      hasSameBank(account, section) !== false && hasSameDigits(account, section) !== false,
+      hasSameBank(account, section) !== false && hasSameDigits(tables, account, section) !== false,
   );
   // One account number can hold a balance in each of several currencies.
   const accountsWithSameDigits = possibleAccounts.filter(
     (account) =>
-      hasSameDigits(account, section) &&
-      (section.currency === null || section.currency === account.currency),
+      hasSameDigits(tables, account, section) && allowsCurrency(section, account.currency),
   );
   return (
     findOnlyAccount(accountsWithSameDigits) ??
-    findAccountHoldingRows(tables, possibleAccounts, section, getMerchant) ??
-    findOnlyAccount(
-      possibleAccounts.filter((account) => hasSameAttributes(tables, account, section)),
-    )
+    findAccountByContents(tables, possibleAccounts, section, getMerchant)
   );
 }

@@ -5,7 +5,7 @@ const PREVIEW_ROW_COUNT = 20;
 
 /** Lists the first rows of the file, in the file's own order. */
 export function listPreviewRows(
-  { section, account, exactDuplicates, crossFormatDuplicates, forcedHashes }: SectionPlan,
+  { section, account, exactDuplicates, likelyDuplicates, forcedHashes }: SectionPlan,
   categorizeRow: Categorizer,
 ): PreviewRow[] {
   const rows = section.isNewestFirst
@@ -13,7 +13,7 @@ export function listPreviewRows(
     : section.rows.slice(0, PREVIEW_ROW_COUNT);
   const rowSet = new Set(rows);
   const duplicates = exactDuplicates
-    .concat(crossFormatDuplicates)
+    .concat(likelyDuplicates)
     .filter(({ row }) => rowSet.has(row) && !forcedHashes.has(row.hash));
   return rows.map((row) => {
     const duplicate = duplicates.find((candidate) => candidate.row === row);

@@ -1,17 +1,9 @@
+import intersection from 'lodash/intersection';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import type { DecimalString } from '@/types/primitives';
 import { groupByKey } from '@/utils/groupByKey';
-
-export const CROSS_FORMAT_WINDOW_DAYS = 3;
-
-export interface MatchCandidate {
-  epochDay: number;
-  amount: DecimalString;
-  merchant: string;
-  /** True when a statement of the other format covers the row's date. */
-  isCovered: boolean;
-}
+import { augmentMatches } from './augmentMatches';
+import { CROSS_FORMAT_WINDOW_DAYS, type MatchCandidate } from './matchCandidate';
 
 type GetKey = (candidate: MatchCandidate) => string;
 
@@ -38,36 +30,82 @@ function popOldestInWindow<Candidate extends MatchCandidate>(
   return undefined;
 }
 
+function listUnmatched<Row>(rows: readonly Row[], matchedRows: Iterable<Row>): Row[] {
+  const matchedRowSet = new Set(matchedRows);
+  return rows.filter((row) => !matchedRowSet.has(row));
+}
+
 /**
- * Pairs rows of equal amount within `CROSS_FORMAT_WINDOW_DAYS`, one to one. Each row takes the
- * oldest candidate, not the nearest, so a run of daily charges that post a day late pairs in full.
- * A pair needs one covered row, and pairs of two covered rows go first.
+ * Each row takes the oldest candidate, not the nearest, so a run of daily charges that post a day
+ * late pairs in full.
+ */
+function addOldestMatches<Row extends MatchCandidate, Stored extends MatchCandidate>(
+  matches: Map<Row, Stored>,
+  fileRows: readonly Row[],
+  storedRows: readonly Stored[],
+  getKey: GetKey,
+): void {
+  const rows = fileRows.filter((row) => !matches.has(row));
+  if (rows.length === 0) {
+    return;
+  }
+  const candidates = sortBy(listUnmatched(storedRows, matches.values()), 'epochDay');
+  const stacks = groupByKey(candidates.reverse(), getKey);
+  for (const row of sortBy(rows, 'epochDay')) {
+    const match = popOldestInWindow(stacks.get(getKey(row)) ?? [], row.epochDay);
+    if (match) {
+      matches.set(row, match);
+    }
+  }
+}
+
+/**
+ * A charge that posts just after a period starts can take the next charge's match, which leaves a
+ * row on each side. Moving the pairs between the two matches both.
+ */
+function addAugmentedMatches<Row extends MatchCandidate, Stored extends MatchCandidate>(
+  matches: Map<Row, Stored>,
+  fileRows: readonly Row[],
+  storedRows: readonly Stored[],
+  getKey: GetKey,
+): void {
+  const keys = intersection(
+    fileRows.filter((row) => !matches.has(row)).map(getKey),
+    listUnmatched(storedRows, matches.values()).map(getKey),
+  );
+  if (keys.length === 0) {
+    return;
+  }
+  const fileGroups = groupByKey(fileRows, getKey);
+  const storedGroups = groupByKey(storedRows, getKey);
+  const inverse = new Map([...matches].map(([row, match]) => [match, row]));
+  for (const key of keys) {
+    const fileGroup = fileGroups.get(key) ?? [];
+    const storedGroup = storedGroups.get(key) ?? [];
+    augmentMatches({ matches, inverse }, fileGroup, storedGroup);
+    augmentMatches({ matches: inverse, inverse: matches }, storedGroup, fileGroup);
+  }
+}
+
+/**
+ * Pairs rows of equal amount within `CROSS_FORMAT_WINDOW_DAYS`, one to one. A pair needs one
+ * covered row, and pairs of two covered rows go first.
  */
 export function matchAcrossFormats<Row extends MatchCandidate, Stored extends MatchCandidate>(
   fileRows: readonly Row[],
   storedRows: readonly Stored[],
 ): Map<Row, Stored> {
   const matches = new Map<Row, Stored>();
-  const matchedStoredRows = new Set<Stored>();
-
-  function pairRows(rows: readonly Row[], candidates: readonly Stored[], getKey: GetKey): void {
-    const unmatchedCandidates = candidates.filter((candidate) => !matchedStoredRows.has(candidate));
-    const stacks = groupByKey(sortBy(unmatchedCandidates, 'epochDay').reverse(), getKey);
-    for (const row of rows.filter((candidate) => !matches.has(candidate))) {
-      const match = popOldestInWindow(stacks.get(getKey(row)) ?? [], row.epochDay);
-      if (match) {
-        matches.set(row, match);
-        matchedStoredRows.add(match);
-      }
-    }
-  }
-
-  const [coveredRows, uncoveredRows] = partition(sortBy(fileRows, 'epochDay'), 'isCovered');
+  const [coveredRows, uncoveredRows] = partition(fileRows, 'isCovered');
   const [coveredStoredRows, uncoveredStoredRows] = partition(storedRows, 'isCovered');
   for (const getKey of KEY_GETTERS) {
-    pairRows(coveredRows, coveredStoredRows, getKey);
-    pairRows(coveredRows, uncoveredStoredRows, getKey);
-    pairRows(uncoveredRows, coveredStoredRows, getKey);
+    addOldestMatches(matches, coveredRows, coveredStoredRows, getKey);
+    addAugmentedMatches(matches, coveredRows, coveredStoredRows, getKey);
+  }
+  for (const getKey of KEY_GETTERS) {
+    addOldestMatches(matches, coveredRows, uncoveredStoredRows, getKey);
+    addOldestMatches(matches, uncoveredRows, coveredStoredRows, getKey);
+    addAugmentedMatches(matches, fileRows, storedRows, getKey);
   }
   return matches;
 }

@@ -3,7 +3,13 @@ import { listTransactions } from '@/domain/transactions/partitions';
 import { removeTransaction } from '@/domain/transactions/removeTransaction';
 import { addDaysToDate } from '@/utils/dates';
 import { buildAccount, buildSnapshot, buildTransaction } from '@test/support/builders';
-import { buildRow, buildSection, importSections, planImport } from '@test/support/importBuilders';
+import {
+  buildRow,
+  buildSection,
+  importSection,
+  importSections,
+  planImport,
+} from '@test/support/importBuilders';
 
 function buildDailyRows(firstDate, dayCount, overrides = {}) {
   return range(dayCount).map((index) =>
@@ -19,8 +25,8 @@ async function planAfter(storedSection, section, choices = {}) {
   return planImport(await importSections(storedSection), section, choices);
 }
 
-async function importAndDeleteRow() {
-  const snapshot = await importSections(buildSection());
+async function importAndDeleteRow(section = buildSection()) {
+  const snapshot = await importSections(section);
   return removeTransaction(snapshot, listTransactions(snapshot.transactionsByMonth)[0]);
 }
 
@@ -76,10 +82,76 @@ describe('rows of the same format', () => {
     expect((await planAfter(buildSection(), section)).hasConflictingRows).toBe(true);
   });
 
+  it.each([
+    ['2026-11-15', true],
+    ['2026-11-30', false],
+  ])('takes one missing row dated %s as a conflict: %s', async (date, expected) => {
+    const section = buildSection({ rows: [buildRow({ date })] });
+
+    expect((await planAfter(buildSection(), section)).hasConflictingRows).toBe(expected);
+  });
+
   it('reports no conflict for the next month', async () => {
     const section = buildSection({ rows: buildDailyRows('2026-12-01', 5), printedPeriod: null });
 
     expect((await planAfter(buildSection(), section)).hasConflictingRows).toBe(false);
+  });
+});
+
+describe('rows with a changed description', () => {
+  const rewordedRow = buildRow({ description: 'COSTA 4411 LONDON' });
+  const rewordedSection = buildSection({ rows: [rewordedRow] });
+
+  it('lists the row as a likely duplicate', async () => {
+    const plan = await planAfter(buildSection(), rewordedSection);
+
+    expect(plan).toMatchObject({ newTransactions: [], likelyDuplicates: [{ row: rewordedRow }] });
+  });
+
+  it('recognises the file when it is imported again', async () => {
+    const snapshot = await importSections(buildSection(), rewordedSection);
+
+    expect((await planImport(snapshot, rewordedSection)).isAlreadyImported).toBe(true);
+  });
+
+  it('skips a row that the user deleted', async () => {
+    const plan = await planImport(await importAndDeleteRow(), rewordedSection);
+
+    expect(plan.newTransactions).toEqual([]);
+  });
+
+  it('keeps the row when the file also has the stored one', async () => {
+    const plan = await planAfter(buildSection(), buildSection({ rows: [rewordedRow, buildRow()] }));
+
+    expect(plan.newTransactions).toMatchObject([rewordedRow]);
+  });
+
+  it('keeps the row when the exports share only its day', async () => {
+    const printedPeriod = { start: '2026-11-10', end: '2026-11-30' };
+    const section = buildSection({ rows: [rewordedRow], printedPeriod });
+
+    const plan = await planAfter(buildSection({ printedPeriod: null }), section);
+
+    expect(plan.newTransactions).toMatchObject([rewordedRow]);
+  });
+
+  it('keeps the row when the exports disagree on most rows', async () => {
+    const section = buildSection({ rows: [rewordedRow, ...buildDailyRows('2026-11-20', 2)] });
+
+    expect((await planAfter(buildSection(), section)).newTransactions).toHaveLength(3);
+  });
+});
+
+describe('rows that another account holds', () => {
+  it.each([
+    [2, undefined],
+    [3, 'current'],
+  ])('with %i such rows, names the account %s', async (rowCount, expectedId) => {
+    const section = buildSection({ rows: buildDailyRows('2026-11-10', rowCount) });
+
+    const plan = await planAfter(section, section, { account: buildAccount({ id: 'new-card' }) });
+
+    expect(plan.duplicateAccount?.id).toBe(expectedId);
   });
 });
 
@@ -94,7 +166,7 @@ describe('rows of the other format', () => {
 
     const plan = await planAfter(buildSection(), section);
 
-    expect(plan.crossFormatDuplicates).toHaveLength(expectedCount);
+    expect(plan.likelyDuplicates).toHaveLength(expectedCount);
   });
 
   it('keeps a row with another amount', async () => {
@@ -132,6 +204,37 @@ describe('rows of the other format', () => {
     expect((await planAfter(storedSection, section)).newTransactions).toHaveLength(5);
   });
 
+  it("matches a charge that posts within the window of the period's next charge", async () => {
+    const rows = [buildRow({ date: '2026-10-31' }), buildRow({ date: '2026-11-04' })];
+    const printedPeriod = { start: '2026-01-01', end: '2026-12-31' };
+    const postedRows = [buildRow({ date: '2026-11-02' }), buildRow({ date: '2026-11-06' })];
+
+    const plan = await planAfter(
+      buildSection({ rows, printedPeriod }),
+      buildPdfSection(postedRows),
+    );
+
+    expect(plan.newTransactions).toEqual([]);
+  });
+
+  it('matches a run of daily charges of which the user deleted the first', async () => {
+    const rows = buildDailyRows('2026-11-02', 10);
+    const snapshot = await importAndDeleteRow(buildSection({ rows }));
+
+    expect((await planImport(snapshot, buildPdfSection(rows))).newTransactions).toEqual([]);
+  });
+
+  it('keeps the next equal charge after a deleted row has its match', async () => {
+    const snapshot = await importSection(await importAndDeleteRow(), buildPdfSection([buildRow()]));
+
+    const plan = await planImport(
+      snapshot,
+      buildSection({ rows: buildDailyRows('2026-11-10', 2) }),
+    );
+
+    expect(plan.newTransactions).toMatchObject([{ date: '2026-11-11' }]);
+  });
+
   it('keeps an equal charge in an adjacent period', async () => {
     const storedSection = buildSection({ rows: [buildRow({ date: '2026-11-30' })] });
     const section = buildPdfSection([buildRow({ date: '2026-12-01' })], { printedPeriod: null });
@@ -145,9 +248,9 @@ describe('rows of the other format', () => {
     });
     const section = buildPdfSection([buildRow({ description: 'CARD PAYMENT TO SPOTIFY' })]);
 
-    const { crossFormatDuplicates } = await planAfter(storedSection, section);
+    const { likelyDuplicates } = await planAfter(storedSection, section);
 
-    expect(crossFormatDuplicates[0].transaction.description).toBe('SPOTIFY');
+    expect(likelyDuplicates[0].transaction.description).toBe('SPOTIFY');
   });
 
   it('does not match a manually entered transaction', async () => {

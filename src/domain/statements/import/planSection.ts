@@ -1,5 +1,6 @@
 import type { Categorizer } from '@/domain/statements/import/Categorizer';
 import type { Statement } from '@/types/accounts';
+import type { StatementRow } from '@/types/parsedStatement';
 import type { Checkpoint } from '@/types/primitives';
 import type {
   DuplicateRow,
@@ -11,12 +12,12 @@ import type {
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
 import { mapInChunks } from '@/utils/chunks';
-import { findRecord } from '@/utils/records';
-import { measureOverlap } from './measureOverlap';
+import { findRecord, removeRecord } from '@/utils/records';
+import { findDuplicateAccount } from './findDuplicateAccount';
+import { hasConflictingRows } from './measureOverlap';
 import { partitionDuplicateRows } from './partitionDuplicateRows';
-
-/** Fewer missing rows than this are usually late postings on the last day of an earlier export. */
-const MIN_CONFLICTING_ROW_COUNT = 5;
+import { renumberSplitDayRows } from './renumberSplitDayRows';
+import { guessForeignCurrency } from './sectionCurrency';
 
 interface PlanOptions {
   categorizeRow: Categorizer;
@@ -24,10 +25,18 @@ interface PlanOptions {
   checkpoint: Checkpoint;
 }
 
+/** Lists the likely duplicates that the user does not import anyway. */
+export function listMergedDuplicates({
+  likelyDuplicates,
+  forcedHashes,
+}: Pick<SectionPlan, 'likelyDuplicates' | 'forcedHashes'>): DuplicateRow[] {
+  return likelyDuplicates.filter(({ row }) => !forcedHashes.has(row.hash));
+}
+
 function isIdenticalStatement(
   statement: Statement,
   { origin, period, closingBalance, rows }: StatementSection,
-  exactDuplicates: readonly DuplicateRow[],
+  duplicates: readonly DuplicateRow[],
 ): boolean {
   return (
     statement.format === origin.format &&
@@ -35,22 +44,23 @@ function isIdenticalStatement(
     statement.periodEnd === period.end &&
     statement.closingBalance === closingBalance &&
     statement.rowCount === rows.length &&
-    exactDuplicates.length === rows.length &&
-    exactDuplicates.every(
+    duplicates.length === rows.length &&
+    duplicates.every(
       ({ transaction }) => transaction === null || transaction.statementIds.includes(statement.id),
     )
   );
 }
 
-/** Deduplicates and categorises the rows of `section` against `snapshot`. */
+/** Deduplicates and categorises the rows of `parsedSection` against `snapshot`. */
 export async function planSection(
-  snapshot: Pick<Snapshot, 'accounts' | 'statements' | 'transactionsByMonth'>,
-  section: StatementSection,
+  snapshot: Pick<Snapshot, 'settings' | 'accounts' | 'statements' | 'transactionsByMonth'>,
+  parsedSection: StatementSection,
   { account: chosenAccount, forcedHashes }: SectionChoices,
   { categorizeRow, generateId, checkpoint }: PlanOptions,
 ): Promise<SectionPlan> {
   const storedAccount = findRecord(snapshot.accounts, chosenAccount.id);
   const account = storedAccount ?? chosenAccount;
+  const section = renumberSplitDayRows(snapshot, parsedSection, account.id);
   const statementId = generateId();
   const hitCountsByRuleId = new Map<string, number>();
 
@@ -76,17 +86,16 @@ export async function planSection(
     };
   }
 
-  const rows = partitionDuplicateRows(
-    snapshot,
-    section,
-    account.id,
-    (row) => categorizeRow(row, account.type).merchant,
-  );
-  const { newRows, exactDuplicates, crossFormatDuplicates } = rows;
-  const forcedRows = crossFormatDuplicates
+  const getMerchant = (row: StatementRow): string => categorizeRow(row, account.type).merchant;
+  const rows = partitionDuplicateRows(snapshot, section, account.id, getMerchant);
+  const { newRows, exactDuplicates, likelyDuplicates } = rows;
+  const forcedRows = likelyDuplicates
     .map(({ row }) => row)
     .filter(({ hash }) => forcedHashes.has(hash));
-  const { heldCount, missingCount } = measureOverlap(snapshot, account.id, rows);
+  const duplicates = exactDuplicates.concat(
+    listMergedDuplicates({ likelyDuplicates, forcedHashes }),
+  );
+  const otherAccounts = removeRecord(snapshot.accounts, account.id);
   return {
     section,
     account,
@@ -95,13 +104,20 @@ export async function planSection(
     isNewAccount: !storedAccount,
     isAlreadyImported: snapshot.statements.some(
       (statement) =>
-        statement.accountId === account.id &&
-        isIdenticalStatement(statement, section, exactDuplicates),
+        statement.accountId === account.id && isIdenticalStatement(statement, section, duplicates),
     ),
-    hasConflictingRows: missingCount >= MIN_CONFLICTING_ROW_COUNT && missingCount > heldCount,
+    hasConflictingRows: hasConflictingRows(snapshot, account.id, rows),
+    duplicateAccount: findDuplicateAccount(
+      snapshot,
+      otherAccounts,
+      { ...section, rows: newRows },
+      getMerchant,
+    ),
+    isCurrencyGuessed:
+      !storedAccount && account.currency === guessForeignCurrency(snapshot, section),
     newTransactions: await mapInChunks(newRows.concat(forcedRows), createTransaction, checkpoint),
     exactDuplicates,
-    crossFormatDuplicates,
+    likelyDuplicates,
     hitCountsByRuleId,
   };
 }

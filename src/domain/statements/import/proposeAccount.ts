@@ -1,18 +1,11 @@
 import { createAccountName } from '@/domain/accounts/accountNames';
 import type { Account, AccountType } from '@/types/accounts';
-import type { CurrencyCode } from '@/types/primitives';
 import type { StatementSection } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
+import { getDefaultCurrency } from './sectionCurrency';
 
 export function getDefaultType({ accountType }: StatementSection): AccountType {
   return accountType ?? 'current';
-}
-
-export function getDefaultCurrency(
-  { settings }: Pick<Snapshot, 'settings'>,
-  { currency, origin }: StatementSection,
-): CurrencyCode {
-  return currency ?? origin.bankProfile?.currency ?? settings.homeCurrency;
 }
 
 /** Returns a new account for `section`, named differently from every one of `tables.accounts`. */

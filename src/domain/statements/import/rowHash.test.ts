@@ -35,3 +35,9 @@ it('gives identical rows of one file different hashes', () => {
 it('recovers the date and the amount from a hash', () => {
   expect(parseRowHash(hashRow())).toEqual({ epochDay: toEpochDay('2026-11-10'), amount: '-3.85' });
 });
+
+it('keeps the fields that the categoriser reads', () => {
+  const row = buildRow({ payee: 'Holiday', typeLabel: 'Pot transfer' });
+
+  expect(createRowHasher('csv')(row)).toMatchObject(row);
+});

@@ -21,11 +21,11 @@ export function createRowHasher(format: StatementFormat): (row: StatementRow) =>
     (date: string) => FORMAT_PREFIXES[format] + toEpochDay(date).toString(RADIX),
   );
   const occurrenceCounts = new Map<string, number>();
-  return ({ date, description, amount, payee }) => {
+  return ({ date, description, amount, payee, typeLabel }) => {
     const key = `${getPrefix(date)}:${amount}:${getDigest(description)}`;
     const occurrenceIndex = occurrenceCounts.get(key) ?? 0;
     occurrenceCounts.set(key, occurrenceIndex + 1);
-    return { date, description, amount, payee, hash: `${key}:${occurrenceIndex}` };
+    return { date, description, amount, payee, typeLabel, hash: `${key}:${occurrenceIndex}` };
   };
 }
 
@@ -33,4 +33,18 @@ export function createRowHasher(format: StatementFormat): (row: StatementRow) =>
 export function parseRowHash(hash: string): { epochDay: number; amount: DecimalString } {
   const [prefix = '', amount = ''] = hash.split(':');
   return { epochDay: parseInt(prefix.slice(1), RADIX), amount };
+}
+
+export function getHashFormat(hash: string): StatementFormat {
+  return hash.startsWith(FORMAT_PREFIXES.pdf) ? 'pdf' : 'csv';
+}
+
+/** Equal for two rows of one format that differ at most in their descriptions. */
+export function getDateAndAmountKey(hash: string): string {
+  return hash.split(':', 2).join(':');
+}
+
+export function incrementOccurrenceIndex(hash: string): string {
+  const indexOffset = hash.lastIndexOf(':') + 1;
+  return `${hash.slice(0, indexOffset)}${Number(hash.slice(indexOffset)) + 1}`;
 }

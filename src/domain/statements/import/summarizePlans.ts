@@ -1,9 +1,12 @@
+import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import union from 'lodash/union';
 import type { ModelCategory } from '@/types/categories';
 import type { ParsedStatement } from '@/types/parsedStatement';
 import type { ReviewWarning, SectionPlan } from '@/types/statementImport';
 import { isNegativeAmount } from '@/utils/money';
+import { allowsCurrency } from './sectionCurrency';
 
 export interface RowCounts {
   newRowCount: number;
@@ -16,22 +19,28 @@ export function countPlannedRows(plans: readonly SectionPlan[]): RowCounts {
   return { newRowCount, duplicateRowCount: rowCount - newRowCount };
 }
 
-function hasCurrencyMismatch({ section, account }: SectionPlan): boolean {
-  return section.currency !== null && section.currency !== account.currency;
+function listPlanWarnings(plan: SectionPlan): ReviewWarning[] {
+  return compact([
+    plan.duplicateAccount && 'duplicate-account',
+    plan.hasConflictingRows && 'conflicting-rows',
+    !allowsCurrency(plan.section, plan.account.currency) && 'currency-mismatch',
+    plan.isCurrencyGuessed && 'ambiguous-currency',
+  ] as const);
 }
 
 export function listReviewWarnings(
   statement: ParsedStatement,
   plans: readonly SectionPlan[],
 ): ReviewWarning[] {
-  const warnings: ReviewWarning[] = [...statement.warnings];
-  if (plans.some(({ hasConflictingRows }) => hasConflictingRows)) {
-    warnings.push('conflicting-rows');
-  }
-  if (plans.some(hasCurrencyMismatch)) {
-    warnings.push('currency-mismatch');
-  }
-  return warnings;
+  return union<ReviewWarning>(statement.warnings, plans.flatMap(listPlanWarnings));
+}
+
+/** Undefined when `warning` is about how the file was read, not about a target account. */
+export function findPlanWithWarning(
+  plans: readonly SectionPlan[],
+  warning: ReviewWarning,
+): SectionPlan | undefined {
+  return plans.find((plan) => listPlanWarnings(plan).includes(warning));
 }
 
 /**

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Banner, type Option } from '@/components/ui';
+import { getHashFormat } from '@/domain/statements/import/rowHash';
 import type { CurrencyCode } from '@/types/primitives';
 import type { DuplicateRow, SectionPlan } from '@/types/statementImport';
 import { formatDate } from '@/utils/formatDate';
@@ -7,7 +8,7 @@ import { formatMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/text';
 import { ChecklistSheet } from '../ChecklistSheet';
 
-interface CrossFormatBannerProps {
+interface LikelyDuplicatesBannerProps {
   plan: SectionPlan;
   onChange: (forcedHashes: ReadonlySet<string>) => void;
 }
@@ -24,22 +25,25 @@ function toOption({ row, transaction }: DuplicateRow, currency: CurrencyCode): O
   };
 }
 
-/** Counts the rows that a statement of the other format contains, and can import them anyway. */
-export function CrossFormatBanner({ plan, onChange }: CrossFormatBannerProps): ReactNode {
-  const { section, account, crossFormatDuplicates, forcedHashes } = plan;
+/** Counts the likely duplicates, and can import them anyway. */
+export function LikelyDuplicatesBanner({ plan, onChange }: LikelyDuplicatesBannerProps): ReactNode {
+  const { section, account, likelyDuplicates, forcedHashes } = plan;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [hasOpenedSheet, setHasOpenedSheet] = useState(false);
   // Formatting thousands of rows would delay the review, and the sheet is rarely opened.
   const options = useMemo(
-    () =>
-      (hasOpenedSheet ? crossFormatDuplicates : []).map((row) => toOption(row, account.currency)),
-    [hasOpenedSheet, crossFormatDuplicates, account.currency],
+    () => (hasOpenedSheet ? likelyDuplicates : []).map((row) => toOption(row, account.currency)),
+    [hasOpenedSheet, likelyDuplicates, account.currency],
   );
-  const hashes = new Set(crossFormatDuplicates.map(({ row }) => row.hash));
+  const hashes = new Set(likelyDuplicates.map(({ row }) => row.hash));
   const ownForcedHashes = [...forcedHashes].filter((hash) => hashes.has(hash));
   const otherForcedHashes = [...forcedHashes].filter((hash) => !hashes.has(hash));
   const otherFormat = section.origin.format === 'csv' ? 'PDF' : 'CSV';
-  const title = `${formatCount(hashes.size, 'row')} already came from a ${otherFormat}`;
+  const isReworded = likelyDuplicates.some(
+    ({ storedHash }) => getHashFormat(storedHash) === section.origin.format,
+  );
+  const sourceText = isReworded ? 'another statement' : `a ${otherFormat}`;
+  const title = `${formatCount(hashes.size, 'row')} already came from ${sourceText}`;
 
   function openSheet(): void {
     setHasOpenedSheet(true);
@@ -66,7 +70,7 @@ export function CrossFormatBanner({ plan, onChange }: CrossFormatBannerProps): R
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title="Import anyway?"
-        message={`Each has the same amount as a row from your ${otherFormat}, within a few days. Tick any that are separate payments.`}
+        message={`Each has the same amount as a row from ${sourceText}, within a few days. Tick any that are separate payments.`}
         options={options}
         values={ownForcedHashes}
         onChange={(checkedHashes) => onChange(new Set([...otherForcedHashes, ...checkedHashes]))}
