@@ -102,16 +102,16 @@ export function mergeAnalyses(
   description: DescriptionAnalysis,
 ): DescriptionAnalysis {
   const { merchant } = description.hasCounterparty && !payee.hasCounterparty ? description : payee;
-  const categorySource =
+  const categoryAnalysis =
     (payee.merchantCategoryId ?? payee.keywordCategoryId) ? payee : description;
   return {
     merchant,
     hasCounterparty: payee.hasCounterparty || description.hasCounterparty,
     // A brand in a friend's memo does not make the friend that brand.
     isDistinctiveMerchant:
-      categorySource.isDistinctiveMerchant && categorySource.merchant === merchant,
-    merchantCategoryId: categorySource.merchantCategoryId,
-    keywordCategoryId: categorySource.keywordCategoryId,
+      categoryAnalysis.isDistinctiveMerchant && categoryAnalysis.merchant === merchant,
+    merchantCategoryId: categoryAnalysis.merchantCategoryId,
+    keywordCategoryId: categoryAnalysis.keywordCategoryId,
     weakKeywordCategoryId: payee.weakKeywordCategoryId ?? description.weakKeywordCategoryId,
     roles: payee.roles.concat(description.roles),
   };

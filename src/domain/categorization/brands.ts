@@ -35,11 +35,11 @@ function parseBrand(record: string, regionCode: string): KnownMerchant {
 
 /** Finds the shop brand whose name has the phrase key `key`. */
 export function findBrand(key: string, regionCode: string): KnownMerchant | undefined {
-  const namesakes = listRecords(key).map((record) => parseBrand(record, regionCode));
-  const localBrand = namesakes.find(({ isLocal }) => isLocal);
+  const candidates = listRecords(key).map((record) => parseBrand(record, regionCode));
+  const localBrand = candidates.find(({ isLocal }) => isLocal);
   if (localBrand || key.length < MIN_FOREIGN_KEY_LENGTH) {
     return localBrand;
   }
-  const foreignBrand = namesakes.find(({ scope }) => scope !== 'whole');
+  const foreignBrand = candidates.find(({ scope }) => scope !== 'whole');
   return foreignBrand && { ...foreignBrand, scope: 'whole' };
 }

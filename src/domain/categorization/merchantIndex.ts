@@ -14,12 +14,12 @@ import { listPhrases, splitWords } from './words';
 /** A shorter spelling often has another meaning in other regions: `Dirk`, `Kiwi`, `NS`. */
 const MIN_FOREIGN_SPELLING_LENGTH = 7;
 
-/** A shorter beginning of a name does not identify a merchant. */
+/** A shorter prefix of a name does not identify a merchant. */
 const MIN_TRUNCATED_KEY_LENGTH = 9;
 
 interface MerchantIndex extends PhraseIndex<KnownMerchant> {
   /** The keys of the long spellings, by their first `MIN_TRUNCATED_KEY_LENGTH` characters. */
-  keysByBeginning: Map<string, string[]>;
+  keysByPrefix: Map<string, string[]>;
 }
 
 function getForeignScope(spelling: string, scope: MatchScope): MatchScope {
@@ -39,14 +39,14 @@ function addRegion(index: MerchantIndex, regionCode: string, isLocal: boolean): 
 
 /** The region's own merchants override the worldwide ones, which override other regions'. */
 export const getMerchantIndex = memoizeByValue((regionCode: string): MerchantIndex => {
-  const index: MerchantIndex = { ...createPhraseIndex(), keysByBeginning: new Map() };
+  const index: MerchantIndex = { ...createPhraseIndex(), keysByPrefix: new Map() };
   const localCodes = [WORLDWIDE, regionCode];
   const foreignCodes = without(Object.keys(LISTED_MERCHANTS), ...localCodes);
   foreignCodes.forEach((code) => addRegion(index, code, false));
   localCodes.forEach((code) => addRegion(index, code, true));
   index.valuesByKey.forEach(({ scope }, key) => {
     if (scope === 'anywhere' && key.length > MIN_TRUNCATED_KEY_LENGTH) {
-      appendToGroup(index.keysByBeginning, key.slice(0, MIN_TRUNCATED_KEY_LENGTH), key);
+      appendToGroup(index.keysByPrefix, key.slice(0, MIN_TRUNCATED_KEY_LENGTH), key);
     }
   });
   return index;
@@ -60,8 +60,8 @@ export function findTruncatedMerchant(
   nameKey: string,
   regionCode: string,
 ): KnownMerchant | undefined {
-  const { keysByBeginning, valuesByKey } = getMerchantIndex(regionCode);
-  const merchants = (keysByBeginning.get(nameKey.slice(0, MIN_TRUNCATED_KEY_LENGTH)) ?? [])
+  const { keysByPrefix, valuesByKey } = getMerchantIndex(regionCode);
+  const merchants = (keysByPrefix.get(nameKey.slice(0, MIN_TRUNCATED_KEY_LENGTH)) ?? [])
     .filter((key) => key.startsWith(nameKey))
     .flatMap((key) => valuesByKey.get(key) ?? []);
   const isIdentified = merchants.every(

@@ -51,10 +51,13 @@ function isStrictlyInside(inner: WordRange, outer: WordRange): boolean {
   );
 }
 
-function removeCovered<Match extends WordRange>(matches: Match[], covers: WordRange[]): Match[] {
-  return covers.length === 0
+function removeNestedMatches<Match extends WordRange>(
+  matches: Match[],
+  outerRanges: WordRange[],
+): Match[] {
+  return outerRanges.length === 0
     ? matches
-    : matches.filter((match) => !covers.some((cover) => isStrictlyInside(match, cover)));
+    : matches.filter((match) => !outerRanges.some((range) => isStrictlyInside(match, range)));
 }
 
 function separateWords(description: string): string {
@@ -98,9 +101,9 @@ export function scanDescription(description: string, regionCode: string): Scanne
     words,
     phrases,
     // In `CARD FACTORY`, `card` is not boilerplate.
-    wording: removeCovered(wording, neutralRanges.concat(merchants)),
-    keywords: removeCovered(findMatches(vocabulary.keywords, phrases), neutralRanges),
-    merchants: removeCovered(merchants, neutralRanges),
+    wording: removeNestedMatches(wording, neutralRanges.concat(merchants)),
+    keywords: removeNestedMatches(findMatches(vocabulary.keywords, phrases), neutralRanges),
+    merchants: removeNestedMatches(merchants, neutralRanges),
   };
 }
 

@@ -36,7 +36,7 @@ function listPayLevels(payments: readonly Payment[]): PayLevel[] {
   return levels;
 }
 
-function isSteady(level: PayLevel | undefined): level is PayLevel {
+function isRepeated(level: PayLevel | undefined): level is PayLevel {
   return level !== undefined && level.paymentCount > 1;
 }
 
@@ -45,7 +45,7 @@ function dropTrailingBonus(levels: readonly PayLevel[]): readonly PayLevel[] {
   const previous = levels.at(-2);
   const isBonus =
     last?.paymentCount === 1 &&
-    isSteady(previous) &&
+    isRepeated(previous) &&
     last.amount.greaterThan(previous.amount.times(MAX_UNREPEATED_RAISE_RATIO));
   return isBonus ? levels.slice(0, -1) : levels;
 }
@@ -55,11 +55,11 @@ export function getCurrentPay(fit: ScheduleFit): Pick<Salary, 'amount' | 'lastRa
   const levels = dropTrailingBonus(listPayLevels(fit.regularPayments.slice(-MAX_PAYMENT_COUNT)));
   const current = levels.at(-1);
   const amount = toDecimalString((current ?? fit.lastPayment).amount);
-  // A bonus or back pay can separate two steady levels.
-  const previous = isSteady(current) ? findLast(levels.slice(0, -1), isSteady) : levels.at(-2);
+  // A bonus or back pay can separate two repeated levels.
+  const previous = isRepeated(current) ? findLast(levels.slice(0, -1), isRepeated) : levels.at(-2);
   if (
     !current ||
-    !isSteady(previous) ||
+    !isRepeated(previous) ||
     current.amount.lte(previous.amount.times(1 + SAME_LEVEL_TOLERANCE))
   ) {
     return { amount };

@@ -54,14 +54,14 @@ export function selectDisjointPairs(
 ): TransferPair[] {
   const byOutflow = groupByKey(candidates, ({ outflow }) => outflow.id);
   const byInflow = groupByKey(candidates, ({ inflow }) => inflow.id);
-  // Ranking is the slow step, and most candidates have no competitor.
-  const [pairs, competitors] = partition(
+  // Ranking is the slow step, and most candidates have no conflict.
+  const [pairs, conflictingCandidates] = partition(
     candidates,
     ({ outflow, inflow }) =>
       byOutflow.get(outflow.id)?.length === 1 && byInflow.get(inflow.id)?.length === 1,
   );
   const usedRows = new Set<Transaction>();
-  for (const candidate of rankCandidates(snapshot, competitors)) {
+  for (const candidate of rankCandidates(snapshot, conflictingCandidates)) {
     if (!usedRows.has(candidate.outflow) && !usedRows.has(candidate.inflow)) {
       usedRows.add(candidate.outflow).add(candidate.inflow);
       pairs.push(candidate);
