@@ -1,5 +1,6 @@
 import difference from 'lodash/difference';
 import union from 'lodash/union';
+import xor from 'lodash/xor';
 import type { Statement } from '@/types/accounts';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
@@ -33,14 +34,31 @@ export function removeTransaction(snapshot: Snapshot, transaction: Transaction):
   };
 }
 
-/** Reverses `removeTransaction`, unless the row exists or a record that it refers to is gone. */
+/** False once an import, a deletion or an edit has changed a record that `transaction` relies on. */
+function canReinsert(
+  { accounts, categories, statements }: Snapshot,
+  transaction: Transaction,
+): boolean {
+  const { accountId, categoryId, baseCategory, currency, hash, statementIds } = transaction;
+  const recordingStatementIds = statements
+    .filter((statement) => statement.accountId === accountId)
+    .filter(({ deletedRowHashes }) => deletedRowHashes.includes(hash))
+    .map(({ id }) => id);
+  return (
+    findRecord(accounts, accountId)?.currency === currency &&
+    [categoryId, baseCategory?.categoryId ?? categoryId].every((id) =>
+      findRecord(categories, id),
+    ) &&
+    xor(recordingStatementIds, statementIds).length === 0
+  );
+}
+
+/** Reverses `removeTransaction`, unless the row exists or is out of date. */
 export function reinsertTransaction(snapshot: Snapshot, transaction: Transaction): Snapshot {
-  const { accountId, categoryId, statementIds } = transaction;
-  const hasValidReferences =
-    findRecord(snapshot.accounts, accountId) &&
-    findRecord(snapshot.categories, categoryId) &&
-    statementIds.every((id) => findRecord(snapshot.statements, id));
-  if (!hasValidReferences || findTransaction(snapshot.transactionsByMonth, transaction)) {
+  if (
+    !canReinsert(snapshot, transaction) ||
+    findTransaction(snapshot.transactionsByMonth, transaction)
+  ) {
     return snapshot;
   }
   return {
