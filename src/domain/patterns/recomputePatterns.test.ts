@@ -117,6 +117,7 @@ describe('recomputeEditedPatterns', () => {
     ['the salary becomes other income', 'Northwind', setCategory('other-income')],
     ['the salary is excluded', 'Northwind', (row) => ({ ...row, excluded: true })],
     ['a purchase changes category', 'Tesco', setCategory('shopping')],
+    ['a refunded purchase is renamed', 'Sofa Shop', (row) => ({ ...row, merchant: 'Sofas' })],
   ])('equals a full recomputation when %s', async (_name, merchant, editRow) => {
     const rows = [
       ...['2026-08-05', '2026-09-05', '2026-10-05'].flatMap(buildRepayment),
@@ -124,6 +125,8 @@ describe('recomputeEditedPatterns', () => {
       buildOutflow(),
       buildInflow({ accountId: 'savings' }),
       buildTransaction(),
+      buildTransaction({ merchant: 'Sofa Shop', amount: '-9000.00' }),
+      buildTransaction({ merchant: 'Sofas', amount: '9000.00' }),
     ];
     const original = await recomputePatterns(buildHousehold(rows));
     const edited = editMerchantRows(original, merchant, editRow);

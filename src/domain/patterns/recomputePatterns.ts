@@ -64,10 +64,15 @@ export function recomputeRowPatterns(
  */
 export function recomputeEditedPatterns(original: Snapshot, edited: Snapshot): Snapshot {
   const editedRows = listChangedRows(edited, original);
-  const changedRows = editedRows.concat(listChangedRows(original, edited));
+  const originalRows = listChangedRows(original, edited);
+  const changedRows = editedRows.concat(originalRows);
   if (canAffectTransfers(edited, editedRows)) {
     return recomputeRowPatterns(edited, changedRows);
   }
-  const hasInflow = editedRows.some(({ amount }) => !isNegativeAmount(amount));
-  return redetectSubscriptions(edited, hasInflow ? applySalary(edited) : edited, changedRows);
+  // A merchant's purchases decide whether its inflows are refunds or pay.
+  const canAffectSalary = editedRows.some(
+    ({ amount, merchant }, index) =>
+      !isNegativeAmount(amount) || merchant !== originalRows[index]?.merchant,
+  );
+  return redetectSubscriptions(edited, canAffectSalary ? applySalary(edited) : edited, changedRows);
 }
