@@ -7,7 +7,7 @@ const ROW = '16/03/2026,Alder Books,-4.50';
 const CELLS = ROW.split(',');
 
 describe('rows', () => {
-  it.each([',', ';', '\t', '|'])('splits at the delimiter %j', async (delimiter) => {
+  it.each([',', ';', '\t', '|', '~|~'])('splits at the delimiter %j', async (delimiter) => {
     const { rows } = await readCsv([HEADER, ROW].map((line) => line.replaceAll(',', delimiter)));
 
     expect(rows).toEqual([CELLS]);
@@ -110,6 +110,18 @@ describe('header', () => {
   });
 });
 
+it('takes an account summary above rows with no header as the preamble', async () => {
+  const { rows } = await readCsv(['Current account,****1234,31/03/2026,,95.50', ROW, ROW]);
+
+  expect(rows).toEqual([CELLS, CELLS]);
+});
+
+it('accepts thousands of empty columns after the table', async () => {
+  const { rowCount } = await readCsv([HEADER, ROW].map((line) => line + ','.repeat(10_000)));
+
+  expect(rowCount).toBe(1);
+});
+
 describe('layoutKey', () => {
   it('is equal for files with the same header', async () => {
     const first = await readCsv(['Account 11111111', HEADER, ROW]);
@@ -134,6 +146,20 @@ describe('failures', () => {
     ['corrupt-file', Buffer.from('PK\x03\x04\x14\0\0\0\x08\0xl/workbook.xml')],
   ])('rejects with %s', async (code, bytes) => {
     await expect(readCsv(bytes)).rejects.toMatchObject({ code });
+  });
+
+  it.each([
+    ['binary data without a null byte', Uint8Array.from({ length: 255 }, (_, index) => index + 1)],
+    ['a line of 1 MB', Buffer.from(`${HEADER}\n${ROW}${'0'.repeat(1_000_000)}`)],
+    ['10,000 columns', Buffer.from(ROW + ',1'.repeat(10_000))],
+  ])('rejects %s as corrupt', async (_, bytes) => {
+    await expect(readCsv(bytes)).rejects.toMatchObject({ code: 'corrupt-file' });
+  });
+
+  it('rejects millions of lines that hold no digit', async () => {
+    await expect(readCsv(Buffer.from(',\n'.repeat(2_000_000)))).rejects.toMatchObject({
+      code: 'too-many-rows',
+    });
   });
 
   it('rejects a file with one row too many', async () => {

@@ -6,8 +6,8 @@ import { decodeLines } from './table/decodeLines';
 import { describeColumns, selectSampleRows, type CsvColumn } from './table/describeColumns';
 import { detectDelimiter } from './table/detectDelimiter';
 import { toHeaderKey } from './table/headerRoles';
+import { assertColumnCount, assertLineLimits, assertRowCount } from './table/limits';
 import { locateTable, type TableParts } from './table/locateTable';
-import { assertRawRowCount, assertRowCount } from './table/rowLimit';
 import { splitRows } from './table/splitRows';
 
 export interface CsvTable extends TableParts {
@@ -39,12 +39,8 @@ export function truncateCsvTable(table: CsvTable, maxRowCount: number): CsvTable
 
 /** Splits a CSV file into its preamble, header and rows. The result is independent of the bank. */
 export async function readCsvTable(bytes: Uint8Array, checkpoint: Checkpoint): Promise<CsvTable> {
-  await assertRawRowCount(bytes, checkpoint);
+  await assertLineLimits(bytes, checkpoint);
   const lines = await decodeLines(bytes, checkpoint);
-  // A workbook or another binary file that is named `.csv`.
-  if (lines.slice(0, 3).some((line) => line.includes('\0\0'))) {
-    throw new StatementImportError('corrupt-file');
-  }
   const delimiter = await detectDelimiter(lines, checkpoint);
   const allRows = await splitRows(lines, delimiter, checkpoint);
   const parts = locateTable(allRows);
@@ -57,6 +53,7 @@ export async function readCsvTable(bytes: Uint8Array, checkpoint: Checkpoint): P
   const columns = await describeColumns(parts.headerRow, sampleRows, () =>
     checkpoint(allRows.length),
   );
+  assertColumnCount(columns);
   return {
     ...parts,
     layoutKey: createLayoutKey(columns, delimiter),

@@ -8,6 +8,10 @@ const SAMPLE_SIZE_BYTES = 4096;
 const CHUNK_SIZE_BYTES = 32_768;
 const MAX_ASCII_BYTE = 0x7f;
 
+/** One character in nine of compressed or encrypted data is a control character. */
+const MAX_CONTROL_CHARACTER_RATIO = 0.05;
+const TEXT_SAMPLE_LENGTH = 1024;
+
 function sampleAroundFirstNonAsciiByte(bytes: Uint8Array): Uint8Array {
   const offset = bytes.findIndex((byte) => byte > MAX_ASCII_BYTE);
   // An even start keeps UTF-16 code units aligned.
@@ -23,6 +27,17 @@ function createDecoder(sample: Uint8Array): TextDecoder {
   }
 }
 
+/** Refuses a workbook, or another binary file, that is named `.csv`. */
+function assertPlainText(text: string): void {
+  const characters = text.slice(0, TEXT_SAMPLE_LENGTH).split('');
+  const controlCharacters = characters.filter(
+    (character) => character < ' ' && !'\t\n\r'.includes(character),
+  );
+  if (controlCharacters.length > characters.length * MAX_CONTROL_CHARACTER_RATIO) {
+    throw new StatementImportError('corrupt-file');
+  }
+}
+
 /** Returns the non-empty lines of `bytes`, whatever their line endings. */
 export async function decodeLines(bytes: Uint8Array, checkpoint: Checkpoint): Promise<string[]> {
   const sample = sampleAroundFirstNonAsciiByte(bytes);
@@ -33,6 +48,9 @@ export async function decodeLines(bytes: Uint8Array, checkpoint: Checkpoint): Pr
     await checkpoint(0);
     const end = start + CHUNK_SIZE_BYTES;
     const text = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
+    if (start === 0) {
+      assertPlainText(text);
+    }
     const chunkLines = text.split('\r').join('\n').split('\n');
     chunkLines[0] = `${lines.pop() ?? ''}${chunkLines[0]}`;
     // The last line is kept even when empty, because the next chunk continues it.

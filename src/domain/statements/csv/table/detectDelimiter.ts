@@ -5,7 +5,7 @@ import { isHeaderRow, MAX_PREAMBLE_ROW_COUNT } from './locateTable';
 import { splitRows } from './splitRows';
 
 /** In order of preference for a tie: a comma is the most likely to occur inside a cell. */
-const DELIMITERS = ['\t', ';', '|', ','];
+const DELIMITERS = ['~|~', '\t', ';', '|', ','];
 
 const MAX_SAMPLE_LINE_LENGTH = 2000;
 

@@ -1,4 +1,11 @@
-import { hasDateAndAmount, isAmountCell, isTextCell, listFilledCells, type CsvRow } from './cells';
+import {
+  hasDateAndAmount,
+  isAmountCell,
+  isDateCell,
+  isTextCell,
+  listFilledCells,
+  type CsvRow,
+} from './cells';
 import { hasDateRole, hasRole, parseHeader } from './headerRoles';
 
 export interface TableParts {
@@ -41,11 +48,11 @@ function countTransactions(rows: readonly CsvRow[]): number {
 function findKnownHeaderIndex(rows: readonly CsvRow[]): number {
   const headerIndexes = rows.flatMap((row, index) => (isHeaderRow(row) ? index : []));
   const headerIndex =
-    headerIndexes.find((index, position) => {
+    headerIndexes.find((index, sectionIndex) => {
       const hasDescription = rows[index]?.some((cell) =>
         hasRole(parseHeader(cell), 'description', 'payee'),
       );
-      const sectionRows = rows.slice(index, headerIndexes[position + 1]);
+      const sectionRows = rows.slice(index, headerIndexes[sectionIndex + 1]);
       return hasDescription
         ? sectionRows.some(hasDateAndAmount)
         : countTransactions(sectionRows) > 1;
@@ -67,6 +74,16 @@ function findUnknownHeaderIndex(rows: readonly CsvRow[], typicalRow: CsvRow): nu
   const firstIndex = rows.findIndex((row) => isWide(row) && hasDateAndAmount(row));
   const previousRow = rows[firstIndex - 1] ?? [];
   return isWide(previousRow) && hasOnlyLabels(previousRow) ? firstIndex - 1 : -1;
+}
+
+/**
+ * One difference from `typicalRow` is allowed: a pending row has no date, and an unreadable row no
+ * amount. A line that states the account's balance differs in both its width and its date column.
+ */
+function resemblesTransaction(row: CsvRow, typicalRow: CsvRow): boolean {
+  const hasDate = isDateCell(row[typicalRow.findIndex(isDateCell)] ?? '');
+  const hasAmount = row.some(isAmountCell);
+  return row.length === typicalRow.length ? hasDate || hasAmount : hasDate && hasAmount;
 }
 
 function splitAtHeader(allRows: CsvRow[], headerIndex: number): TableParts {
@@ -94,11 +111,7 @@ export function locateTable(allRows: CsvRow[]): TableParts {
   if (unknownHeaderIndex !== -1) {
     return splitAtHeader(allRows, unknownHeaderIndex);
   }
-  // A pending row has no date, but it has an amount and the width of a transaction.
-  const startIndex = leadingRows.findIndex(
-    (row) =>
-      row === transactions[0] || (row.length === typicalRow.length && row.some(isAmountCell)),
-  );
+  const startIndex = leadingRows.findIndex((row) => resemblesTransaction(row, typicalRow));
   return {
     preambleRows: allRows.slice(0, startIndex),
     headerRow: null,

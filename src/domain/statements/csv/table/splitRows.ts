@@ -2,6 +2,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import Papa from 'papaparse';
 import type { Checkpoint } from '@/types/primitives';
 import { isDateCell, type CsvRow } from './cells';
+import { MAX_COLUMN_COUNT } from './limits';
 
 interface ParsedLines {
   rows: string[][];
@@ -10,7 +11,6 @@ interface ParsedLines {
 
 const BATCH_LINE_COUNT = 250;
 const MAX_LINES_PER_ROW = 60;
-const MAX_COLUMN_COUNT = 120;
 
 /** papaparse is quadratic in the length of a line with malformed quotes. */
 const MAX_QUOTED_LINE_LENGTH = 10_000;
@@ -35,12 +35,12 @@ function unquoteCell(cell: string): string {
 function splitMalformedLine(line: string, delimiter: string): string[] {
   const cells: string[] = [];
   let openIndex: number | null = null;
-  for (const piece of line.split(delimiter)) {
-    const text = piece.trim();
+  for (const fragment of line.split(delimiter)) {
+    const text = fragment.trim();
     if (text.startsWith('"') && (text.length > 1 || openIndex === null)) {
       openIndex = cells.length;
     }
-    cells.push(piece);
+    cells.push(fragment);
     if (openIndex !== null && text.endsWith('"')) {
       cells.push(unquoteCell(cells.splice(openIndex).join(delimiter).trim()));
       openIndex = null;
@@ -109,9 +109,9 @@ function cleanCell(rawCell: string): string {
 function cleanRow(rawCells: string[], delimiter: string): CsvRow {
   // A spreadsheet that opens a file with the wrong delimiter saves each row as one quoted cell.
   const cells = rawCells.length === 1 ? splitMalformedLine(rawCells[0] ?? '', delimiter) : rawCells;
-  return (cells.length > MAX_COLUMN_COUNT ? cells.slice(0, MAX_COLUMN_COUNT) : cells).map(
-    cleanCell,
-  );
+  // One cell beyond the limit is kept for `assertColumnCount`.
+  const keptCells = cells.length > MAX_COLUMN_COUNT ? cells.slice(0, MAX_COLUMN_COUNT + 1) : cells;
+  return keptCells.map(cleanCell);
 }
 
 /** Returns the rows of `lines` that have at least one non-empty cell. */
