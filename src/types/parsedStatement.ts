@@ -18,6 +18,8 @@ export interface StatementRow {
   amount: DecimalString;
   /** The counterparty's name, where the file has a column for it. `description` includes it. */
   payee?: string;
+  /** The bank's transaction type, such as `Pot transfer`, where `description` does not include it. */
+  typeLabel?: string;
 }
 
 /** A row that looks like a transaction but is not imported. */

@@ -38,14 +38,14 @@ export function fromThousandths(thousandths: number): DecimalString {
 }
 
 export function isNewestFirst(entries: readonly { date: IsoDate }[]): boolean {
-  let descentLead = 0;
+  let descendingScore = 0;
   entries.forEach(({ date }, index) => {
     const nextDate = entries[index + 1]?.date ?? date;
     if (nextDate !== date) {
-      descentLead += nextDate < date ? 1 : -1;
+      descendingScore += nextDate < date ? 1 : -1;
     }
   });
-  return descentLead > 0;
+  return descendingScore > 0;
 }
 
 /** Returns null when no row has a balance. */
@@ -57,8 +57,8 @@ export function traceChain(
   // Each printed balance implies an opening balance. They are all equal in an unbroken chain.
   const openings: number[] = [];
   let total = 0;
-  for (let position = 0; position < amounts.length; position += 1) {
-    const index = reading.isReversed ? amounts.length - 1 - position : position;
+  for (let stepIndex = 0; stepIndex < amounts.length; stepIndex += 1) {
+    const index = reading.isReversed ? amounts.length - 1 - stepIndex : stepIndex;
     const amount = amounts[index] ?? 0;
     const balance = balances[index] ?? null;
     total += amount;

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import type { ParsedAccount, StatementWarning } from '@/types/parsedStatement';
+import { findStatus } from '../values/wording';
 import { findEntryChain } from './accounts/entryChain';
 import type { MappedTable } from './mapping/chooseMapping';
 import type { MoneyReader } from './rows/createMoneyReader';
@@ -32,6 +33,13 @@ function hasContraryBalance(
   return chain?.balanceSign === -1 && chain.breakCount === 0 && !isDebt;
 }
 
+/** Beside `Completed`, a status that is in no word list can mean that the row was declined. */
+function hasUnknownStatus({ table, mapping }: MappedTable): boolean {
+  const values = table.columns[mapping.statusIndex ?? -1]?.values ?? [];
+  const statuses = [...new Set(values)].map(findStatus);
+  return statuses.includes('booked') && statuses.includes(null);
+}
+
 export function listWarnings(
   accounts: readonly ParsedAccount[],
   { mappedTable, dates, decimals, moneyReader, tableEntries, signs, fees }: Readings,
@@ -43,7 +51,10 @@ export function listWarnings(
     (hasUnreadAmount || statuses.some((status) => status !== 'matched'));
   // Balances can confirm these assumptions. They add up with every sign inverted too.
   const needsBalances =
-    mappedTable.isMappingAssumed || moneyReader.hasReversals || hasInheritedDates;
+    mappedTable.isMappingAssumed ||
+    moneyReader.hasReversals ||
+    hasInheritedDates ||
+    hasUnknownStatus(mappedTable);
   const isUnverified =
     (needsBalances && statuses.includes('unavailable')) ||
     [signs, ...fees].some(({ isAssumed }) => isAssumed) ||

@@ -20,7 +20,7 @@ import { chooseDecimalSeparator } from './rows/decimalSeparator';
 import { readDateColumn } from './rows/readDateColumn';
 import { readEntries } from './rows/readEntries';
 
-function explainMissingRows(skippedRows: readonly SkippedRow[]): StatementImportErrorCode {
+function getEmptyResultErrorCode(skippedRows: readonly SkippedRow[]): StatementImportErrorCode {
   if (skippedRows.some(({ reason }) => reason === 'unreadable')) {
     return 'columns-not-found';
   }
@@ -66,7 +66,7 @@ export async function parseCsvStatement(
     }
   }
   if (accounts.length === 0) {
-    throw new StatementImportError(explainMissingRows(skippedRows));
+    throw new StatementImportError(getEmptyResultErrorCode(skippedRows));
   }
 
   const readings = { mappedTable, dates, decimals, moneyReader, tableEntries, signs, fees };

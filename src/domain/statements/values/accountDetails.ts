@@ -12,7 +12,7 @@ const ACCOUNT_TYPES: readonly AccountType[] = ['credit_card', 'savings', 'curren
 const MIN_DECISIVE_CARD_PHRASES = 3;
 
 /** Captures the number after a label: `account no: 12-3456 78`, `iban de02 1203 0000 2020 51`. */
-const getLabelledNumberPattern = once(() => {
+const getLabeledNumberPattern = once(() => {
   const labels = accountWords.accountNumberLabels.map(escapeRegExp).join('|');
   return new RegExp(
     `\\b(?:${labels})[\\s:.#°º]{0,12}((?:[a-z]{2}\\d\\d ?(?:[a-z]{4} ?)?)?[\\dx*•]{1,34}(?:[ -][\\dx*•]{1,20}(?![\\d,/.]{0,8}[,/.]\\d)){0,8})`,
@@ -35,7 +35,7 @@ export function getLastFourDigits(accountNumber: string): string | null {
 /** Reads the first labelled account number in `text`, else the first masked one. */
 export function findLastFourDigits(text: string): string | null {
   const foldedText = foldText(text);
-  for (const [, accountNumber = ''] of foldedText.matchAll(getLabelledNumberPattern())) {
+  for (const [, accountNumber = ''] of foldedText.matchAll(getLabeledNumberPattern())) {
     const lastFourDigits = getLastFourDigits(accountNumber);
     if (lastFourDigits) {
       return lastFourDigits;

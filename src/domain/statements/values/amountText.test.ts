@@ -57,3 +57,11 @@ describe('detectDecimalSeparator', () => {
     expect(detectDecimalSeparator(texts.map(parseAmountText))).toBe(expected);
   });
 });
+
+it('reads a fraction after a decimal comma with no integer', () => {
+  expect(resolveAmount(parseAmountText('-,05'), ',')).toBe('-0.05');
+});
+
+it('reads a doubled minus as positive', () => {
+  expect(resolveAmount(parseAmountText('--12.50'), '.')).toBe('12.50');
+});

@@ -61,6 +61,10 @@ const NON_DIGIT_PATTERN = /\D/g;
 const TRAILING_ZEROS_PATTERN = /0+$/;
 
 function findSign(prefix: string, suffix: string): PrintedAmount['sign'] {
+  // Some exports negate an amount by prepending a minus, also to a negative one.
+  if (prefix === '--') {
+    return '+';
+  }
   const affixes = prefix + suffix;
   if (MINUS_PATTERN.test(affixes) || (prefix.includes('(') && suffix.includes(')'))) {
     return '-';
@@ -69,13 +73,15 @@ function findSign(prefix: string, suffix: string): PrintedAmount['sign'] {
 }
 
 function parseAffixedAmount(text: string): PrintedAmount | null {
-  const [, prefix = '', digits, rawSuffix = ''] = AFFIXED_AMOUNT_PATTERN.exec(text) ?? [];
+  const [, rawPrefix = '', digits, rawSuffix = ''] = AFFIXED_AMOUNT_PATTERN.exec(text) ?? [];
   if (digits === undefined) {
     return null;
   }
+  const hasLeadingSeparator = LEADING_SEPARATOR_PATTERN.test(rawPrefix);
+  const prefix = hasLeadingSeparator ? rawPrefix.slice(0, -1) : rawPrefix;
   const suffix = rawSuffix.replace(ZERO_FRACTION_PATTERN, '');
   const amount: PrintedAmount = {
-    digits: LEADING_SEPARATOR_PATTERN.test(prefix) ? `0${prefix.slice(-1)}${digits}` : digits,
+    digits: hasLeadingSeparator ? `0${rawPrefix.slice(-1)}${digits}` : digits,
     sign: findSign(prefix, suffix),
     marker: null,
     currencyText: null,
@@ -152,9 +158,9 @@ export function isAmountText(text: string): boolean {
 export function detectDecimalSeparator(amounts: readonly PrintedAmount[]): DecimalSeparator | null {
   const countFits = (separator: DecimalSeparator): number =>
     amounts.filter(({ digits }) => DIGITS_PATTERNS[separator].test(digits)).length;
-  const pointLead = countFits('.') - countFits(',');
-  if (pointLead === 0) {
+  const pointScore = countFits('.') - countFits(',');
+  if (pointScore === 0) {
     return null;
   }
-  return pointLead > 0 ? '.' : ',';
+  return pointScore > 0 ? '.' : ',';
 }

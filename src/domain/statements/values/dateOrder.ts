@@ -41,11 +41,11 @@ export function getLocaleDateOrder({ languageTag, regionCode }: DeviceLocale): D
     : 'day-first';
 }
 
-function chooseOrder(dayFirstLead: number): DateOrder | null {
-  if (dayFirstLead === 0) {
+function chooseOrder(dayFirstScore: number): DateOrder | null {
+  if (dayFirstScore === 0) {
     return null;
   }
-  return dayFirstLead > 0 ? 'day-first' : 'month-first';
+  return dayFirstScore > 0 ? 'day-first' : 'month-first';
 }
 
 /** Returns the order in which more of `dates` exist, or null for a tie. */

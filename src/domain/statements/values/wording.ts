@@ -1,11 +1,12 @@
 import once from 'lodash/once';
 import rowWords from '@/data/statements/rowWords.json';
 import type { Direction } from './amountText';
-import { listPhrases, normalizePhrase, splitWords } from './words';
+import { containsPhrase, listPhrases, normalizePhrase, splitWords } from './words';
 
 const MAX_LABEL_LENGTH = 40;
 const MAX_DESCRIPTION_LENGTH = 120;
 const MAX_PHRASE_WORD_COUNT = 3;
+const WORDING_PRECEDENCE = ['cardRepayment', 'salary', 'inflow', 'outflow'] as const;
 
 /** Returns a function that finds the key whose list has a normalized phrase. It indexes lazily. */
 export function createPhraseLookup<Key extends string>(
@@ -57,8 +58,22 @@ export function findStatus(cell: string): 'pending' | 'booked' | null {
 export function classifyWording(description: string): keyof typeof rowWords.descriptions | null {
   const words = splitWords(description.slice(0, MAX_DESCRIPTION_LENGTH));
   const kinds = listPhrases(words, MAX_PHRASE_WORD_COUNT).map(lookUpDescription);
+  return WORDING_PRECEDENCE.find((kind) => kinds.includes(kind)) ?? null;
+}
+
+/** A payment is an outflow of a current account, but an inflow of a card. */
+export function hasPaymentWord(description: string): boolean {
+  return splitWords(description.slice(0, MAX_DESCRIPTION_LENGTH)).some((word) =>
+    rowWords.paymentWords.includes(word),
+  );
+}
+
+/** Whether an inflow with `description` repays a card. No other account receives a direct debit. */
+export function isRepaymentWording(description: string): boolean {
+  const text = normalizePhrase(description.slice(0, MAX_DESCRIPTION_LENGTH));
   return (
-    (['cardRepayment', 'inflow', 'outflow'] as const).find((kind) => kinds.includes(kind)) ?? null
+    rowWords.automaticPaymentPhrases.some((phrase) => containsPhrase(text, phrase)) ||
+    classifyWording(description) === 'cardRepayment'
   );
 }
 

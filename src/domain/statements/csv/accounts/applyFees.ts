@@ -1,8 +1,8 @@
 import { Decimal, toDecimalString } from '@/utils/money';
+import { toThousandths } from '../../balanceChain';
 import type { MappedTable } from '../mapping/chooseMapping';
 import { ZERO_AMOUNT, type MoneyReader } from '../rows/createMoneyReader';
 import type { CsvEntry } from '../rows/readEntries';
-import { toThousandths } from '../../balanceChain';
 import { findEntryChain } from './entryChain';
 
 /**

@@ -4,11 +4,11 @@ import type { Checkpoint, DateRange } from '@/types/primitives';
 import { mapInChunks } from '@/utils/chunks';
 import { countDaysBetween } from '@/utils/dates';
 import { isNegativeAmount } from '@/utils/money';
+import { isNewestFirst } from '../../balanceChain';
 import type { MappedTable } from '../mapping/chooseMapping';
 import { ZERO_AMOUNT } from '../rows/createMoneyReader';
 import { createRowDescriber } from '../rows/createRowDescriber';
 import type { CsvEntry } from '../rows/readEntries';
-import { isNewestFirst } from '../../balanceChain';
 import { findEntryChain } from './entryChain';
 import { groupByDate } from './groupEntries';
 import { identifyAccount } from './identifyAccount';
@@ -41,8 +41,12 @@ export async function buildAccount(
   const rows = await mapInChunks(
     groupByDate(isReversed ? nonZeroEntries.reverse() : nonZeroEntries).flat(),
     ({ row, date, amount, continuationText }): StatementRow => {
-      const { description, payee } = describeRow(row, !isNegativeAmount(amount), continuationText);
-      return payee ? { date, description, amount, payee } : { date, description, amount };
+      const { description, payee, typeLabel } = describeRow(
+        row,
+        !isNegativeAmount(amount),
+        continuationText,
+      );
+      return { date, description, amount, payee, typeLabel };
     },
     checkpoint,
   );

@@ -1,3 +1,4 @@
+import accountWords from '@/data/statements/accountWords.json';
 import type { AccountType } from '@/types/accounts';
 import type { ParsedAccount } from '@/types/parsedStatement';
 import type { CurrencyCode } from '@/types/primitives';
@@ -8,13 +9,27 @@ import {
   getLastFourDigits,
 } from '../../values/accountDetails';
 import { findCurrency } from '../../values/currencyText';
+import { classifyWording, isRepaymentWording } from '../../values/wording';
 import type { MappedTable } from '../mapping/chooseMapping';
-import type { CsvEntry } from '../rows/readEntries';
-import { areMostlyCardRepayments, hasCardHeader } from '../rows/signConvention';
+import { listSampleTexts, type CsvEntry } from '../rows/readEntries';
 import { getCell, joinRows } from '../table/cells';
+import { isMostly } from '../table/describeColumns';
 import { hasRole } from '../table/headerRoles';
 
 type AccountIdentity = Pick<ParsedAccount, 'currency' | 'accountType' | 'lastFourDigits'>;
+
+/** A current account has a card number on some rows only, and usually has a balance. */
+export function hasCardHeader({ table, mapping }: MappedTable): boolean {
+  const hasCardOnEveryRow = table.columns.some(
+    (column) =>
+      hasRole(column, 'cardNumber', 'cardholder') &&
+      column.values.length === table.sampleRows.length,
+  );
+  return (
+    findAccountType(table.preambleText) === 'credit_card' ||
+    (hasCardOnEveryRow && mapping.balanceIndex === undefined)
+  );
+}
 
 /** Returns the type of the file as a whole. The signs of `entries` must be final. */
 export function findFileAccountType(
@@ -29,10 +44,13 @@ export function findFileAccountType(
   if (statedType) {
     return statedType;
   }
-  const isCard =
+  const inflows = entries.filter(({ amount }) => !isNegativeAmount(amount));
+  const inflowTexts = listSampleTexts(inflows);
+  const resemblesCard =
     (isInverted && mapping.balanceIndex === undefined) ||
     (!layout && hasCardHeader(mappedTable)) ||
-    areMostlyCardRepayments(entries.filter(({ amount }) => !isNegativeAmount(amount)));
+    isMostly(inflowTexts, isRepaymentWording);
+  const isCard = resemblesCard && !inflowTexts.map(classifyWording).includes('salary');
   return isCard ? 'credit_card' : (layout?.accountType ?? null);
 }
 
@@ -63,10 +81,12 @@ export function identifyAccount(
   const accountNames = table.columns
     .filter((column) => hasRole(column, 'account'))
     .map(({ index }) => getCell(row, index));
-  const accountType =
-    fileAccountType === 'credit_card' && !sectionHeading
-      ? fileAccountType
-      : (findAccountType(`${sectionHeading} ${joinRows([accountNames])}`) ?? fileAccountType);
+  const isCard =
+    (fileAccountType === 'credit_card' && !sectionHeading) ||
+    accountNames.some((name) => accountWords.cardNetworks.includes(name.toLowerCase()));
+  const accountType = isCard
+    ? 'credit_card'
+    : (findAccountType(`${sectionHeading} ${joinRows([accountNames])}`) ?? fileAccountType);
   const cardIndex = table.columns.find((column) => hasRole(column, 'cardNumber'))?.index;
   return {
     accountType,

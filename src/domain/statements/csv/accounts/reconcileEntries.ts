@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy';
 import type { ParsedAccount, Reconciliation } from '@/types/parsedStatement';
 import { negateAmount } from '@/utils/money';
-import type { CsvEntry } from '../rows/readEntries';
 import { fromThousandths, toThousandths, type BalanceChain } from '../../balanceChain';
+import type { CsvEntry } from '../rows/readEntries';
 import { groupByDate } from './groupEntries';
 import type { PrintedFigures } from './printedFigures';
 

@@ -85,6 +85,53 @@ describe('inference from values', () => {
     expect(statement).toMatchObject({ amounts: ['900.00', '-9.00'], warnings: [] });
   });
 
+  it('reads a card whose unnamed balance column rises with the debits', async () => {
+    const statement = await parseCsv([
+      '16/03/2026,Alder,4.50,,24.50',
+      '17/03/2026,Birch,9.00,,33.50',
+      '18/03/2026,PREAUTHORIZED PAYMENT,,20.00,13.50',
+    ]);
+
+    expect(statement).toMatchObject({
+      amounts: ['-4.50', '-9.00', '20.00'],
+      accountType: 'credit_card',
+      closingBalance: '-13.50',
+    });
+  });
+
+  it('reads a direct debit opposite the purchases as a card repayment', async () => {
+    const { amounts } = await parseCsv([
+      '16/03/2026,Alder,,4.50',
+      '17/03/2026,Birch,,9.00',
+      '18/03/2026,Payment by direct debit,-20.00,',
+    ]);
+
+    expect(amounts).toEqual(['-4.50', '-9.00', '20.00']);
+  });
+
+  it('reads many rows that raise an unnamed balance as purchases, with a warning', async () => {
+    const statement = await parseCsv([
+      '21/03/2026,Alder,1.00,,1.00',
+      '22/03/2026,Birch,2.00,,3.00',
+      '23/03/2026,Cedar,3.00,,6.00',
+      '24/03/2026,Dune,4.00,,10.00',
+      '25/03/2026,Elm,5.00,,15.00',
+    ]);
+
+    expect(statement).toMatchObject({
+      amounts: ['-1.00', '-2.00', '-3.00', '-4.00', '-5.00'],
+      warnings: ['unverified'],
+    });
+  });
+
+  it('reads equal amounts that raise an unnamed balance as deposits', async () => {
+    const { amounts } = await parseCsv(
+      [1, 2, 3, 4, 5].map((month) => `21/0${month}/2026,Alder,50.00,,${month * 50}.00`),
+    );
+
+    expect(amounts).toEqual(Array(5).fill('50.00'));
+  });
+
   it('warns when only the row counts tell the debit column from the credit column', async () => {
     const statement = await parseCsv([
       '16/03/2026,Alder,,4.50',

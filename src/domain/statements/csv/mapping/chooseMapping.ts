@@ -10,9 +10,9 @@ import type { CsvTable } from '../readCsvTable';
 import { inferDateColumn } from './dateColumns';
 import { inferDescriptionColumns } from './descriptionColumns';
 import { matchLayout, type LayoutMatch } from './matchLayout';
-import { findNamedAmountColumns } from './namedAmountColumns';
+import { findNamedAmountColumns, type InferredAmountMapping } from './namedAmountColumns';
 import { addOptionalColumns } from './optionalColumns';
-import { inferUnnamedAmountColumns, type InferredAmountMapping } from './unnamedAmountColumns';
+import { inferUnnamedAmountColumns } from './unnamedAmountColumns';
 
 /** A table with the meaning of its columns. */
 export interface MappedTable {
@@ -40,10 +40,13 @@ function findLayoutMatch(
 }
 
 function inferAmountColumns(table: CsvTable): InferredAmountMapping | null {
-  const mapping = findNamedAmountColumns(table);
+  const namedColumns = findNamedAmountColumns(table);
+  if (!namedColumns) {
+    return inferUnnamedAmountColumns(table);
+  }
   // Numbers beyond the last header can be the fractions of amounts with an unquoted decimal comma.
-  const isAssumed = table.columns[table.headerRow?.length ?? -1]?.kind === 'number';
-  return mapping ? { mapping, isAssumed } : inferUnnamedAmountColumns(table);
+  const hasSurplusNumbers = table.columns[table.headerRow?.length ?? -1]?.kind === 'number';
+  return { ...namedColumns, isAssumed: namedColumns.isAssumed || hasSurplusNumbers };
 }
 
 function completeMapping(table: CsvTable, requiredMapping: ColumnMapping): ColumnMapping {

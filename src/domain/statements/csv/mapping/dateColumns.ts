@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
+import { findOrderByValidity } from '../../values/dateOrder';
 import type { CsvTable } from '../readCsvTable';
-import { isDateCell } from '../table/cells';
+import { isDateCell, parseDateCell } from '../table/cells';
 import type { CsvColumn } from '../table/describeColumns';
 import { PARTIAL_MATCH_RANK } from '../table/headerRoles';
 import { rankColumns } from './rankColumns';
@@ -23,4 +24,20 @@ export function inferDateColumn({ columns, sampleRows }: CsvTable): CsvColumn | 
     candidates[0] ??
     namedColumns[0]
   );
+}
+
+/** Compares the first and the last sample row. Returns null when their dates are equal. */
+export function inferRowOrder(table: CsvTable): 'oldest-first' | 'newest-first' | null {
+  const dates = (inferDateColumn(table)?.values ?? []).flatMap(
+    (value) => parseDateCell(value) ?? [],
+  );
+  const isMonthFirst = findOrderByValidity(dates) === 'month-first';
+  const timestamps = dates.map(({ year, month, day }) =>
+    isMonthFirst ? Date.UTC(year ?? 0, day - 1, month) : Date.UTC(year ?? 0, month - 1, day),
+  );
+  const durationMs = (timestamps.at(-1) ?? 0) - (timestamps[0] ?? 0);
+  if (durationMs === 0) {
+    return null;
+  }
+  return durationMs > 0 ? 'oldest-first' : 'newest-first';
 }

@@ -3,10 +3,10 @@ import sortBy from 'lodash/sortBy';
 import type { ColumnMapping } from '@/types/columnMapping';
 import { getLastFourDigits } from '../../values/accountDetails';
 import { parseCurrencyText } from '../../values/currencyText';
-import type { CsvTable } from '../readCsvTable';
 import { findExactIndicator, findIndicator, findStatus } from '../../values/wording';
+import type { CsvTable } from '../readCsvTable';
 import { countDistinctValues, isMostly, type CsvColumn } from '../table/describeColumns';
-import { hasRole } from '../table/headerRoles';
+import { hasDateRole, hasRole } from '../table/headerRoles';
 import { rankColumns } from './rankColumns';
 
 const MAX_ACCOUNT_COUNT = 10;
@@ -25,13 +25,19 @@ function findIndicatorColumn(columns: readonly CsvColumn[]): CsvColumn | undefin
   return maxBy(candidates, ({ values }) => values.filter(findExactIndicator).length);
 }
 
+function hasPendingDateCell(column: CsvColumn): boolean {
+  return hasDateRole(column) && column.values.some((value) => findStatus(value) === 'pending');
+}
+
 function findStatusColumn(columns: readonly CsvColumn[]): CsvColumn | undefined {
   const namedColumns = rankColumns(columns, 'status', ['text', 'empty']);
   return (
     [...namedColumns, ...columns].find(
       ({ kind, values }) =>
         kind === 'text' && isMostly(values, (value) => findStatus(value) !== null),
-    ) ?? namedColumns[0]
+    ) ??
+    namedColumns[0] ??
+    columns.find(hasPendingDateCell)
   );
 }
 

@@ -1,15 +1,16 @@
+import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
-import sum from 'lodash/sum';
+import { toThousandths } from '../../balanceChain';
 import { parseAmountText, resolveAmount } from '../../values/amountText';
-import { findBalanceChain, toThousandths } from '../../balanceChain';
+import { findExactIndicator } from '../../values/wording';
 import type { CsvTable } from '../readCsvTable';
 import { detectCellSeparator } from '../rows/decimalSeparator';
-import { findExactIndicator, getWordingSign } from '../../values/wording';
-import { getCell, joinRows, type CsvRow } from '../table/cells';
+import { getCell, type CsvRow } from '../table/cells';
 import { countDistinctValues, type CsvColumn } from '../table/describeColumns';
 import { hasRole } from '../table/headerRoles';
-import type { AmountMapping } from './namedAmountColumns';
+import type { AmountMapping, InferredAmountMapping } from './namedAmountColumns';
+import { inferPairOrder } from './pairOrder';
 
 interface NumberColumn {
   index: number;
@@ -23,12 +24,6 @@ interface Candidate {
   mapping: AmountMapping;
   sourceColumns: NumberColumn[];
   amounts: number[];
-}
-
-export interface InferredAmountMapping {
-  mapping: AmountMapping;
-  /** True when other columns, or the opposite signs, are as plausible. */
-  isAssumed: boolean;
 }
 
 /** Matches a character other than a digit: the `-` of `-12`. */
@@ -76,14 +71,16 @@ function countNonZero(numbers: readonly (number | null)[]): number {
   return numbers.filter(Boolean).length;
 }
 
+function hasOneSign({ numbers }: NumberColumn): boolean {
+  return new Set(compact(numbers).map(Math.sign)).size === 1;
+}
+
 /** Lists neighboring columns that never both hold an amount, and single columns. Best first. */
 function listCandidates(columns: readonly NumberColumn[]): Candidate[] {
-  const pairs = columns.flatMap((left, position) => {
-    const right = columns[position + 1];
+  const pairs = columns.flatMap((left, leftIndex) => {
+    const right = columns[leftIndex + 1];
     const isExclusive =
       right && left.numbers.every((number, index) => !number || !right.numbers[index]);
-    const hasOneSign = ({ numbers }: NumberColumn): boolean =>
-      new Set(numbers.flatMap((number) => (number ? Math.sign(number) : []))).size === 1;
     return isExclusive && [left, right].every(hasOneSign) ? [createPair(left, right)] : [];
   });
   const singles = columns.map((column) => ({
@@ -109,27 +106,14 @@ function countBalanceSteps({ amounts }: Candidate, { numbers }: NumberColumn): n
   }).length;
 }
 
-/** Decides which column of a pair is the debit: by the balance, the wording, then the row count. */
-function orientPair(
+function mapPair(
   { mapping, amounts }: Candidate,
   balance: NumberColumn | undefined,
-  sampleRows: readonly CsvRow[],
+  table: CsvTable,
 ): InferredAmountMapping {
-  const chain = balance && findBalanceChain(amounts, balance.numbers, false);
-  const balanceLead = chain && (chain.balanceSign === 1 && !chain.isBeforeRow ? 1 : -1);
-  const wordingLead = sum(
-    sampleRows.map(
-      (row, index) => getWordingSign(joinRows([row])) * Math.sign(amounts[index] ?? 0),
-    ),
-  );
-  const outflowLead = -sum(amounts.map(Math.sign));
-  const isSwapped = (balanceLead || wordingLead || outflowLead) < 0;
-  return {
-    mapping: isSwapped
-      ? { debitIndex: mapping.creditIndex, creditIndex: mapping.debitIndex }
-      : mapping,
-    isAssumed: !balanceLead && wordingLead === 0,
-  };
+  const { isDebitFirst, isAssumed } = inferPairOrder(table, amounts, balance?.numbers ?? []);
+  const swappedMapping = { debitIndex: mapping.creditIndex, creditIndex: mapping.debitIndex };
+  return { mapping: isDebitFirst ? mapping : swappedMapping, isAssumed };
 }
 
 /** Reads an unsigned column beside an empty one as a pair of which only one side has rows. */
@@ -152,10 +136,8 @@ function pairWithEmptyNeighbor(candidate: Candidate, columns: readonly CsvColumn
 }
 
 /** Finds the amount and balance columns from their values alone. */
-export function inferUnnamedAmountColumns({
-  columns,
-  sampleRows,
-}: CsvTable): InferredAmountMapping | null {
+export function inferUnnamedAmountColumns(table: CsvTable): InferredAmountMapping | null {
+  const { columns, sampleRows } = table;
   const numberColumns = columns
     .filter((column) => column.kind === 'number' && !isIdentifierColumn(column))
     .map((column) => readNumberColumn(column, sampleRows));
@@ -182,7 +164,7 @@ export function inferUnnamedAmountColumns({
   const pairedCandidate = pairWithEmptyNeighbor(candidate, columns);
   const { mapping, isAssumed } =
     pairedCandidate.sourceColumns.length === 2
-      ? orientPair(pairedCandidate, balance, sampleRows)
+      ? mapPair(pairedCandidate, balance, table)
       : { mapping: candidate.mapping, isAssumed: false };
   return {
     mapping: { ...mapping, balanceIndex: balance?.index },

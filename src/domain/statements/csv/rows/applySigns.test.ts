@@ -50,6 +50,48 @@ it('inverts many different positive rows, with a warning', async () => {
   expect(statement).toMatchObject({ amounts: Array(5).fill('-4.50'), warnings: ['unverified'] });
 });
 
+it('inverts a file whose only row is a negative card repayment', async () => {
+  const statement = await parseRows('Amount', ['PAYMENT - THANK YOU,-90.00']);
+
+  expect(statement).toMatchObject({ amounts: ['90.00'], accountType: 'credit_card' });
+});
+
+it('inverts two positive rows when one is worded as a purchase, with a warning', async () => {
+  const statement = await parseRows('Amount', ['Alder Coffee,4.50', 'Birch,9.00']);
+
+  expect(statement).toMatchObject({ amounts: ['-4.50', '-9.00'], warnings: ['unverified'] });
+});
+
+it.each([
+  ['one row of each sign', ['Alder,4.50', 'Birch,-9.00']],
+  ['a payment as its only row', ['AUTOPAY,-90.00']],
+  ['a payment as its only negative row', ['Alder,4.50', 'DIRECT DEBIT PAYMENT,-90.00']],
+  ['one inflow word among positive rows', ['Alder,4.50', 'Birch,9.00', 'Hotel deposit,80.00']],
+])('warns about the signs of a short file with %s', async (_, rows) => {
+  expect((await parseRows('Amount', rows)).warnings).toEqual(['unverified']);
+});
+
+it('inverts a file whose negative row is a received payment', async () => {
+  const { amounts } = await parseRows('Amount', ['Alder,4.50', 'PAYMENT RECEIVED,-90.00']);
+
+  expect(amounts).toEqual(['-4.50', '90.00']);
+});
+
+it('warns about positive rows beside a balance that never changes', async () => {
+  const { warnings } = await parseRows('Amount,Balance', ['Alder,4.50,0', 'Birch,9.00,0']);
+
+  expect(warnings).toEqual(['unverified']);
+});
+
+it('keeps printed signs beside a type that only mentions a direction', async () => {
+  const { amounts } = await parseRows('Amount,Type', [
+    'Alder,-4.50,Checkout',
+    'Birch,9.00,Top-up by debit card',
+  ]);
+
+  expect(amounts).toEqual(['-4.50', '9.00']);
+});
+
 it('keeps a savings file of inflows positive', async () => {
   const statement = await parseRows('Amount', [
     'Transfer from current,200.00',

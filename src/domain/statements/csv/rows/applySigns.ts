@@ -1,13 +1,13 @@
 import type { DecimalString } from '@/types/primitives';
 import { isNegativeAmount, negateAmount } from '@/utils/money';
-import type { Direction } from '../../values/amountText';
 import { isNewestFirst, toThousandths } from '../../balanceChain';
+import type { Direction } from '../../values/amountText';
+import { findExactIndicator, getWordingSign } from '../../values/wording';
 import type { MappedTable } from '../mapping/chooseMapping';
-import { joinRows } from '../table/cells';
+import { getCell, joinRows } from '../table/cells';
 import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
-import type { CsvEntry } from './readEntries';
-import { inferSignConvention, type SignConvention } from './signConvention';
-import { getWordingSign } from '../../values/wording';
+import { listSampleTexts, type CsvEntry } from './readEntries';
+import { CONFIRMED_AS_PRINTED, inferSignConvention, type SignConvention } from './signConvention';
 
 /** The share of rows that must agree for their indicators or balances to decide the signs. */
 const MIN_AGREEMENT_RATIO = 0.9;
@@ -18,7 +18,7 @@ function negateEntries(entries: readonly CsvEntry[]): void {
   });
 }
 
-function guessDirection({ row }: CsvEntry): Direction {
+function inferDirectionFromWording({ row }: CsvEntry): Direction {
   return getWordingSign(joinRows([row])) > 0 ? 'credit' : 'debit';
 }
 
@@ -48,14 +48,15 @@ function setDirectionsFromBalances(
   }
 }
 
-/** Negates the debits. Returns whether any row's direction had to be guessed from its wording. */
+/** Negates the debits. Returns whether any row's direction is inferred from its wording. */
 function applyDirections(
   entries: readonly CsvEntry[],
   defaultDirection: Direction | null,
 ): boolean {
   negateEntries(
     entries.filter(
-      (entry) => (entry.direction ?? defaultDirection ?? guessDirection(entry)) === 'debit',
+      (entry) =>
+        (entry.direction ?? defaultDirection ?? inferDirectionFromWording(entry)) === 'debit',
     ),
   );
   return defaultDirection === null && entries.some(({ direction }) => direction === null);
@@ -81,8 +82,10 @@ function chooseConvention(entries: readonly CsvEntry[], mappedTable: MappedTable
   if (layout) {
     return { isInverted: layout.hasPositivePurchases ?? false, isAssumed: false };
   }
-  const markedEntries =
-    mapping.indicatorIndex === undefined ? [] : entries.filter(({ direction }) => direction);
+  // A type that only contains a direction, such as `Top-up by debit card`, cannot overrule a sign.
+  const markedEntries = entries
+    .slice(0, SAMPLE_ROW_COUNT)
+    .filter(({ row }) => findExactIndicator(getCell(row, mapping.indicatorIndex)));
   const opposedCount = markedEntries.filter(
     ({ amount, direction }) => isNegativeAmount(amount) !== (direction === 'debit'),
   ).length;
@@ -97,9 +100,7 @@ function chooseConvention(entries: readonly CsvEntry[], mappedTable: MappedTable
 
 /** Whether all-positive rows include both income and spending, so that no one sign is right. */
 function hasMixedWording(entries: readonly CsvEntry[]): boolean {
-  const signs = entries
-    .slice(0, SAMPLE_ROW_COUNT)
-    .map(({ row }) => getWordingSign(joinRows([row])));
+  const signs = listSampleTexts(entries).map(getWordingSign);
   return signs.includes(1) && signs.includes(-1);
 }
 
@@ -111,7 +112,7 @@ export function applySigns(
 ): SignConvention {
   const { amountIndex, indicatorIndex } = mappedTable.mapping;
   if (amountIndex === undefined) {
-    return { isInverted: false, isAssumed: false };
+    return CONFIRMED_AS_PRINTED;
   }
   const negativeCount = entries.filter(({ amount }) => isNegativeAmount(amount)).length;
   const countPositive = (direction: Direction): number =>
@@ -124,8 +125,8 @@ export function applySigns(
       ? debitCount + creditCount > 0
       : Math.min(debitCount, creditCount) > negativeCount;
   if (isUnsigned) {
-    const hasGuess = applyDirections(entries, findUnmarkedDirection(entries, indicatorIndex));
-    return { isInverted: false, isAssumed: hasGuess || negativeCount > 0 };
+    const isInferred = applyDirections(entries, findUnmarkedDirection(entries, indicatorIndex));
+    return { isInverted: false, isAssumed: isInferred || negativeCount > 0 };
   }
   const mayBeUnsigned = negativeCount === 0 && !mappedTable.layout;
   if (mayBeUnsigned) {

@@ -16,9 +16,9 @@ import {
   type PrintedAmount,
 } from '../../values/amountText';
 import { parseCurrencyText } from '../../values/currencyText';
+import { findExactIndicator, findIndicator } from '../../values/wording';
 import type { MappedTable } from '../mapping/chooseMapping';
 import { getCell, type CsvRow } from '../table/cells';
-import { findExactIndicator, findIndicator } from '../../values/wording';
 
 export interface RowAmount {
   /** Signed as printed. For debit and credit columns, it is the credit minus the debit. */

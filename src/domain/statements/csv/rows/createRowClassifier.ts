@@ -1,6 +1,8 @@
 import type { SkippedRow } from '@/types/parsedStatement';
 import type { IsoDate } from '@/types/primitives';
 import { memoizeByValue } from '@/utils/memoize';
+import { findStatus } from '../../values/wording';
+import { splitWords } from '../../values/words';
 import type { MappedTable } from '../mapping/chooseMapping';
 import {
   getCell,
@@ -14,7 +16,6 @@ import { hasRole } from '../table/headerRoles';
 import type { MoneyReader, RowAmount } from './createMoneyReader';
 import type { DateColumnReading } from './readDateColumn';
 import { findDatedSummaryLine, findSummaryLine, type SummaryLine } from './summaryLines';
-import { findStatus } from '../../values/wording';
 
 type RowClass =
   /** `date` is null when the date cell is empty. */
@@ -61,6 +62,10 @@ export function createRowClassifier(
 
   function classifyUndatedAmount(row: CsvRow, rowAmount: RowAmount): RowClass {
     const dateCell = getCell(row, dateIndex);
+    // The status can precede the date in one cell: `Pending - 03/15/2026`.
+    if (isPendingText(splitWords(dateCell)[0] ?? '')) {
+      return { kind: 'pending' };
+    }
     if (dateCell !== '') {
       // A footer such as `Number of rows,,12` has only a label and a number.
       const isFooter =

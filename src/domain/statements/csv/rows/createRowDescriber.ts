@@ -9,9 +9,10 @@ type DescribeRow = (
   row: CsvRow,
   isInflow: boolean,
   continuationText?: string,
-) => Pick<StatementRow, 'description' | 'payee'>;
+) => Pick<StatementRow, 'description' | 'payee' | 'typeLabel'>;
 
 const MAX_DESCRIPTION_LENGTH = 500;
+const MAX_TYPE_LABEL_LENGTH = 60;
 
 /** Matches a run of whitespace: a tab, a line break, padding. */
 const WHITESPACE_PATTERN = /\s+/g;
@@ -42,6 +43,9 @@ export function createRowDescriber({ table: { columns }, mapping }: MappedTable)
   const [payeeIndex, payerIndex] = [mapping.payeeIndex, mapping.payerIndex].map((partyIndex) =>
     descriptionIndexes.find((index) => index === partyIndex),
   );
+  const typeIndex = rankColumns(columns, 'typeLabel', ['text']).find(
+    ({ index }) => !descriptionIndexes.includes(index),
+  )?.index;
   const getFallbackColumns = once(() => [
     ...(['description', 'memo', 'type'] as const).flatMap((role) =>
       rankColumns(columns, role, ['text']),
@@ -68,6 +72,11 @@ export function createRowDescriber({ table: { columns }, mapping }: MappedTable)
       ? joinParts(text, cleanText(continuationText.trim()))
       : text;
     const payee = getCell(row, usesPayer ? payerIndex : payeeIndex);
-    return payee ? { description, payee: cleanText(payee) } : { description };
+    const typeLabel = getCell(row, typeIndex);
+    return {
+      description,
+      payee: payee ? cleanText(payee) : undefined,
+      typeLabel: typeLabel ? typeLabel.slice(0, MAX_TYPE_LABEL_LENGTH) : undefined,
+    };
   };
 }

@@ -22,6 +22,16 @@ describe('rows that are not transactions', () => {
     });
   });
 
+  it('leaves out a dated total that has no description', async () => {
+    const { amounts } = await parseCsv([
+      `${HEADER},Record type`,
+      ...ROWS,
+      '31/03/2026,,-13.50,Total',
+    ]);
+
+    expect(amounts).toEqual(AMOUNTS);
+  });
+
   it.each(['TOTAL', 'NEW BALANCE 0421', 'Balance transfer'])(
     'keeps a payment described as %s',
     async (description) => {
@@ -54,6 +64,32 @@ describe('pending rows', () => {
     const { skippedRows } = await parseCsv([HEADER, 'Pending,Total Garage,-2.00', ...ROWS]);
 
     expect(skippedRows).toEqual([{ reason: 'pending', text: 'Pending  Total Garage  -2.00' }]);
+  });
+
+  it('skips a row whose date cell starts with a status', async () => {
+    const { skippedRows } = await parseCsv([HEADER, 'PENDING - 18/03/2026,Cedar,-2.00', ...ROWS]);
+
+    expect(skippedRows).toMatchObject([{ reason: 'pending' }]);
+  });
+
+  it('skips a row with a status in place of its value date', async () => {
+    const { amounts } = await parseCsv([
+      `${HEADER},Value date`,
+      '16/03/2026,Alder,-4.50,17/03/2026',
+      '17/03/2026,Birch,-9.00,Pending',
+    ]);
+
+    expect(amounts).toEqual(['-4.50']);
+  });
+
+  it('warns about an unknown status among known ones', async () => {
+    const { warnings } = await parseCsv([
+      `${HEADER},Status`,
+      '16/03/2026,Alder,-4.50,Completed',
+      '17/03/2026,Birch,-9.00,Under review',
+    ]);
+
+    expect(warnings).toEqual(['unverified']);
   });
 
   it('skips a row that has no booking date yet', async () => {
@@ -100,6 +136,12 @@ describe('unreadable rows', () => {
       skippedRows: [{ reason: 'unreadable' }],
       warnings: ['unreadable-rows'],
     });
+  });
+
+  it('reports a malformed first row of a file with no header', async () => {
+    const { warnings } = await parseCsv(['15/03/2026,Cedar,#VALUE!', ...ROWS]);
+
+    expect(warnings).toEqual(['unreadable-rows']);
   });
 
   it.each([
@@ -154,6 +196,15 @@ describe('descriptions', () => {
     ]);
 
     expect(descriptions).toEqual(['Alder', 'Monthly fee']);
+  });
+
+  it('keeps the transaction type apart from the description', async () => {
+    const { rows } = await parseCsv([
+      `${HEADER},Category,Type`,
+      '16/03/2026,Holiday,-50.00,General,Pot transfer',
+    ]);
+
+    expect(rows[0]).toMatchObject({ description: 'Holiday', typeLabel: 'Pot transfer' });
   });
 
   it('continues on an undated row', async () => {

@@ -35,6 +35,11 @@ export interface TableEntries {
 
 const MAX_HEADING_ROW_COUNT = 10;
 
+/** Returns the text of the first entries, whose wording is evidence about the whole file. */
+export function listSampleTexts(entries: readonly CsvEntry[]): string[] {
+  return entries.slice(0, SAMPLE_ROW_COUNT).map(({ row }) => joinRows([row]));
+}
+
 /** Whether the date is printed only on the first row of each day, in more than one instance. */
 function printsDateOncePerDay({ table, mapping }: MappedTable, moneyReader: MoneyReader): boolean {
   const dateCells = table.rows

@@ -26,9 +26,12 @@ export function removeSurplusCells(
   }
   const start = mapping.descriptionIndexes[0] ?? columns.length;
   const end = start + surplusCells.length + 1;
-  const pieces = row.slice(start, end);
-  if (pieces.length < 2 || pieces.slice(1).some((piece) => piece === '' || isAmountCell(piece))) {
+  const fragments = row.slice(start, end);
+  if (
+    fragments.length < 2 ||
+    fragments.slice(1).some((fragment) => fragment === '' || isAmountCell(fragment))
+  ) {
     return null;
   }
-  return [...row.slice(0, start), pieces.join(', '), ...row.slice(end)];
+  return [...row.slice(0, start), fragments.join(', '), ...row.slice(end)];
 }

@@ -1,15 +1,20 @@
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import { isNegativeAmount } from '@/utils/money';
-import { findAccountType } from '../../values/accountDetails';
+import { classifyWording, getWordingSign, hasPaymentWord } from '../../values/wording';
 import { findEntryChain } from '../accounts/entryChain';
+import { hasCardHeader } from '../accounts/identifyAccount';
 import type { MappedTable } from '../mapping/chooseMapping';
-import { joinRows } from '../table/cells';
-import { isMostly, SAMPLE_ROW_COUNT } from '../table/describeColumns';
+import {
+  DECISIVE_WORDING_SCORE,
+  MIN_OUTFLOWS_PER_INFLOW,
+  MIN_PURCHASE_COUNT,
+} from '../signThresholds';
+import { getCell } from '../table/cells';
+import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
 import { hasRole } from '../table/headerRoles';
 import { ZERO_AMOUNT } from './createMoneyReader';
-import type { CsvEntry } from './readEntries';
-import { classifyWording, getWordingSign } from '../../values/wording';
+import { listSampleTexts, type CsvEntry } from './readEntries';
 
 export interface SignConvention {
   /** True when the file prints money leaving the user as positive. */
@@ -18,36 +23,82 @@ export interface SignConvention {
   isAssumed: boolean;
 }
 
-/** The wording of one row is too little evidence to invert a file. */
-const MIN_CONTRADICTING_ROW_COUNT = 2;
-
-/** A file with this many distinct positive rows, and few negative ones, lists purchases. */
-const MIN_PURCHASE_COUNT = 5;
-const MIN_PURCHASES_PER_REPAYMENT = 3;
-
-function listSampleTexts(entries: readonly CsvEntry[]): string[] {
-  return entries.slice(0, SAMPLE_ROW_COUNT).map(({ row }) => joinRows([row]));
+interface SignEvidence {
+  positiveCount: number;
+  negativeCount: number;
+  /** The positive rows worded as inflows, minus those worded as outflows. */
+  positiveWordingScore: number;
+  /** The rows whose wording agrees with their printed sign, minus those where it disagrees. */
+  wordingScore: number;
+  hasNegativeRepayment: boolean;
+  /** True when every negative row mentions a payment, as the repayments of a card do. */
+  hasOnlyNegativePayments: boolean;
+  /** Null unless a running balance follows the amounts. -1 when it moves against them. */
+  balanceSign: 1 | -1 | null;
+  /** True when the header is that of a card, or names the amount column as a debit. */
+  hasOutflowHeader: boolean;
+  hasManyPositiveMerchants: boolean;
 }
 
-function isCardRepayment(text: string): boolean {
-  return classifyWording(text) === 'cardRepayment';
+export const CONFIRMED_AS_PRINTED: SignConvention = { isInverted: false, isAssumed: false };
+
+function hasDebitHeader({ table, mapping }: MappedTable): boolean {
+  const column = table.columns[mapping.amountIndex ?? -1];
+  return column !== undefined && hasRole(column, 'debit') && !hasRole(column, 'credit');
 }
 
-export function areMostlyCardRepayments(entries: readonly CsvEntry[]): boolean {
-  return isMostly(listSampleTexts(entries), isCardRepayment);
+function findBalanceSign(entries: readonly CsvEntry[]): SignEvidence['balanceSign'] {
+  const chain = findEntryChain(entries.slice(0, SAMPLE_ROW_COUNT));
+  return chain && chain.breakCount * 2 <= chain.stepCount ? chain.balanceSign : null;
 }
 
-/** A current account has a card number on some rows only, and usually has a balance. */
-export function hasCardHeader({ table, mapping }: MappedTable): boolean {
-  const hasCardOnEveryRow = table.columns.some(
-    (column) =>
-      hasRole(column, 'cardNumber', 'cardholder') &&
-      column.values.length === table.sampleRows.length,
-  );
-  return (
-    findAccountType(table.preambleText) === 'credit_card' ||
-    (hasCardOnEveryRow && mapping.balanceIndex === undefined)
-  );
+function countDescriptions(entries: readonly CsvEntry[], { mapping }: MappedTable): number {
+  return new Set(entries.map(({ row }) => getCell(row, mapping.descriptionIndexes[0]))).size;
+}
+
+function confirmsInvertedSigns(evidence: SignEvidence): boolean {
+  const { wordingScore, hasOutflowHeader } = evidence;
+  if (wordingScore < 0 && (hasOutflowHeader || evidence.hasNegativeRepayment)) {
+    return true;
+  }
+  const isMostlyPositive = evidence.positiveCount > evidence.negativeCount;
+  return wordingScore <= 0 && isMostlyPositive && (hasOutflowHeader || evidence.balanceSign === -1);
+}
+
+function resemblesCardStatement(evidence: SignEvidence): boolean {
+  const { positiveCount, negativeCount } = evidence;
+  const hasManyPurchases =
+    evidence.hasManyPositiveMerchants &&
+    evidence.positiveWordingScore <= 0 &&
+    positiveCount >= negativeCount * MIN_OUTFLOWS_PER_INFLOW;
+  const hasCardWording = evidence.wordingScore < 0 && evidence.hasOnlyNegativePayments;
+  return evidence.balanceSign === null && (hasManyPurchases || hasCardWording);
+}
+
+function confirmsPrintedSigns(evidence: SignEvidence): boolean {
+  const { wordingScore, positiveWordingScore } = evidence;
+  if (evidence.balanceSign !== null) {
+    return wordingScore >= 0;
+  }
+  const score = evidence.hasOnlyNegativePayments
+    ? Math.min(positiveWordingScore, wordingScore)
+    : wordingScore;
+  return score >= DECISIVE_WORDING_SCORE || (score > 0 && score * 2 >= evidence.positiveCount);
+}
+
+function chooseFromEvidence(evidence: SignEvidence): SignConvention {
+  const { wordingScore } = evidence;
+  if (evidence.negativeCount > evidence.positiveCount && !evidence.hasNegativeRepayment) {
+    const mayBeCard = evidence.hasOnlyNegativePayments && evidence.balanceSign === null;
+    return { isInverted: false, isAssumed: wordingScore < 0 || (wordingScore === 0 && mayBeCard) };
+  }
+  if (confirmsInvertedSigns(evidence)) {
+    return { isInverted: true, isAssumed: false };
+  }
+  if (wordingScore <= -DECISIVE_WORDING_SCORE || resemblesCardStatement(evidence)) {
+    return { isInverted: true, isAssumed: true };
+  }
+  return { isInverted: false, isAssumed: !confirmsPrintedSigns(evidence) };
 }
 
 /** Decides what the signs of a single amount column mean when no indicator or layout says. */
@@ -55,42 +106,25 @@ export function inferSignConvention(
   entries: readonly CsvEntry[],
   mappedTable: MappedTable,
 ): SignConvention {
-  const { table, mapping } = mappedTable;
   const [negatives, positives] = partition(
     entries.filter(({ amount }) => amount !== ZERO_AMOUNT),
     ({ amount }) => isNegativeAmount(amount),
   );
-  if (negatives.length > positives.length * MIN_PURCHASES_PER_REPAYMENT) {
-    return { isInverted: false, isAssumed: false };
+  const negativeTexts = listSampleTexts(negatives);
+  const hasOnlyNegativePayments = negativeTexts.every(hasPaymentWord);
+  if (negatives.length > positives.length * MIN_OUTFLOWS_PER_INFLOW && !hasOnlyNegativePayments) {
+    return CONFIRMED_AS_PRINTED;
   }
-  const agreement =
-    sumBy(listSampleTexts(positives), getWordingSign) -
-    sumBy(listSampleTexts(negatives), getWordingSign);
-  const isMostlyPositive = positives.length > negatives.length;
-  const isCard = hasCardHeader(mappedTable);
-  const hasRepayment = listSampleTexts(negatives).some(isCardRepayment);
-  if (negatives.length > positives.length && !hasRepayment) {
-    return { isInverted: false, isAssumed: agreement < 0 };
-  }
-  const amountColumn = table.columns[mapping.amountIndex ?? -1];
-  const isDebitColumn =
-    amountColumn !== undefined &&
-    hasRole(amountColumn, 'debit') &&
-    !hasRole(amountColumn, 'credit');
-  const chain = findEntryChain(entries.slice(0, SAMPLE_ROW_COUNT));
-  const isConfirmedInverted =
-    (agreement < 0 && (isCard || hasRepayment)) ||
-    (agreement <= 0 && isMostlyPositive && (isCard || isDebitColumn || chain?.balanceSign === -1));
-  if (isConfirmedInverted || agreement > 0) {
-    return { isInverted: isConfirmedInverted, isAssumed: false };
-  }
-  const resemblesPurchases =
-    !chain &&
-    positives.length >= negatives.length * MIN_PURCHASES_PER_REPAYMENT &&
-    new Set(positives.map(({ row }) => row[mapping.descriptionIndexes[0] ?? -1])).size >=
-      MIN_PURCHASE_COUNT;
-  return {
-    isInverted: resemblesPurchases || agreement <= -MIN_CONTRADICTING_ROW_COUNT,
-    isAssumed: agreement < 0 || (isMostlyPositive && !chain),
-  };
+  const positiveWordingScore = sumBy(listSampleTexts(positives), getWordingSign);
+  return chooseFromEvidence({
+    positiveCount: positives.length,
+    negativeCount: negatives.length,
+    positiveWordingScore,
+    wordingScore: positiveWordingScore - sumBy(negativeTexts, getWordingSign),
+    hasNegativeRepayment: negativeTexts.some((text) => classifyWording(text) === 'cardRepayment'),
+    hasOnlyNegativePayments,
+    balanceSign: findBalanceSign(entries),
+    hasOutflowHeader: hasCardHeader(mappedTable) || hasDebitHeader(mappedTable),
+    hasManyPositiveMerchants: countDescriptions(positives, mappedTable) >= MIN_PURCHASE_COUNT,
+  });
 }

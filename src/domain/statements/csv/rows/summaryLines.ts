@@ -4,9 +4,9 @@ import rowWords from '@/data/statements/rowWords.json';
 import { foldText } from '@/utils/text';
 import { isCurrencyText } from '../../values/currencyText';
 import { isMonthName } from '../../values/dateText';
+import { createPhraseLookup } from '../../values/wording';
 import { splitWords } from '../../values/words';
 import type { CsvRow } from '../table/cells';
-import { createPhraseLookup } from '../../values/wording';
 
 /** `current` is the balance on the day of the export, which can be after the last row. */
 export type SummaryKind = keyof typeof rowWords.summaryLabels;
@@ -66,19 +66,22 @@ function mayStartWithLabel(cell: string): boolean {
   return cell !== '' && getLabelPrefixes().has(foldText(cell.slice(0, LABEL_PREFIX_LENGTH)));
 }
 
-/** Reads a row with a date and an amount, where `Total` and `New Balance` are merchants. */
+/** Reads a row with a date and an amount, whose description `Total` or `New Balance` is a merchant. */
 export function findDatedSummaryLine(
   row: CsvRow,
   descriptionIndexes: readonly number[],
 ): SummaryLine | null {
   // A label in a later description column is the memo of a payment to the counterparty before it.
-  const labelIndex =
-    descriptionIndexes.find((index) => row[index]) ?? row.findIndex(mayStartWithLabel);
+  const descriptionIndex = descriptionIndexes.find((index) => row[index]);
+  const labelIndex = descriptionIndex ?? row.findIndex(mayStartWithLabel);
   const cell = row[labelIndex] ?? '';
   if (!mayStartWithLabel(cell)) {
     return null;
   }
   const label = extractLabel(cell);
-  const kind = rowWords.merchantLikeLabels.includes(label) ? null : lookUpLabel(label);
-  return kind && kind !== 'total' ? { kind, row, labelIndex } : null;
+  const kind = lookUpLabel(label);
+  const isMerchant =
+    rowWords.merchantLikeLabels.includes(label) ||
+    (kind === 'total' && descriptionIndex !== undefined);
+  return kind && !isMerchant ? { kind, row, labelIndex } : null;
 }
