@@ -121,3 +121,16 @@ test('files that cannot be read', async ({ page }) => {
   await expect(page.getByText("The columns weren't recognised")).toBeVisible();
   await captureScreen(page, 'import-columns-not-found');
 });
+
+test('a file in dollars whose rows another account has', async ({ page }) => {
+  const files = ['10001234', '10009999'].map((accountNumber) =>
+    createCsvPayload(`${accountNumber}.csv`, [
+      'Date,Description,Amount ($),Account number',
+      ...NOVEMBER_ROWS.map((row) => [row.date, row.description, row.amount, accountNumber].join()),
+    ]),
+  );
+  await importFiles(page, files);
+  await clickButton(page, 'Confirm');
+  await expect(page.getByText(/These rows are already in/)).toBeVisible();
+  await captureScreen(page, 'import-account-warnings');
+});

@@ -43,6 +43,14 @@ export interface PartitionedRows {
   likelyDuplicates: DuplicateRow[];
 }
 
+/** A row of an earlier statement that changes its cross-format match, to free one for the file. */
+export interface MovedRow {
+  row: HashedRow;
+  statementIds: string[];
+  source: Transaction;
+  target: Transaction;
+}
+
 /** The user's choices for one section. */
 export interface SectionChoices {
   /** A stored account, or a new one whose `id` is not stored yet. */
@@ -68,6 +76,7 @@ export interface SectionPlan extends SectionChoices {
   exactDuplicates: DuplicateRow[];
   /** Includes the rows in `forcedHashes`, which are also in `newTransactions`. */
   likelyDuplicates: DuplicateRow[];
+  movedRows: MovedRow[];
   hitCountsByRuleId: ReadonlyMap<string, number>;
 }
 

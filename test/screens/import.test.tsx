@@ -182,3 +182,21 @@ it('skips a slow model step', async () => {
 
   expect(screen.getByLabelText('1 new row')).toBeOnTheScreen();
 });
+
+it("imports a replaced card's file into the account that has its rows", async () => {
+  const buildCardFile = (cardNumber, days) =>
+    buildCsvFile(
+      'Date,Description,Amount,Account number',
+      ...days.map((day) => `2026-11-${day},TESCO STORES,-${day}.20,${cardNumber}`),
+    );
+  const app = await startImport([
+    buildCardFile('10001234', [20, 21, 22]),
+    buildCardFile('10009999', [20, 21, 22, 23]),
+  ]);
+  await pressButton('Confirm');
+
+  await pressButton(/These rows are already in Current account/);
+  await pressButton('Confirm');
+
+  expect(await readStoredRows(app)).toHaveLength(4);
+});

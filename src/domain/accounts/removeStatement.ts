@@ -1,5 +1,5 @@
 import type { Categorizer } from '@/domain/statements/import/Categorizer';
-import { replaceSourceRow } from '@/domain/statements/import/replaceSourceRow';
+import { unlinkStatements } from '@/domain/statements/import/unlinkStatements';
 import {
   addTransactions,
   listTransactions,
@@ -7,7 +7,7 @@ import {
 } from '@/domain/transactions/partitions';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
-import { getRecord, removeRecord } from '@/utils/records';
+import { removeRecord } from '@/utils/records';
 
 export interface StatementRowCounts {
   /** The transactions that no other statement contains, which go with the statement. */
@@ -26,41 +26,28 @@ export function countStatementRows(
   return { exclusiveCount, sharedCount: rows.length - exclusiveCount };
 }
 
-/**
- * Removes a statement and the transactions that no other statement contains. A transaction that
- * only PDF statements still contain gets its PDF date and description back.
- */
+/** Removes a statement and the transactions that no other statement contains. */
 export function removeStatement(
   snapshot: Snapshot,
   statementId: string,
   categorizeRow: Categorizer,
 ): Snapshot {
   const statements = removeRecord(snapshot.statements, statementId);
-  // A restored row is removed and added again, because its date may move it to another partition.
+  // A row that gets its PDF date back is removed and added again, to keep the partitions sorted.
   const restoredRows: Transaction[] = [];
 
   function unlinkTransaction(transaction: Transaction): Transaction | null {
     if (!transaction.statementIds.includes(statementId)) {
       return transaction;
     }
-    const statementIds = transaction.statementIds.filter((id) => id !== statementId);
-    if (statementIds.length === 0) {
+    if (transaction.statementIds.length === 1) {
       return null;
     }
-    const unlinkedRow = { ...transaction, statementIds };
-    const { pdfRow } = transaction;
-    if (!pdfRow) {
+    const unlinkedRow = unlinkStatements(snapshot, transaction, [statementId], categorizeRow);
+    if (unlinkedRow.date === transaction.date) {
       return unlinkedRow;
     }
-    const formats = new Set(statementIds.map((id) => getRecord(statements, id).format));
-    if (formats.size === 1) {
-      delete unlinkedRow.pdfRow;
-    }
-    if (formats.has('csv')) {
-      return unlinkedRow;
-    }
-    const sourceRow = { ...pdfRow, amount: transaction.amount };
-    restoredRows.push(replaceSourceRow(snapshot, unlinkedRow, sourceRow, categorizeRow));
+    restoredRows.push(unlinkedRow);
     return null;
   }
 

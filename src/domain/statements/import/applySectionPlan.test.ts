@@ -111,6 +111,14 @@ it('gives an account the bank and the last digits that it lacked', async () => {
   expect(snapshot.accounts).toMatchObject([{ bankName: 'Monzo', lastFourDigits: '1234' }]);
 });
 
+it("stores only the last digits of an account number in the file's name", async () => {
+  const origin = { ...buildSection().origin, fileName: '50912368_20261201.csv' };
+
+  const { statements } = await importSections(buildSection({ origin, lastFourDigits: '2368' }));
+
+  expect(statements[0].fileName).toBe('••••2368_20261201.csv');
+});
+
 it('gives a new account the bank that the file was last read with', async () => {
   const { accounts } = await importSections(buildSection({ bankProfile: null }));
 

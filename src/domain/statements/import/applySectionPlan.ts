@@ -10,6 +10,17 @@ import { updateRecord } from '@/utils/records';
 import { listMergedDuplicates } from './planSection';
 import { replaceSourceRow } from './replaceSourceRow';
 import { getHashFormat } from './rowHash';
+import { unlinkStatements } from './unlinkStatements';
+
+/** Matches a number that is longer than the digits that may be stored: `50912368`. */
+const LONG_NUMBER_PATTERN = /\d{5,}/g;
+
+/** Some banks name their exports after the whole account number. */
+function maskAccountNumber(fileName: string, lastFourDigits: string | null): string {
+  return fileName.replace(LONG_NUMBER_PATTERN, (digits) =>
+    lastFourDigits && digits.endsWith(lastFourDigits) ? `••••${lastFourDigits}` : digits,
+  );
+}
 
 function createStatement(plan: SectionPlan, importedAt: string): Statement {
   const { origin, period, printedPeriod, lastFourDigits, openingBalance, closingBalance, rows } =
@@ -21,7 +32,7 @@ function createStatement(plan: SectionPlan, importedAt: string): Statement {
   return {
     id: plan.statementId,
     accountId: plan.account.id,
-    fileName: origin.fileName,
+    fileName: maskAccountNumber(origin.fileName, lastFourDigits),
     format: origin.format,
     bankId: origin.bankProfile?.bankId ?? null,
     ...(lastFourDigits !== null && { lastFourDigits }),
@@ -84,45 +95,70 @@ function toPdfRow({ date, description, hash }: HashedRow): Transaction['pdfRow']
   return { date, description, hash };
 }
 
-function linkToStatement(transaction: Transaction, statementId: string): Transaction {
-  return { ...transaction, statementIds: transaction.statementIds.concat(statementId) };
+/** Maps each stored transaction that `plan` changes to its new version. */
+function mergeDuplicates(
+  snapshot: Snapshot,
+  plan: SectionPlan,
+  categorizeRow: Categorizer,
+): Map<Transaction, Transaction> {
+  const { format } = plan.section.origin;
+  const newStatementIds = [plan.statementId];
+  const replacements = new Map<Transaction, Transaction>();
+
+  function linkStatements(stored: Transaction, statementIds: string[]): Transaction {
+    const transaction = replacements.get(stored) ?? stored;
+    return { ...transaction, statementIds: transaction.statementIds.concat(statementIds) };
+  }
+
+  /** The CSV's date and description win, whichever format was imported first. */
+  function mergeFormats(transaction: Transaction, row: HashedRow): Transaction {
+    return format === 'pdf'
+      ? { ...transaction, pdfRow: toPdfRow(row) }
+      : {
+          ...replaceSourceRow(snapshot, transaction, row, categorizeRow),
+          pdfRow: toPdfRow(transaction),
+        };
+  }
+
+  for (const { source, statementIds } of plan.movedRows) {
+    replacements.set(source, unlinkStatements(snapshot, source, statementIds, categorizeRow));
+  }
+  for (const { row, target, statementIds } of plan.movedRows) {
+    replacements.set(target, mergeFormats(linkStatements(target, statementIds), row));
+  }
+  for (const { transaction } of plan.exactDuplicates) {
+    if (transaction) {
+      replacements.set(transaction, linkStatements(transaction, newStatementIds));
+    }
+  }
+  for (const { row, transaction, storedHash } of listMergedDuplicates(plan)) {
+    if (transaction) {
+      const linkedRow = linkStatements(transaction, newStatementIds);
+      const isSameFormat = getHashFormat(storedHash) === format;
+      replacements.set(transaction, isSameFormat ? linkedRow : mergeFormats(linkedRow, row));
+    }
+  }
+  return replacements;
 }
 
-/** The CSV's date and description win, whichever format was imported first. */
 function saveRows(
   snapshot: Snapshot,
   plan: SectionPlan,
   categorizeRow: Categorizer,
 ): TransactionsByMonth {
-  const { format } = plan.section.origin;
-  const replacements = new Map<Transaction, Transaction | null>();
-  const movedRows: Transaction[] = [];
-  for (const { transaction } of plan.exactDuplicates) {
-    if (transaction) {
-      replacements.set(transaction, linkToStatement(transaction, plan.statementId));
+  const replacements = mergeDuplicates(snapshot, plan, categorizeRow);
+  // A row that takes a CSV row's hash also takes its date, so it is removed and added again.
+  const rehashedRows: Transaction[] = [];
+  replacements.forEach((replacement, stored) => {
+    if (replacement.hash !== stored.hash) {
+      rehashedRows.push(replacement);
     }
-  }
-  for (const { row, transaction, storedHash } of listMergedDuplicates(plan)) {
-    if (!transaction) {
-      continue;
-    }
-    const linkedRow = linkToStatement(transaction, plan.statementId);
-    if (getHashFormat(storedHash) === format) {
-      replacements.set(transaction, linkedRow);
-    } else if (format === 'pdf') {
-      replacements.set(transaction, { ...linkedRow, pdfRow: toPdfRow(row) });
-    } else {
-      // Removed and added again, because the CSV's date may be in another partition.
-      const csvRow = replaceSourceRow(snapshot, linkedRow, row, categorizeRow);
-      replacements.set(transaction, null);
-      movedRows.push({ ...csvRow, pdfRow: toPdfRow(transaction) });
-    }
-  }
-  const keptPartitions = updateTransactions(snapshot.transactionsByMonth, (transaction) => {
-    const replacement = replacements.get(transaction);
-    return replacement === undefined ? transaction : replacement;
   });
-  return addTransactions(keptPartitions, movedRows.concat(plan.newTransactions));
+  const keptPartitions = updateTransactions(snapshot.transactionsByMonth, (stored) => {
+    const replacement = replacements.get(stored) ?? stored;
+    return replacement.hash === stored.hash ? replacement : null;
+  });
+  return addTransactions(keptPartitions, rehashedRows.concat(plan.newTransactions));
 }
 
 /** `plan` must have been computed from the rows that its account has in `snapshot`. */

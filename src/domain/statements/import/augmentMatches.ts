@@ -1,6 +1,9 @@
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 import { groupByKey } from '@/utils/groupByKey';
 import { CROSS_FORMAT_WINDOW_DAYS, type MatchCandidate } from './matchCandidate';
+
+export type MatchNode = Pick<MatchCandidate, 'epochDay' | 'isCovered'>;
 
 interface Matching<Row, Candidate> {
   matches: Map<Row, Candidate>;
@@ -18,15 +21,16 @@ interface PathEdge<Row, Candidate> {
   candidate: Candidate;
 }
 
-function listWindowDays({ epochDay }: MatchCandidate): number[] {
+function listWindowDays({ epochDay }: MatchNode): number[] {
   return range(epochDay - CROSS_FORMAT_WINDOW_DAYS, epochDay + CROSS_FORMAT_WINDOW_DAYS + 1);
 }
 
 /**
- * Adds to `matches` each covered row whose candidates are all taken, where other rows can move to
- * make one available. This is the augmenting path search of bipartite matching.
+ * Adds to `matches` each row whose candidates are all taken, where other rows can move to a free
+ * candidate and so make one available. The row or the free candidate must be covered. This is the
+ * augmenting path search of bipartite matching.
  */
-export function augmentMatches<Row extends MatchCandidate, Candidate extends MatchCandidate>(
+export function augmentMatches<Row extends MatchNode, Candidate extends MatchNode>(
   { matches, inverse }: Matching<Row, Candidate>,
   rows: readonly Row[],
   candidates: readonly Candidate[],
@@ -45,7 +49,7 @@ export function augmentMatches<Row extends MatchCandidate, Candidate extends Mat
         const row = inverse.get(candidate);
         if (row) {
           queue.push({ row, previous: { step, candidate } });
-        } else if (step.row.isCovered || candidate.isCovered) {
+        } else if (firstRow.isCovered || candidate.isCovered) {
           return { step, candidate };
         }
       }
@@ -53,11 +57,16 @@ export function augmentMatches<Row extends MatchCandidate, Candidate extends Mat
     return undefined;
   }
 
-  for (const row of rows.filter((other) => other.isCovered && !matches.has(other))) {
+  const unmatchedRows = rows.filter((row) => !matches.has(row));
+  for (const row of sortBy(unmatchedRows, ({ isCovered }) => !isCovered)) {
     for (let edge = findPath(row); edge; edge = edge.step.previous) {
       matches.set(edge.step.row, edge.candidate);
       inverse.set(edge.candidate, edge.step.row);
       visitedDays.clear();
     }
   }
+}
+
+export function invertMatches<Row, Candidate>(matches: Map<Row, Candidate>): Map<Candidate, Row> {
+  return new Map([...matches].map(([row, candidate]) => [candidate, row]));
 }

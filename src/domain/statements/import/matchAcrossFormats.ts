@@ -2,7 +2,7 @@ import intersection from 'lodash/intersection';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { groupByKey } from '@/utils/groupByKey';
-import { augmentMatches } from './augmentMatches';
+import { augmentMatches, invertMatches } from './augmentMatches';
 import { CROSS_FORMAT_WINDOW_DAYS, type MatchCandidate } from './matchCandidate';
 
 type GetKey = (candidate: MatchCandidate) => string;
@@ -78,12 +78,9 @@ function addAugmentedMatches<Row extends MatchCandidate, Stored extends MatchCan
   }
   const fileGroups = groupByKey(fileRows, getKey);
   const storedGroups = groupByKey(storedRows, getKey);
-  const inverse = new Map([...matches].map(([row, match]) => [match, row]));
+  const inverse = invertMatches(matches);
   for (const key of keys) {
-    const fileGroup = fileGroups.get(key) ?? [];
-    const storedGroup = storedGroups.get(key) ?? [];
-    augmentMatches({ matches, inverse }, fileGroup, storedGroup);
-    augmentMatches({ matches: inverse, inverse: matches }, storedGroup, fileGroup);
+    augmentMatches({ matches, inverse }, fileGroups.get(key) ?? [], storedGroups.get(key) ?? []);
   }
 }
 

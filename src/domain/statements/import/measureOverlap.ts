@@ -1,7 +1,6 @@
 import { createCoverageTest, listAccountStatements } from '@/domain/accounts/accountStatements';
 import type { PartitionedRows } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
-import { addDaysToDate } from '@/utils/dates';
 import { CROSS_FORMAT_WINDOW_DAYS } from './matchCandidate';
 
 /** Near the edges of a period, fewer missing rows than this are usually late postings. */
@@ -51,10 +50,8 @@ export function hasConflictingRows(
     return false;
   }
   const isAwayFromEdges = createCoverageTest(
-    listAccountStatements(snapshot, accountId).map(({ periodStart, periodEnd }) => ({
-      periodStart: addDaysToDate(periodStart, CROSS_FORMAT_WINDOW_DAYS),
-      periodEnd: addDaysToDate(periodEnd, -CROSS_FORMAT_WINDOW_DAYS),
-    })),
+    listAccountStatements(snapshot, accountId),
+    -CROSS_FORMAT_WINDOW_DAYS,
   );
   return (
     missingCount >= MIN_CONFLICTING_ROW_COUNT ||

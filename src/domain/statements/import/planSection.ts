@@ -16,6 +16,7 @@ import { findRecord, removeRecord } from '@/utils/records';
 import { findDuplicateAccount } from './findDuplicateAccount';
 import { hasConflictingRows } from './measureOverlap';
 import { partitionDuplicateRows } from './partitionDuplicateRows';
+import { rematchEarlierRows } from './rematchEarlierRows';
 import { renumberSplitDayRows } from './renumberSplitDayRows';
 import { guessForeignCurrency } from './sectionCurrency';
 
@@ -87,8 +88,12 @@ export async function planSection(
   }
 
   const getMerchant = (row: StatementRow): string => categorizeRow(row, account.type).merchant;
-  const rows = partitionDuplicateRows(snapshot, section, account.id, getMerchant);
-  const { newRows, exactDuplicates, likelyDuplicates } = rows;
+  const rows = rematchEarlierRows(
+    snapshot,
+    partitionDuplicateRows(snapshot, section, account.id, getMerchant),
+    { accountId: account.id, format: section.origin.format, getMerchant },
+  );
+  const { newRows, exactDuplicates, likelyDuplicates, movedRows } = rows;
   const forcedRows = likelyDuplicates
     .map(({ row }) => row)
     .filter(({ hash }) => forcedHashes.has(hash));
@@ -118,6 +123,7 @@ export async function planSection(
     newTransactions: await mapInChunks(newRows.concat(forcedRows), createTransaction, checkpoint),
     exactDuplicates,
     likelyDuplicates,
+    movedRows,
     hitCountsByRuleId,
   };
 }
