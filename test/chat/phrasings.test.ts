@@ -41,12 +41,15 @@ it('answers a complete question alike whatever was asked before it', () => {
   expect(changedQuestions).toEqual([]);
 });
 
-it('accepts every fact sentence as a reply', () => {
+it('accepts every fact sentence as a reply, after the leading one', () => {
   const rejections = ALL_QUESTIONS.flatMap((question) => {
     const { sentences, verdict, skipsModel } = answerQuestion(snapshot, question);
     const facts = skipsModel ? [] : selectPromptFacts(sentences);
     return facts
-      .map((fact) => [fact, findReplyDefect(cleanReply(fact), { question, facts, verdict })])
+      .map((fact) => [
+        fact,
+        findReplyDefect(cleanReply(`${facts[0]} ${fact}`), { question, facts, verdict }),
+      ])
       .filter(([, defect]) => defect);
   });
 

@@ -16,8 +16,12 @@ const INLINE_MARKUP_PATTERN = /[*_`"“”]/g;
 /** Matches a line that already ends in punctuation: `Nice work!`. */
 const PUNCTUATED_LINE_PATTERN = /[.!?:,]$/;
 
-/** Matches up to the end of the last whole sentence: `Yes.` in `Yes. You have £91`. */
-const WHOLE_SENTENCES_PATTERN = /^.*[.!?](?= |$)/;
+/** Matches up to the end of the last whole sentence, or a final emoji: `Yes.` in `Yes. You have £91`. */
+const WHOLE_SENTENCES_PATTERN = /^.*(?:[.!?](?= |$)|(?:[\u2600-\u27bf\udc00-\udfff]|\ufe0f)$)/;
+
+/** Matches an opening that only acknowledges the prompt: `Sure! `, `Okay, here's the answer: `. */
+const PREAMBLE_PATTERN =
+  /^(?:(?:sure|okay|ok|certainly|of course)(?:[.!] |, (?=here)))?(?:here[^.!?:\d]*: )?/i;
 
 const WHITESPACE_PATTERN = /\s+/g;
 
@@ -42,6 +46,7 @@ export function cleanReply(reply: string): string {
     .map((line, index, lines) => cleanLine(line, index === lines.length - 1))
     .join(' ')
     .replace(WHITESPACE_PATTERN, ' ')
-    .trim();
+    .trim()
+    .replace(PREAMBLE_PATTERN, '');
   return WHOLE_SENTENCES_PATTERN.exec(paragraph)?.[0] ?? '';
 }

@@ -21,6 +21,7 @@ export function composeAnswerText(question: string, answer: ComputedAnswer, repl
     question,
     facts: selectPromptFacts(answer.sentences),
     verdict: answer.verdict,
+    isRoast: answer.isRoast,
   };
   return findReplyDefect(text, evidence) ? buildFallbackText(answer) : text;
 }

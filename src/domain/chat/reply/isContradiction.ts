@@ -4,14 +4,9 @@ import type { Verdict } from '../facts/computedAnswer';
 import { findPhrases, indexPhraseLists } from '../text/phraseIndex';
 import { tokenize } from '../text/tokenize';
 import { includesStem, splitWords } from '../text/words';
-import {
-  includesAttribute,
-  readAttributes,
-  splitClauses,
-  splitSentences,
-  type Attribute,
-  type ComparedTexts,
-} from './readClaims';
+import { filterDimensions, includesAttribute, readAttributes, type Attribute } from './attributes';
+import { readClaims, readSegments, type ComparedTexts } from './readClaims';
+import { splitClauses, splitSentences } from './splitText';
 
 const OPPOSITE_STANCES: Record<Verdict, Verdict> = { yes: 'no', no: 'yes', up: 'down', down: 'up' };
 
@@ -66,12 +61,15 @@ function readSides(
 ): Record<'primary' | 'baseline', Attribute[]> {
   const [primary = [], baseline = []] = clause
     .split(BASELINE_BOUNDARY_PATTERN)
-    .map((text) =>
-      readAttributes(tokenize(text), nameStems).filter(
-        ({ dimension }) => dimension === 'month' || dimension === 'subject',
-      ),
-    );
+    .map((text) => filterDimensions(readAttributes(tokenize(text), nameStems), 'month', 'subject'));
   return { primary, baseline };
+}
+
+/** The number check already ties each side of `rose from £5 in July to £9` to its amount. */
+function hasOriginAmount(clause: string, nameStems: ReadonlySet<string>): boolean {
+  return readSegments(clause, nameStems)
+    .flatMap(readClaims)
+    .some(({ role }) => role === 'origin');
 }
 
 function swapsSides({ reply, factText, nameStems }: ComparedTexts): boolean {
@@ -83,7 +81,7 @@ function swapsSides({ reply, factText, nameStems }: ComparedTexts): boolean {
     includesAttribute(factBaseline, attribute) &&
     !includesAttribute(factSides?.primary ?? [], attribute);
   return listClauses(reply)
-    .filter((clause) => readStances(clause).length > 0)
+    .filter((clause) => readStances(clause).length > 0 && !hasOriginAmount(clause, nameStems))
     .map((clause) => readSides(clause, nameStems))
     .some(
       ({ primary, baseline }) =>
@@ -92,14 +90,29 @@ function swapsSides({ reply, factText, nameStems }: ComparedTexts): boolean {
     );
 }
 
-/** Whether the reply draws a conclusion that is not `verdict` or, without one, not in the facts. */
-export function isContradiction(texts: ComparedTexts, verdict: Verdict | undefined): boolean {
+/**
+ * Whether the reply draws a conclusion that is not `verdict` or, without one, not in the facts.
+ * A reply that leaves out a `no` counts too, because it reads as permission to buy.
+ */
+export function isContradiction(
+  texts: ComparedTexts,
+  verdict: Verdict | undefined,
+  isRoast: boolean,
+): boolean {
   const allowedStances = verdict ? [verdict] : listClauses(texts.factText).flatMap(readStances);
-  const trueInterjection = getTrueInterjection(texts.question, verdict);
   const clauses = listClauses(texts.reply);
+  const stances = clauses.flatMap(readStances);
+  const addedStances = stances.filter((stance) => !allowedStances.includes(stance));
+  if (isRoast) {
+    // A roast weighs no purchase, so its `enough` or `too much` is no verdict.
+    return addedStances.includes('up') || addedStances.includes('down');
+  }
+  const interjections = clauses.flatMap(readInterjections);
+  const trueInterjection = getTrueInterjection(texts.question, verdict);
   return (
-    clauses.flatMap(readInterjections).some((stance) => stance !== trueInterjection) ||
-    clauses.flatMap(readStances).some((stance) => !allowedStances.includes(stance)) ||
+    addedStances.length > 0 ||
+    interjections.some((stance) => stance !== trueInterjection) ||
+    (verdict === 'no' && ![...stances, ...interjections].includes('no')) ||
     swapsSides(texts)
   );
 }

@@ -42,9 +42,19 @@ const SAVINGS = {
   ],
 };
 
+const ROAST = {
+  question: 'Roast me',
+  facts: ['14 payments to “Pret” in November 2026.'],
+  isRoast: true,
+};
+
 const PRICE = {
   question: 'How much is Netflix?',
-  facts: ['“Netflix” costs £12.99 a month.', 'That comes to £155.88 a year.'],
+  facts: [
+    '“Netflix” costs £12.99 a month.',
+    'It went up by £2.00 from £10.99 on 18 Oct.',
+    'That comes to £155.88 a year.',
+  ],
 };
 
 it.each([
@@ -60,6 +70,11 @@ it.each([
   ["No, you can't afford it right now. You would be £211.54 short.", UNAFFORDABLE],
   ['You earned £3,000.00 and saved £600.00 in June. Nice work!', SAVINGS],
   ['Netflix is £12.99 a month, or £155.88 a year.', PRICE],
+  ['You spent about £404 on groceries.', GROCERIES],
+  ['Your spending rose from £1,923.53 in July to £2,480.56 in August.', COMPARISON],
+  ['You spent more in August (£2,480.56) than in July (£1,923.53).', COMPARISON],
+  ['You saved £600.00 after spending £2,400.00 of your £3,000.00 income.', SAVINGS],
+  ['14 trips to Pret? That is enough to deserve a throne.', ROAST],
 ])('accepts the faithful reply "%s"', (reply, evidence) => {
   expect(findReplyDefect(reply, evidence)).toBeNull();
 });
@@ -68,6 +83,9 @@ it.each([
   'You spent £98,765.43 on groceries.',
   'You spent £404.73 on groceries.',
   'You spent about £400 on groceries.',
+  'You spent £404 on groceries.',
+  'You spent nearly £404 on groceries.',
+  'You spent over £404.37 on groceries.',
   'You spent $404.37 on groceries.',
   'You spent −£404.37 on groceries.',
   'You spent £404.37k on groceries.',
@@ -111,6 +129,13 @@ it.each([
   ['Your buffer is £912.40.', AFFORDABLE],
   ['You spent £3,000.00 and earned £2,400.00.', SAVINGS],
   ['Netflix costs £155.88 a month.', PRICE],
+  ['Netflix went up by £10.99.', PRICE],
+  ['Netflix is now £10.99.', PRICE],
+  ["You didn't spend £404.37 on groceries.", GROCERIES],
+  ['You spent £404.37 per visit on groceries.', GROCERIES],
+  ['Your spending went from £2,480.56 to £1,923.53.', COMPARISON],
+  ['You have £662.40 in your account.', AFFORDABLE],
+  ['You overspent by £600.00.', SAVINGS],
 ])('rejects the misattributed number in "%s"', (reply, evidence) => {
   expect(findReplyDefect(reply, evidence)).toBe('misattributed-number');
 });
@@ -132,6 +157,8 @@ it.each([
   ['July was higher.', COMPARISON],
   ['No, you spent more in August.', COMPARISON],
   ['Your grocery spending is rising.', GROCERIES],
+  ['You spent £557.03 less.', COMPARISON],
+  ['You can! Enjoy the bike.', UNAFFORDABLE],
 ])('rejects the unsupported conclusion in "%s"', (reply, evidence) => {
   expect(findReplyDefect(reply, evidence)).toBe('contradiction');
 });
@@ -152,8 +179,42 @@ it.each([
   expect(findReplyDefect(reply, GROCERIES)).toBe('inappropriate');
 });
 
-it('rejects a merchant that no fact names', () => {
-  expect(findReplyDefect('You mostly shop at Waitrose.', GROCERIES)).toBe('invented-name');
+it.each([
+  ['You mostly shop at Waitrose.', GROCERIES],
+  ['Most of it went to Aldi.', GROCERIES],
+  ['That was in September.', GROCERIES],
+  ['You spent nothing on groceries.', GROCERIES],
+  ['You go to Pret every single day!', ROAST],
+])('rejects the false statement with no number in "%s"', (reply, evidence) => {
+  expect(findReplyDefect(reply, evidence)).toBe('unsupported-statement');
+});
+
+it.each([
+  ['It might be a bit tight.', AFFORDABLE],
+  ['You have spent £404.37 on groceries since October.', GROCERIES],
+])('rejects the word that no check reads in "%s"', (reply, evidence) => {
+  expect(findReplyDefect(reply, evidence)).toBe('unverifiable-word');
+});
+
+it('rejects a roast that names a merchant from no fact', () => {
+  expect(findReplyDefect('Say hello to Waitrose.', ROAST)).toBe('invented-name');
+});
+
+it("rejects one payment's date beside another's merchant", () => {
+  const evidence = {
+    question: 'Latest payments?',
+    facts: ['You paid £9.00 to “Tesco” on 3 Aug and £5.00 to “Aldi” on 4 Aug.'],
+  };
+
+  expect(findReplyDefect('You paid £9.00 to Tesco on 4 Aug.', evidence)).toBe(
+    'misattributed-number',
+  );
+});
+
+it('does not confirm a count that only the question states', () => {
+  const evidence = { ...GROCERIES, question: 'Did I make 20 payments?' };
+
+  expect(findReplyDefect('You made 20 payments.', evidence)).toBe('invented-number');
 });
 
 it('rejects a reply with no words', () => {

@@ -1,18 +1,22 @@
+import once from 'lodash/once';
 import replyChecks from '@/data/chat/replyChecks.json';
 import type { Verdict } from '../facts/computedAnswer';
-import { createPhraseIndex, findPhrases } from '../text/phraseIndex';
+import { createPhraseIndex, findPhrases, indexPhraseLists } from '../text/phraseIndex';
 import { QUOTED_NAME_PATTERN, removeQuotes } from '../text/quoting';
-import { listStems, tokenize } from '../text/tokenize';
+import { listStems, maskTokens, tokenize } from '../text/tokenize';
+import { findMonthNumber } from '../text/vocabulary';
 import { splitWords } from '../text/words';
-import { findNumberDefect } from './findNumberDefect';
+import { findAttributePhrases, isCapitalizedName } from './attributes';
+import { findClaimDefect } from './findClaimDefect';
 import { isContradiction } from './isContradiction';
-import { isCapitalizedName, splitSentences } from './readClaims';
+import { splitSentences } from './splitText';
 
 interface ReplyEvidence {
   question: string;
   /** The fact sentences of the prompt, with their names in quotes. */
   facts: readonly string[];
   verdict?: Verdict;
+  isRoast?: boolean;
 }
 
 type ReplyDefect =
@@ -21,11 +25,19 @@ type ReplyDefect =
   | 'inappropriate'
   | 'invented-number'
   | 'misattributed-number'
+  | 'unsupported-statement'
   | 'invented-name'
+  | 'unverifiable-word'
   | 'contradiction';
 
 /** Matches a character that would be read as a number or a clause boundary: `7` in `7-Eleven`. */
 const AMBIGUOUS_NAME_CHARACTER_PATTERN = /[\d.,;:!?()]/;
+
+const getQualifierIndex = once(() => {
+  const { stances, interjections, hedges, numberPrefixes, differenceSuffixes } = replyChecks;
+  const lists = [stances, interjections, hedges, numberPrefixes].flatMap(Object.values<string[]>);
+  return indexPhraseLists({ qualifier: [...lists.flat(), ...differenceSuffixes] });
+});
 
 function listPhrases(phrases: readonly string[], text: string): string[] {
   const index = createPhraseIndex(phrases.map((phrase) => [phrase, [phrase]] as const));
@@ -47,13 +59,24 @@ function maskNames(text: string, names: readonly string[]): string {
   }, removeQuotes(text));
 }
 
-/** Whether `reply` capitalises, inside a sentence, a word that `knownText` lacks. */
-function addsName(reply: string, knownText: string): boolean {
-  const knownStems = new Set(splitWords(knownText));
+/** Whether `reply` capitalises, inside a sentence, a word outside `knownStems`. */
+function addsName(reply: string, knownStems: ReadonlySet<string>): boolean {
   return splitSentences(reply).some((sentence) =>
     tokenize(sentence)
       .slice(1)
       .some((token) => isCapitalizedName(token) && !knownStems.has(token.stem)),
+  );
+}
+
+/** Whether `reply` has a word outside `knownStems` whose meaning no check reads: `lost`, `tight`. */
+function addsUnverifiableWord(reply: string, knownStems: ReadonlySet<string>): boolean {
+  const tokens = tokenize(reply);
+  const checkedSpans = [
+    ...findAttributePhrases(tokens),
+    ...findPhrases(getQualifierIndex(), listStems(tokens)),
+  ];
+  return maskTokens(tokens, checkedSpans).some(
+    ({ stem, number }) => stem !== '' && !number && !knownStems.has(stem) && !findMonthNumber(stem),
   );
 }
 
@@ -63,7 +86,7 @@ function addsName(reply: string, knownText: string): boolean {
  */
 export function findReplyDefect(
   reply: string,
-  { question, facts, verdict }: ReplyEvidence,
+  { question, facts, verdict, isRoast = false }: ReplyEvidence,
 ): ReplyDefect | null {
   const quotedFactText = facts.join(' ');
   const names = (quotedFactText.match(QUOTED_NAME_PATTERN) ?? []).map(removeQuotes);
@@ -82,14 +105,19 @@ export function findReplyDefect(
   if (addsPhrase([...instructionEchoes, ...advice, ...insults], replyText, factText)) {
     return 'inappropriate';
   }
-  if (isContradiction(texts, verdict)) {
+  if (isContradiction(texts, verdict, isRoast)) {
     return 'contradiction';
   }
   if (addsPhrase(quantities, replyText, factText)) {
     return 'invented-number';
   }
-  return (
-    findNumberDefect(texts) ??
-    (addsName(replyText, `${factText} ${question}`) ? 'invented-name' : null)
-  );
+  const claimDefect = findClaimDefect(texts, isRoast);
+  if (claimDefect) {
+    return claimDefect;
+  }
+  const knownStems = new Set(splitWords(`${factText} ${question}`));
+  if (isRoast) {
+    return addsName(replyText, knownStems) ? 'invented-name' : null;
+  }
+  return addsUnverifiableWord(replyText, knownStems) ? 'unverifiable-word' : null;
 }

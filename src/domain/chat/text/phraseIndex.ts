@@ -70,3 +70,14 @@ export function findPhrases<Value>(
   });
   return matches;
 }
+
+/** Returns the longest phrase that ends just before `stems[end]`. */
+export function matchPhraseBefore<Value>(
+  index: PhraseIndex<Value>,
+  stems: readonly string[],
+  end: number,
+): PhraseMatch<Value> | undefined {
+  return findPhrases(index, stems.slice(0, end)).find(
+    ({ start, length }) => start + length === end,
+  );
+}

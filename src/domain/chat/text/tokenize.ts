@@ -21,6 +21,9 @@ export interface TokenSpan {
 const TOKEN_PATTERN =
   /\d{4}-\d\d(?:-\d\d)?\b|\d\d?\/\d{1,4}(?:\/\d{2,4})?|\d+(?:[.,]\d+)*|[a-z\u0370-\u1fff\u3040-\ud7af][a-z\d\u0370-\u1fff\u3040-\ud7af]*|[£$€¥₹%&/–−-]/gi;
 
+/** Matches no word, so no phrase spans it. */
+export const EMPTY_TOKEN: Token = { text: '', stem: '', followsDash: false };
+
 const DASHES = ['-', '–', '−'];
 
 const SYMBOL_WORDS = new Map([
@@ -68,7 +71,7 @@ export function listStems(tokens: readonly Token[]): string[] {
 export function maskTokens(tokens: readonly Token[], spans: readonly TokenSpan[]): Token[] {
   return tokens.map((token, index) =>
     spans.some(({ start, length }) => index >= start && index < start + length)
-      ? { text: '', stem: '', followsDash: false }
+      ? EMPTY_TOKEN
       : token,
   );
 }

@@ -95,7 +95,7 @@ function buildOneOffAnswer(
   const [costText, remainderText] = [formatAmount(cost), formatAmount(remainder.abs())];
   const detail = describeCycleEnd(context, safeToSpend);
   const itemName = query.subjects.find(({ kind }) => kind === 'text')?.name;
-  const openingText = `After ${costText} for ${itemName ? `the ${quoteText(itemName)}` : 'this'}`;
+  const openingText = `After spending ${costText} on ${itemName ? `the ${quoteText(itemName)}` : 'this'}`;
   const evidence = {
     figures: [
       ...listSafeToSpendFigures(context, safeToSpend),
