@@ -5,7 +5,7 @@ import { createTestContext } from '@test/support/createTestContext';
 import { askQuestion, deleteChat, startNewChat } from './chat';
 
 const QUESTION = { id: 'question', text: 'Tesco in October' };
-const FALLBACK_TEXT = 'You spent £40.00 at Tesco in October 2026, in 1 payment.';
+const FALLBACK_TEXT = 'You spent £40.00 at Tesco in October 2026, in one payment.';
 
 async function createChatContext(generate) {
   const languageModel = { ...createFakeLanguageModel(), generate: jest.fn(generate) };

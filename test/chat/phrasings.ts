@@ -418,6 +418,16 @@ export const PHRASINGS = {
     ["How much room do I have until I'm paid again?", SAFE_TO_SPEND],
     ['What can I spend without worrying?', SAFE_TO_SPEND],
     ['Any chance I can get a 1k bike today?', SAFE_TO_SPEND - 100000],
+    [
+      'If you take rent out, what did I spend in September?',
+      sumSpend('09') - sumSpend('09', 'HARBOUR'),
+    ],
+    ['interest on marcus in october', sumIncome('10', 'Interest')],
+    ['How much did I manage to put by in the first quarter?', sumSavings('01..03')],
+    [
+      'What do I usually spend each time I go to Pret?',
+      sumSpend('01..12', 'PRET') / listPayments('01..12', 'PRET').length,
+    ],
     ['By how much did May exceed April?', sumSpend('05') - sumSpend('04')],
   ],
 };

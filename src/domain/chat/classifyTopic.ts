@@ -65,13 +65,29 @@ function isComparison(signals: Signals): boolean {
   return (
     !hasFixedBaseline(signals) &&
     !has('trend', 'average') &&
-    (has('compare', 'than') || (has('change') && hasShortPeriod))
+    (has('compare', 'than') ||
+      (has('change', 'why') && hasShortPeriod) ||
+      (has('change') && has('category')))
   );
+}
+
+function isUnsupported({ has }: Signals): boolean {
+  const ranksPeriodsByCount =
+    has('whichMonth', 'whichWeek', 'whichDay') &&
+    (has('frequent') || (has('most') && has('payment', 'count') && !has('spend')));
+  return (
+    ranksPeriodsByCount ||
+    (has('unsupported') && !has('payday', 'salary', 'safeToSpend', 'subscriptions', 'bills'))
+  );
+}
+
+function isPeriodRanking({ has }: Signals): boolean {
+  return has('largest', 'smallest', 'best', 'worst');
 }
 
 function isRanking({ has, hasMerchant }: Signals): boolean {
   const ranksGroups =
-    has('category', 'breakdown') ||
+    has('category', 'breakdown', 'whichAccount') ||
     (has('largest', 'smallest') && has('merchant', 'most') && !has('payment'));
   return ranksGroups && !hasMerchant && !has('income', 'salary', 'savings', 'trend', 'perMonth');
 }
@@ -79,6 +95,7 @@ function isRanking({ has, hasMerchant }: Signals): boolean {
 function isAverage({ has, hasPeriod, hasShortPeriod, hasFrequency }: Signals): boolean {
   return (
     has('average') ||
+    (has('hypothetical') && has('cancelled', 'unused')) ||
     (hasFrequency && !(has('perMonth') && hasShortPeriod)) ||
     (has('habit') && !hasPeriod && !has('rate', 'count'))
   );
@@ -104,10 +121,11 @@ const TOPIC_RULES = {
   duplicates: ({ has }) => has('duplicate'),
   subscriptionPrice: isSubscriptionPrice,
   upcomingCharges: ({ has }) => has('upcoming'),
+  overview: isUnsupported,
   safeToSpend: isSafeToSpend,
   unusedSubscriptions: ({ has }) => has('unused'),
   leaks: ({ has, hasKnownPurpose }) => has('leaks') && !has('than', 'compare') && !hasKnownPurpose,
-  cancelledSubscriptions: ({ has }) => has('cancelled'),
+  cancelledSubscriptions: ({ has }) => has('cancelled') && !has('hypothetical'),
   priceIncreases: ({ has, periodCount }) =>
     has('subscriptions', 'price') &&
     has('change', 'trend', 'raise') &&
@@ -127,19 +145,23 @@ const TOPIC_RULES = {
       !hasKnownPurpose &&
       !hasPeriod &&
       !has('spend', 'income', 'payment', 'total', 'past', 'largest', 'compare')),
-  overview: ({ has }) => has('unsupported'),
   frequentMerchant: ({ has }) => has('frequent'),
   comparison: isComparison,
-  extremeMonth: ({ has }) =>
-    has('largest', 'smallest', 'best', 'worst') &&
-    (has('whichMonth') || (has('when') && has('most'))),
+  extremeDay: (signals) =>
+    isPeriodRanking(signals) &&
+    signals.has('whichDay', 'whichWeek', 'whichWeekday') &&
+    signals.measure !== 'savings',
+  extremeMonth: (signals) =>
+    isPeriodRanking(signals) &&
+    (signals.has('whichMonth') || (signals.has('when') && signals.has('most'))),
   ranking: isRanking,
   largestPayment: ({ has }) => has('largest', 'smallest'),
   refunds: ({ has }) => has('refund') && !has('spend'),
   trend: (signals) =>
     signals.has('trend') || (signals.has('change', 'than') && !hasFixedBaseline(signals)),
+  paymentFrequency: ({ has, hasFrequency }) => has('count') && hasFrequency,
   average: isAverage,
-  latestPayment: ({ has }) => has('latest', 'when'),
+  paymentDate: ({ has }) => has('latest', 'when') || (has('earliest') && has('payment')),
   periodSum: ({ periodCount }) => periodCount > 1,
   savings: ({ measure }) => measure === 'savings',
   total: (signals) => isTotal(signals) && !signals.has('overview'),

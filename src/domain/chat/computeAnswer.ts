@@ -16,14 +16,16 @@ import { buildAverageAnswer } from './topics/average';
 import { buildBalanceAnswer } from './topics/balances';
 import { buildComparisonAnswer } from './topics/comparison';
 import { buildEmergencyFundAnswer } from './topics/emergencyFund';
+import { buildExtremeDayAnswer } from './topics/extremeDay';
 import { ADVICE_ANSWER, GREETING_ANSWER, NO_DATA_ANSWER } from './topics/fixedAnswers';
 import { buildFrequentMerchantAnswer } from './topics/frequentMerchant';
 import { buildDuplicatesAnswer, buildLeaksAnswer, buildPriceIncreasesAnswer } from './topics/leaks';
 import { buildNetWorthAnswer } from './topics/netWorth';
 import { buildOverviewAnswer } from './topics/overview';
+import { buildPaymentFrequencyAnswer } from './topics/paymentFrequency';
 import {
   buildLargestPaymentAnswer,
-  buildLatestPaymentAnswer,
+  buildPaymentDateAnswer,
   buildRefundAnswer,
 } from './topics/payments';
 import { buildPeriodSumAnswer } from './topics/periodSum';
@@ -88,14 +90,16 @@ const ANSWER_BUILDERS: Record<Topic, AnswerBuilder> = {
   comparison: buildComparisonAnswer,
   duplicates: buildDuplicatesAnswer,
   emergencyFund: buildEmergencyFundAnswer,
+  extremeDay: withSelection(buildExtremeDayAnswer, { defaultsToAllData: true }),
   extremeMonth: withSelection(buildExtremeMonthAnswer, { defaultsToAllData: true }),
   frequentMerchant: withSelection(buildFrequentMerchantAnswer),
   greeting: () => GREETING_ANSWER,
   largestPayment: withSelection(buildLargestPaymentAnswer, { defaultsToAllData: true }),
-  latestPayment: withSelection(buildLatestPaymentAnswer, { defaultsToAllData: true }),
   leaks: buildLeaksAnswer,
   netWorth: buildNetWorthAnswer,
   overview: buildOverviewAnswer,
+  paymentDate: withSelection(buildPaymentDateAnswer, { defaultsToAllData: true }),
+  paymentFrequency: withSelection(buildPaymentFrequencyAnswer, { defaultsToAllData: true }),
   periodSum: buildPeriodSumAnswer,
   priceIncreases: buildPriceIncreasesAnswer,
   ranking: withSelection(buildRankingAnswer),

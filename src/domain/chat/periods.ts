@@ -9,6 +9,7 @@ import {
   countDaysBetween,
   getMonthOfDate,
   getMonthRange,
+  toEpochDay,
   toLocalDate,
 } from '@/utils/dates';
 import { formatDate, formatDateRange, formatMonth } from '@/utils/formatDate';
@@ -19,6 +20,9 @@ export interface PeriodWording {
   /** Ends a sentence: `in November 2026`. */
   phrase: string;
 }
+
+/** 1 January 1970 was a Thursday. */
+const EPOCH_WEEKDAY_INDEX = 3;
 
 /** From the start of the first month with transactions to the last date with data. */
 export function getDataRange(snapshot: Snapshot): DateRange | null {
@@ -40,11 +44,20 @@ export function intersectRanges(left: DateRange, right: DateRange): DateRange | 
   return start <= end ? { start, end } : null;
 }
 
+/** Returns 0 for Monday and 6 for Sunday. Unlike date-fns, it is fast enough to call for each row. */
+export function getWeekdayIndex(date: IsoDate): number {
+  return (((toEpochDay(date) + EPOCH_WEEKDAY_INDEX) % 7) + 7) % 7;
+}
+
+export function getMonday(date: IsoDate): IsoDate {
+  return addDaysToDate(date, -getWeekdayIndex(date));
+}
+
 function isMonthStart(date: IsoDate): boolean {
   return date === getMonthRange(getMonthOfDate(date)).start;
 }
 
-function isWholeMonths({ start, end }: DateRange): boolean {
+export function isWholeMonths({ start, end }: DateRange): boolean {
   return isMonthStart(start) && isMonthStart(addDaysToDate(end, 1));
 }
 
@@ -90,7 +103,10 @@ export function describePeriod(range: DateRange, today: IsoDate): PeriodWording 
   if (isWholeMonths(range)) {
     return describeWholeMonths(range);
   }
-  const startText = formatDate(start, 'dayMonthYear');
+  const startText = formatDate(
+    start,
+    start.startsWith(year) && end !== today ? 'dayMonth' : 'dayMonthYear',
+  );
   return {
     name: formatDateRange(range),
     phrase:

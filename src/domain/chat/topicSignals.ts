@@ -1,12 +1,11 @@
 import { CATEGORY_IDS } from '@/constants/categories';
-import { findRecord } from '@/utils/records';
 import type { FactContext } from './facts/factContext';
-import { getRequestedRange, resolveSelection } from './facts/resolveSelection';
+import { getRequestedRange, namesSavingsAccount, resolveSelection } from './facts/resolveSelection';
 import type { Measure } from './facts/selection';
 import { groupSubjects } from './facts/subjectFilter';
 import { countMonths } from './periods';
 import { findFrequency } from './question/frequency';
-import { hasConcept, type Concept } from './question/query';
+import { hasConcept, isPurpose, type Concept } from './question/query';
 import { listNamedSubscriptions } from './topics/subscriptionPrice';
 
 /** The properties of a query that decide its topic. */
@@ -21,7 +20,7 @@ export interface Signals {
   hasFrequency: boolean;
   hasAmount: boolean;
   hasPrice: boolean;
-  /** A subject other than an account, whether or not it was recognised. */
+  /** What the money was for, whether or not it was recognized. */
   hasPurpose: boolean;
   hasKnownPurpose: boolean;
   hasMerchant: boolean;
@@ -36,10 +35,7 @@ export interface Signals {
 export function readSignals(context: FactContext): Signals {
   const { query, snapshot, today } = context;
   const { subjects, periods, amount } = query;
-  const purposes = subjects.filter(({ kind }) => kind !== 'account');
-  const accountIds = subjects.flatMap((subject) =>
-    subject.kind === 'account' ? subject.accountIds : [],
-  );
+  const purposes = subjects.filter(isPurpose);
   return {
     has: (...concepts) => hasConcept(query, ...concepts),
     measure: resolveSelection(context, context.dataRange).measure,
@@ -53,10 +49,8 @@ export function readSignals(context: FactContext): Signals {
     hasPurpose: purposes.length > 0,
     hasKnownPurpose: purposes.some(({ kind }) => kind !== 'text'),
     hasMerchant: purposes.some(({ kind }) => kind === 'merchant'),
-    hasAccount: purposes.length < subjects.length,
-    hasSavingsAccount: accountIds.some(
-      (id) => findRecord(snapshot.accounts, id)?.type === 'savings',
-    ),
+    hasAccount: subjects.some(({ kind }) => kind === 'account'),
+    hasSavingsAccount: namesSavingsAccount(context),
     hasAlternatives: groupSubjects(subjects).some((group) => group.length > 1),
     namesBillsCategory: subjects.some(
       (subject) => subject.kind === 'category' && subject.categoryIds.includes(CATEGORY_IDS.bills),

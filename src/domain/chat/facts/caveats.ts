@@ -6,6 +6,7 @@ import { formatDate, formatMonth } from '@/utils/formatDate';
 import { getMonthOfDate } from '@/utils/dates';
 import { formatList } from '@/utils/text';
 import { intersectRanges } from '../periods';
+import { listAccountIds } from '../question/query';
 import type { FactContext } from './factContext';
 import { calculateSelection, type Selection } from './selection';
 
@@ -23,9 +24,7 @@ function listCoverageCaveats(
   { snapshot, dataRange, today }: FactContext,
   { range, subjects }: Selection,
 ): string[] {
-  const accountIds = subjects.flatMap((subject) =>
-    subject.kind === 'account' ? subject.accountIds : [],
-  );
+  const accountIds = listAccountIds(subjects);
   const uncoveredNames = listUncoveredAccounts(snapshot, intersectRanges(range, dataRange) ?? range)
     .filter(({ id }) => accountIds.length === 0 || accountIds.includes(id))
     .map(({ name }) => name);

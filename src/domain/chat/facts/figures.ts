@@ -3,9 +3,10 @@ import type { Transaction, TransactionFilter } from '@/types/transactions';
 import { getAbsoluteAmount, type Decimal } from '@/utils/money';
 import type { Subject } from '../question/query';
 import type { FactContext } from './factContext';
-import { listSelectedRows, type Selection } from './selection';
+import { listSelectedSubtotals, type Selection } from './selection';
+import { countRows, type Subtotal } from './subtotals';
 
-export interface LabelledAmount {
+export interface LabeledAmount {
   label: string;
   amount: Decimal;
   link?: FigureLink;
@@ -35,16 +36,22 @@ export function linkToRows(rows: readonly Transaction[]): FigureLink | undefined
     : undefined;
 }
 
-/** `listRows` is called only when no filter can express `selection`. */
+export function linkToSubtotals(subtotals: readonly Subtotal[]): FigureLink | undefined {
+  return countRows(subtotals) <= MAX_LINKED_ID_COUNT
+    ? linkToRows(subtotals.flatMap(({ rows }) => rows))
+    : undefined;
+}
+
+/** Passing the selection's `subtotals` saves finding them when no filter can express it. */
 export function linkToSelection(
   context: FactContext,
   selection: Selection,
-  listRows = (): readonly Transaction[] => listSelectedRows(context, selection),
+  subtotals?: readonly Subtotal[],
 ): FigureLink | undefined {
   const { measure, subjects, excludedSubjects, range } = selection;
   const fields: TransactionFilter = Object.assign({}, ...subjects.map(toFilterField));
   if (excludedSubjects.length > 0 || Object.keys(fields).length < subjects.length) {
-    return linkToRows(listRows());
+    return linkToSubtotals(subtotals ?? listSelectedSubtotals(context, selection));
   }
   const filter = { ...fields, startDate: range.start, endDate: range.end };
   return {
@@ -55,18 +62,23 @@ export function linkToSelection(
 
 export function toFigure(
   { formatAmount }: FactContext,
-  { label, amount, link }: LabelledAmount,
+  { label, amount, link }: LabeledAmount,
 ): Figure {
   return { label, value: formatAmount(amount), link };
 }
 
-export function toTransactionFigure(
-  { formatAmount, formatDay }: FactContext,
-  row: Transaction,
-): Figure {
+/** Returns the row's unsigned amount in its own currency. */
+export function formatRowAmount(
+  { formatAmount }: FactContext,
+  { amount, currency }: Transaction,
+): string {
+  return formatAmount(getAbsoluteAmount(amount), currency);
+}
+
+export function toTransactionFigure(context: FactContext, row: Transaction): Figure {
   return {
-    label: `${row.merchant}, ${formatDay(row.date)}`,
-    value: formatAmount(getAbsoluteAmount(row.amount), row.currency),
+    label: `${row.merchant}, ${context.formatDay(row.date)}`,
+    value: formatRowAmount(context, row),
     link: linkToRows([row]),
   };
 }
@@ -75,7 +87,7 @@ export function toTransactionFigure(
 export function buildChart(
   { formatAmount }: FactContext,
   kind: AnswerChart['kind'],
-  items: readonly LabelledAmount[],
+  items: readonly LabeledAmount[],
   highlightedIndex = 0,
 ): AnswerChart | null {
   const lengths = items.map(({ amount }) => Math.max(0, amount.toNumber()));

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import { getHomeRate } from '@/domain/currency/convertToHome';
 import { getAccountCoverage } from '@/domain/cash-flow/coverage';
 import { listTransactionsInRange } from '@/domain/transactions/partitions';
@@ -8,7 +9,13 @@ import { hasEveryRate, listSelectionCaveats } from './caveats';
 import type { ComputedAnswer } from './computedAnswer';
 import type { FactContext } from './factContext';
 import { linkToRows } from './figures';
-import { isNarrowed, listSelectedRows, listSubjectRows, type Selection } from './selection';
+import {
+  createMeasurePredicate,
+  isNarrowed,
+  listSelectedRows,
+  listSubjectRows,
+  type Selection,
+} from './selection';
 import { describeSubjects, MEASURE_WORDING } from './wording';
 
 /** An answer with no figure, which is shown as written. */
@@ -54,7 +61,7 @@ export function findMissingPeriodAnswer(
     return null;
   }
   const { describeRange, dataRange } = context;
-  const message = `Your statements cover ${describeRange(dataRange).name}, and none has those dates. Import one that does, then ask me again.`;
+  const message = `Your statements cover ${describeRange(dataRange).name}. Import one for the dates you want, then ask me again.`;
   return {
     ...buildNotice('No statements', `for ${describeRange(range).name}`, message),
     action: 'import',
@@ -103,6 +110,21 @@ export function buildNoRowsAnswer(context: FactContext, selection: Selection): C
   };
 }
 
+/** Says that a ranking of `itemCount` items is too short for the rank in the question. */
+export function buildMissingRankAnswer(
+  context: FactContext,
+  selection: Selection,
+  itemCount: number,
+): ComputedAnswer {
+  return itemCount === 0
+    ? buildNoRowsAnswer(context, selection)
+    : buildNotice(
+        `Only ${formatCount(itemCount, 'match', 'matches')}`,
+        context.describeRange(selection.range).phrase,
+        'The list is not that long. Try a longer period.',
+      );
+}
+
 /** Returns null when `selection` has rows that can be added up. */
 export function findMissingDataAnswer(
   context: FactContext,
@@ -113,13 +135,13 @@ export function findMissingDataAnswer(
   if (missingPeriodAnswer || (!isNarrowed(selection) && hasEveryRate(context))) {
     return missingPeriodAnswer;
   }
-  const currencies = [
-    ...new Set(listSelectedRows(context, selection).map(({ currency }) => currency)),
-  ];
-  if (currencies.length === 0) {
-    return buildNoRowsAnswer(context, selection);
+  const rows = listSubjectRows(context, selection);
+  const isCounted = createMeasurePredicate(context, selection.measure);
+  if (rows.some((row) => isCounted(row) && getHomeRate(snapshot, row.currency))) {
+    return null;
   }
-  return currencies.some((currency) => getHomeRate(snapshot, currency))
-    ? null
-    : buildMissingRateAnswer(currencies);
+  const currencies = uniq(rows.filter(isCounted).map(({ currency }) => currency));
+  return currencies.length > 0
+    ? buildMissingRateAnswer(currencies)
+    : buildNoRowsAnswer(context, selection);
 }

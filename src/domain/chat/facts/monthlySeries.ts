@@ -5,7 +5,7 @@ import { formatMonth } from '@/utils/formatDate';
 import { sumAmounts, type Decimal } from '@/utils/money';
 import type { FactContext } from './factContext';
 import { buildChart, linkToSelection } from './figures';
-import { calculateSelection, type Selection } from './selection';
+import { calculateAmountInRange, type Selection } from './selection';
 
 export interface MonthAmount {
   month: IsoMonth;
@@ -25,7 +25,7 @@ export function calculateMonthlySeries(
 ): MonthAmount[] {
   return months.map((month) => ({
     month,
-    amount: calculateSelection(context, { ...selection, range: getMonthRange(month) }).amount,
+    amount: calculateAmountInRange(context, selection, getMonthRange(month)),
   }));
 }
 

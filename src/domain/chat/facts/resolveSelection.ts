@@ -4,12 +4,12 @@ import type { DateRange } from '@/types/primitives';
 import { findRecord, getRecord } from '@/utils/records';
 import { toCategorySubject } from '../question/findCategories';
 import { getMerchantIndex } from '../question/merchantIndex';
-import { hasConcept, type Subject } from '../question/query';
+import { hasConcept, isPurpose, listAccountIds, type Subject } from '../question/query';
 import { getLatestMonthRange, type FactContext } from './factContext';
 import type { Measure, Selection } from './selection';
 
 function listSubjects({ query, snapshot }: FactContext): Subject[] {
-  if (query.subjects.some(({ kind }) => kind !== 'account')) {
+  if (query.subjects.some(isPurpose)) {
     return query.subjects;
   }
   if (hasConcept(query, 'subscriptions')) {
@@ -34,6 +34,12 @@ function listCategoryIds({ snapshot }: FactContext, subject: Subject): string[] 
     : [];
 }
 
+export function namesSavingsAccount({ query, snapshot }: FactContext): boolean {
+  return listAccountIds(query.subjects).some(
+    (id) => findRecord(snapshot.accounts, id)?.type === 'savings',
+  );
+}
+
 function resolveMeasure(context: FactContext, subjects: readonly Subject[]): Measure {
   const { query, snapshot } = context;
   const categoryIds = subjects.flatMap((subject) => listCategoryIds(context, subject));
@@ -41,7 +47,8 @@ function resolveMeasure(context: FactContext, subjects: readonly Subject[]): Mea
   if (kinds.length > 0 && kinds.every((kind) => kind === 'income')) {
     return 'income';
   }
-  const isIncome = hasConcept(query, 'income', 'salary');
+  const isOnSavingsAccount = namesSavingsAccount(context) && kinds.includes('income');
+  const isIncome = isOnSavingsAccount || hasConcept(query, 'income', 'salary');
   const isSpend = hasConcept(query, 'spend', 'refund');
   if (
     subjects.length === 0 &&
@@ -58,7 +65,8 @@ function resolveMeasure(context: FactContext, subjects: readonly Subject[]): Mea
     kinds.length > 0 &&
     !kinds.includes('income') &&
     !categoryIds.includes(CATEGORY_IDS.uncategorized) &&
-    subjects.every(({ kind }) => kind !== 'group');
+    // `Interest I earned` is income even when all the interest so far was charged.
+    (subjects.every(({ kind }) => kind !== 'group') || hasConcept(query, 'rate', 'salary'));
   return isIncome && !isSpend && !isAboutPayments && !hasOnlyExpenses ? 'income' : 'spend';
 }
 

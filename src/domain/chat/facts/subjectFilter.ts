@@ -4,7 +4,8 @@ import type { Transaction } from '@/types/transactions';
 import { groupByKey } from '@/utils/groupByKey';
 import { memoizeByValue } from '@/utils/memoize';
 import { foldText } from '@/utils/text';
-import type { Query, Subject } from '../question/query';
+import { getWeekdayIndex } from '../periods';
+import { getSubjectDimension, type Query, type Subject } from '../question/query';
 import { stemWord } from '../text/words';
 
 type RowPredicate = (transaction: Transaction) => boolean;
@@ -49,9 +50,10 @@ export function createSubjectPredicate(snapshot: Snapshot, subject: Subject): Ro
       return createTextPredicate(subject.name);
     case 'size': {
       const getMagnitude = createMagnitudeReader(snapshot);
-      const limit = subject.limit.toNumber();
-      return (row) => (subject.isMinimum ? getMagnitude(row) > limit : getMagnitude(row) < limit);
+      return (row) => subject.isMatch(getMagnitude(row));
     }
+    case 'weekday':
+      return ({ date }) => subject.weekdayIndexes.includes(getWeekdayIndex(date));
     case 'subscriptions': {
       const subscriptions = snapshot.subscriptions.filter(
         ({ isBill, status }) => !isBill && status !== 'dismissed',
@@ -68,11 +70,7 @@ export function createSubjectPredicate(snapshot: Snapshot, subject: Subject): Ro
 
 /** Groups the alternatives. A row must match one subject of every group: `Tesco or Aldi, by card`. */
 export function groupSubjects(subjects: readonly Subject[]): [Subject, ...Subject[]][] {
-  return [
-    ...groupByKey(subjects, ({ kind }) =>
-      kind === 'account' || kind === 'size' ? kind : 'purpose',
-    ).values(),
-  ];
+  return [...groupByKey(subjects, getSubjectDimension).values()];
 }
 
 /** Lists the tests that a row must all pass. */

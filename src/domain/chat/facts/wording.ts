@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import type { Decimal } from '@/utils/money';
 import { formatList } from '@/utils/text';
-import type { Subject } from '../question/query';
+import { isPurpose, type Subject } from '../question/query';
 import { quoteText } from '../text/quoting';
 import type { FactContext } from './factContext';
 import type { Measure, Selection } from './selection';
@@ -14,7 +14,7 @@ export const MEASURE_WORDING: Record<Measure, { verb: string; noun: string }> = 
 };
 
 function getPreposition({ kind }: Subject, measure: Measure): string {
-  if (measure === 'income') {
+  if (measure === 'income' && kind !== 'weekday') {
     return kind === 'merchant' || kind === 'text' ? 'from' : 'in';
   }
   if (kind === 'account') {
@@ -45,7 +45,9 @@ export function getSelectionLabel({ subjects, measure }: Selection): string {
 
 /** Returns `£404.37 on “Groceries”` or `£1,978.32 spent a month`. */
 export function formatAmountTitle(amountText: string, selection: Selection, unitText = ''): string {
-  const verb = selection.subjects.length > 0 ? '' : ` ${MEASURE_WORDING[selection.measure].verb}`;
+  const verb = selection.subjects.some(isPurpose)
+    ? ''
+    : ` ${MEASURE_WORDING[selection.measure].verb}`;
   return amountText + verb + (unitText && ` ${unitText}`) + describeSubjects(selection);
 }
 

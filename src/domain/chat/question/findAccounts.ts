@@ -30,7 +30,7 @@ function listAccountPhrases({ name, bankName }: Account, merchantIndex: Merchant
     .flatMap((text) => listNamePhrases(text, merchantIndex));
 }
 
-function toAccountSubject(accounts: readonly Account[], fallbackName: string): Subject {
+export function toAccountSubject(accounts: readonly Account[], fallbackName = ''): Subject {
   return {
     kind: 'account',
     name: formatList(accounts.map(({ name }) => name)) || fallbackName,

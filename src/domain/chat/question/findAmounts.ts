@@ -1,33 +1,10 @@
 import calendar from '@/data/chat/calendar.json';
-import grammar from '@/data/chat/grammar.json';
 import type { CurrencyCode } from '@/types/primitives';
 import { getCurrency } from '@/utils/currencies';
-import { formatMoney } from '@/utils/formatMoney';
 import { Decimal, sumAmounts } from '@/utils/money';
-import { findPhrases, indexPhraseLists } from '../text/phraseIndex';
 import { listStems, type Token } from '../text/tokenize';
 import { includesStem } from '../text/words';
-import type { Query, SubjectMatch } from './query';
-
-/** Finds limits on the size of a payment: `over £100`, `less than 5`. */
-export function findSizeLimits(
-  tokens: readonly Token[],
-  homeCurrency: CurrencyCode,
-): SubjectMatch[] {
-  const index = indexPhraseLists({ over: grammar.minimumWords, under: grammar.maximumWords });
-  return findPhrases(index, listStems(tokens)).flatMap(({ start, length, values: [relation] }) => {
-    const limit = tokens[start + length]?.number?.value;
-    if (!limit) {
-      return [];
-    }
-    const name = `items ${relation} ${formatMoney(limit, homeCurrency)}`;
-    return {
-      start,
-      length: length + 1,
-      subject: { kind: 'size', name, limit, isMinimum: relation === 'over' },
-    };
-  });
-}
+import type { Query } from './query';
 
 /** Returns the 3 in `3 tickets at £50 each`, and 1 when the price is not per item. */
 function findQuantity(tokens: readonly Token[]): Decimal | number {

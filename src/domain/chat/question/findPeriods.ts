@@ -3,8 +3,9 @@ import type { DateRange, IsoDate } from '@/types/primitives';
 import { addDaysToDate, addMonthsToDate } from '@/utils/dates';
 import { scanTokens, type Token, type TokenSpan } from '../text/tokenize';
 import { includesStem } from '../text/words';
+import { getLatestDay } from './calendarRanges';
 import { matchPeriodAt, type PeriodMatch, type PeriodOptions } from './matchPeriod';
-import { readInteger } from './periodTemplates';
+import { MAX_DAY, readInteger } from './periodTemplates';
 
 interface FindPeriodsOptions extends PeriodOptions {
   /** Where a period with no stated start begins, as in `before June`. */
@@ -12,8 +13,6 @@ interface FindPeriodsOptions extends PeriodOptions {
   /** Reads `from July to August` as two periods instead of one range. */
   isComparison: boolean;
 }
-
-const MAX_DAY = 31;
 
 /** Returns the index of the word before `start`, skipping those in `the end of`. */
 function findPrepositionIndex(tokens: readonly Token[], start: number): number {
@@ -120,9 +119,21 @@ function applyOpenEnd(
   return preposition === 'until' || isUpTo ? { start: firstDate, end: range.end } : range;
 }
 
+/** Finds a day number with no month: `on the 27th`. */
+function findBareDays(tokens: readonly Token[], today: IsoDate): PeriodMatch[] {
+  return tokens.flatMap((token, start) => {
+    const day = token.number?.kind === 'ordinal' && readInteger(token, MAX_DAY);
+    const preposition = tokens[findPrepositionIndex(tokens, start)]?.stem;
+    return day && includesStem(['on', 'since'], preposition)
+      ? { start, length: 1, range: getLatestDay(day, today) }
+      : [];
+  });
+}
+
 /** Lists the periods that `tokens` name, in the order of the question. */
 export function findPeriods(tokens: readonly Token[], options: FindPeriodsOptions): PeriodMatch[] {
-  const singlePeriods = scanTokens(tokens, (start) => matchPeriodAt(tokens, start, options));
+  const matches = scanTokens(tokens, (start) => matchPeriodAt(tokens, start, options));
+  const singlePeriods = matches.length > 0 ? matches : findBareDays(tokens, options.today);
   if (options.isComparison && singlePeriods.length === 2) {
     return singlePeriods;
   }

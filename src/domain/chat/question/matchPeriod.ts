@@ -2,13 +2,8 @@ import maxBy from 'lodash/maxBy';
 import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
 import { listStems, type Token } from '../text/tokenize';
 import { includesStem } from '../text/words';
-import {
-  CALENDAR_PERIOD_RULES,
-  getMonthSpan,
-  getSingleDay,
-  getYear,
-  RELATIVE_PERIOD_RULES,
-} from './periodRules';
+import { getMonthSpan, getSingleDay, getYear } from './calendarRanges';
+import { CALENDAR_PERIOD_RULES, RELATIVE_PERIOD_RULES } from './periodRules';
 import { matchTemplate, readInteger } from './periodTemplates';
 
 export interface PeriodOptions {

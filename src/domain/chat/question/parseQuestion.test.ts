@@ -44,6 +44,18 @@ describe('periods', () => {
     ['from October until now', '2026-10-01', '2027-02-10'],
     ['after October', '2026-11-01', '2027-02-10'],
     ['on 03/04', '2026-04-03', '2026-04-03'],
+    ['on the 27th', '2027-01-27', '2027-01-27'],
+    ['last Friday', '2027-02-05', '2027-02-05'],
+    ['since Monday', '2027-02-08', '2027-02-10'],
+    ['on Friday 13 November', '2026-11-13', '2026-11-13'],
+    ['the day before yesterday', '2027-02-08', '2027-02-08'],
+    ['in the week of 9 November', '2026-11-09', '2026-11-15'],
+    ['in the week ending 15 November', '2026-11-09', '2026-11-15'],
+    ['in the first 10 days of November', '2026-11-01', '2026-11-10'],
+    ['in the last two weeks of October', '2026-10-18', '2026-10-31'],
+    ['in late November', '2026-11-21', '2026-11-30'],
+    ['in the last quarter of 2025', '2025-10-01', '2025-12-31'],
+    ['last fall', '2026-09-01', '2026-11-30'],
   ])('reads "%s" on 10 February 2027', (text, start, end) => {
     expect(parseWith(`spending ${text}`, { today: '2027-02-10' }).periods).toEqual([
       { start, end },

@@ -1,6 +1,5 @@
 import once from 'lodash/once';
 import partition from 'lodash/partition';
-import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import conceptPhrases from '@/data/chat/concepts.json';
 import { getLocaleDateOrder } from '@/domain/statements/values/dateOrder';
@@ -10,19 +9,22 @@ import { listStems, maskTokens, tokenize, type Token, type TokenSpan } from '../
 import { splitWords } from '../text/words';
 import { correctSpelling } from './correctSpelling';
 import { findAccounts } from './findAccounts';
-import { findAmount, findSizeLimits } from './findAmounts';
+import { findAmount } from './findAmounts';
 import { findCategories } from './findCategories';
 import { findMerchants } from './findMerchants';
+import { findPaymentSizes } from './findPaymentSizes';
 import { findPeriods } from './findPeriods';
 import { findCommonWordNames, findUnknownWords } from './findUnknownWords';
+import { findWeekdays } from './findWeekdays';
 import { getMerchantIndex } from './merchantIndex';
+import { partitionExclusions } from './partitionExclusions';
 import type { ChatInputs, Concept, Query, Subject, SubjectMatch } from './query';
 import { resolveFollowUp } from './resolveFollowUp';
 
 export const MAX_QUESTION_LENGTH = 300;
 
-/** Their phrases can contain a subject, as `tax return` and `my bills` do, which masks them. */
-const SUBJECT_BEARING_CONCEPTS: Concept[] = ['advice', 'bills'];
+/** Their phrases can contain a subject, as `tax year` and `my bills` do, which masks them. */
+const SUBJECT_BEARING_CONCEPTS: Concept[] = ['advice', 'bills', 'unsupported'];
 
 /** Matches an abbreviated year: ` '26` in `Oct '26`. */
 const SHORT_YEAR_PATTERN = / ['’‘](\d\d)\b/g;
@@ -56,7 +58,7 @@ function readTokens(question: string, { snapshot, locale }: ChatInputs): Token[]
 /** Drops the category in `coffee at Pret`, where it only describes the merchant. */
 function listSubjects(matches: readonly SubjectMatch[], isList: boolean): Subject[] {
   const subjects = uniqBy(
-    sortBy(matches, ({ start }) => start).map(({ subject }) => subject),
+    matches.map(({ subject }) => subject),
     ({ name }) => name,
   );
   const hasMerchant = subjects.some(({ kind }) => kind === 'merchant' || kind === 'text');
@@ -92,9 +94,11 @@ function parseStandaloneQuestion(question: string, inputs: ChatInputs): Query {
     }),
   );
   const categories = consume(findCategories(remainingTokens, snapshot.categories, merchantIndex));
-  const sizeLimits = findConcept(unmaskedConcepts, 'payment')
-    ? consume(findSizeLimits(remainingTokens, homeCurrency))
-    : [];
+  const weekdays = consume(findWeekdays(remainingTokens));
+  const isAboutPayments =
+    findConcept(unmaskedConcepts, 'payment') &&
+    !findConcept(unmaskedConcepts, 'afford', 'hypothetical');
+  const sizes = isAboutPayments ? consume(findPaymentSizes(remainingTokens, homeCurrency)) : [];
   const unknownMerchants = consume(findCommonWordNames(remainingTokens));
   const conceptMatches = findConcepts(remainingTokens);
   // Advice words stay unmasked, because they are the subject in `spent on crypto`.
@@ -108,19 +112,20 @@ function parseStandaloneQuestion(question: string, inputs: ChatInputs): Query {
   SUBJECT_BEARING_CONCEPTS.filter((concept) => findConcept(unmaskedConcepts, concept)).forEach(
     (concept) => concepts.add(concept),
   );
-  const exclusionStart = findConcept(conceptMatches, 'exclusion')?.start ?? Infinity;
   const baselineStart = findConcept(conceptMatches, 'than')?.start ?? Infinity;
   const isList = findConcept(conceptMatches, 'conjunction', 'compare', 'than') !== undefined;
-  const [included, excluded] = partition(
+  const { included, excluded } = partitionExclusions(
+    tokens,
     [
       ...accounts,
       ...merchants,
       ...categories,
-      ...sizeLimits,
+      ...weekdays,
+      ...sizes,
       ...unknownMerchants,
       ...unknownSubjects,
     ],
-    ({ start }) => start < exclusionStart,
+    findConcept(conceptMatches, 'exclusion')?.start,
   );
   return {
     concepts,

@@ -1,83 +1,64 @@
-import { getISODay } from 'date-fns/getISODay';
 import type { DateRange, IsoDate } from '@/types/primitives';
-import { addDaysToDate, addMonthsToMonth, getMonthRange, toLocalDate } from '@/utils/dates';
-import type { CalendarUnit, Slots } from './periodTemplates';
+import { addDaysToDate } from '@/utils/dates';
+import { getMonday } from '../periods';
+import {
+  getCalendarUnit,
+  getDaySpan,
+  getMonthSpan,
+  getPreviousWeekday,
+  getRecentUnits,
+  getSingleDay,
+} from './calendarRanges';
+import type { Slots } from './periodTemplates';
 
 interface PeriodRule<Anchor> {
   templates: string[];
   resolve: (slots: Slots, anchor: Anchor) => DateRange;
 }
 
-const UNIT_LENGTHS: Record<CalendarUnit, { dayCount: number } | { monthCount: number }> = {
-  day: { dayCount: 1 },
-  week: { dayCount: 7 },
-  fortnight: { dayCount: 14 },
-  month: { monthCount: 1 },
-  quarter: { monthCount: 3 },
-  year: { monthCount: 12 },
-};
+const DATE_TEMPLATES = ['{day} {month}', '{day} of {month}', '{month} {day}', '{month} the {day}'];
 
-const FIRST_HALF_DAY_COUNT = 15;
-
-/** Keeps a period, and the periods before it, within four-digit years. */
-const MAX_PERIOD_MONTH_COUNT = 480;
-
-/** `firstMonth` counts from January of `year` as 1, and may lie outside that year. */
-export function getMonthSpan(year: number, firstMonth: number, monthCount: number): DateRange {
-  const startMonth = addMonthsToMonth(`${year}-01`, firstMonth - 1);
-  const endMonth = addMonthsToMonth(startMonth, monthCount - 1);
-  return { start: getMonthRange(startMonth).start, end: getMonthRange(endMonth).end };
+/** Lists the templates of a date after `prefix`, with or without `the`. */
+function listDateTemplates(prefix: string): string[] {
+  return DATE_TEMPLATES.flatMap((template) => [
+    `${prefix} ${template}`,
+    `${prefix} the ${template}`,
+  ]);
 }
 
-function getDaySpan(start: IsoDate, dayCount: number): DateRange {
-  return { start, end: addDaysToDate(start, dayCount - 1) };
-}
-
-/** Clamps `day` to the last day of the month. */
-export function getSingleDay(year: number, month: number, day: number): DateRange {
-  const { start, end } = getMonthSpan(year, month, 1);
-  const date = addDaysToDate(start, day - 1);
-  return getDaySpan(date > end ? end : date, 1);
-}
-
-export function getYear(date: IsoDate): number {
-  return Number(date.slice(0, 4));
-}
-
-function getMonthNumber(date: IsoDate): number {
-  return Number(date.slice(5, 7));
-}
-
-function getMonday(date: IsoDate): IsoDate {
-  return addDaysToDate(date, 1 - getISODay(toLocalDate(date)));
-}
-
-/** Returns the calendar unit that lies `offset` units before the one that contains `today`. */
-function getCalendarUnit(unit: CalendarUnit, offset: number, today: IsoDate): DateRange {
-  const length = UNIT_LENGTHS[unit];
-  if ('dayCount' in length) {
-    const currentStart = unit === 'day' ? today : getMonday(today);
-    return getDaySpan(addDaysToDate(currentStart, -offset * length.dayCount), length.dayCount);
-  }
-  const { monthCount } = length;
-  const unitIndex = Math.floor((getMonthNumber(today) - 1) / monthCount) - offset;
-  return getMonthSpan(getYear(today), unitIndex * monthCount + 1, monthCount);
-}
-
-/** Days and weeks end on `today`. Longer units are whole months, as statements are. */
-function getRecentUnits(unit: CalendarUnit, count: number, today: IsoDate): DateRange {
-  const length = UNIT_LENGTHS[unit];
-  if ('dayCount' in length) {
-    return { start: addDaysToDate(today, 1 - count * length.dayCount), end: today };
-  }
-  const monthCount = Math.min(count * length.monthCount, MAX_PERIOD_MONTH_COUNT);
-  return getMonthSpan(getYear(today), getMonthNumber(today) - monthCount, monthCount);
+function createMonthPartRule(
+  templates: string[],
+  firstDay: number,
+  lastDay: number,
+): PeriodRule<number> {
+  return {
+    templates,
+    resolve: ({ month }, year) => ({
+      start: getSingleDay(year, month, firstDay).start,
+      end: getSingleDay(year, month, lastDay).end,
+    }),
+  };
 }
 
 /** Periods that count from today. */
 export const RELATIVE_PERIOD_RULES: PeriodRule<IsoDate>[] = [
   { templates: ['today'], resolve: (_slots, today) => getCalendarUnit('day', 0, today) },
   { templates: ['yesterday'], resolve: (_slots, today) => getCalendarUnit('day', 1, today) },
+  {
+    templates: ['day before yesterday'],
+    resolve: (_slots, today) => getCalendarUnit('day', 2, today),
+  },
+  {
+    templates: ['last|this|past|on {weekday}'],
+    resolve: ({ weekdayIndex }, today) => getDaySpan(getPreviousWeekday(weekdayIndex, today), 1),
+  },
+  {
+    templates: ['since {weekday}'],
+    resolve: ({ weekdayIndex }, today) => ({
+      start: getPreviousWeekday(weekdayIndex, today),
+      end: today,
+    }),
+  },
   {
     templates: ['this|current {unit}', 'this calendar {unit}', '{unit} to date', '{unit} so far'],
     resolve: ({ unit }, today) => ({ start: getCalendarUnit(unit, 0, today).start, end: today }),
@@ -138,8 +119,27 @@ export const CALENDAR_PERIOD_RULES: PeriodRule<number>[] = [
     resolve: ({ month, count }, year) => getMonthSpan(year, month, count),
   },
   {
-    templates: ['{day} {month}', '{day} of {month}', '{month} {day}', '{month} the {day}'],
+    templates: [
+      ...DATE_TEMPLATES,
+      ...listDateTemplates('{weekday}'),
+      ...listDateTemplates('on {weekday}'),
+    ],
     resolve: ({ month, day }, year) => getSingleDay(year, month, day),
+  },
+  {
+    templates: listDateTemplates('week of|commencing|beginning|starting'),
+    resolve: ({ month, day }, year) => getDaySpan(getSingleDay(year, month, day).start, 7),
+  },
+  {
+    templates: listDateTemplates('week ending|to'),
+    resolve: ({ month, day }, year) =>
+      getRecentUnits('week', 1, getSingleDay(year, month, day).end),
+  },
+  // Without these words, `fall` is a verb.
+  { templates: ['this|last|the|in fall'], resolve: (_slots, year) => getMonthSpan(year, 9, 3) },
+  {
+    templates: ['final quarter', 'last quarter of', 'the last quarter of'],
+    resolve: (_slots, year) => getMonthSpan(year, 10, 3),
   },
   {
     templates: ['{count} month to|ending {month}'],
@@ -163,19 +163,21 @@ export const CALENDAR_PERIOD_RULES: PeriodRule<number>[] = [
       getDaySpan(getSingleDay(year, month, ordinal * 7 - 6).start, count * 7),
   },
   {
-    templates: ['last week of|in {month}', 'the last week of|in {month}'],
-    resolve: ({ month }, year) => getRecentUnits('week', 1, getMonthSpan(year, month, 1).end),
+    templates: ['first {count} day of|in {month}'],
+    resolve: ({ month, count }, year) => getDaySpan(getMonthSpan(year, month, 1).start, count),
   },
   {
-    templates: ['first half of {month}'],
-    resolve: ({ month }, year) =>
-      getDaySpan(getMonthSpan(year, month, 1).start, FIRST_HALF_DAY_COUNT),
+    templates: [
+      'last|final {dayUnit} of|in {month}',
+      'the last|final {dayUnit} of|in {month}',
+      'last|final {count} {dayUnit} of|in {month}',
+    ],
+    resolve: ({ month, unit, count }, year) =>
+      getRecentUnits(unit, count, getMonthSpan(year, month, 1).end),
   },
-  {
-    templates: ['second half of {month}'],
-    resolve: ({ month }, year) => ({
-      start: getSingleDay(year, month, FIRST_HALF_DAY_COUNT + 1).start,
-      end: getMonthSpan(year, month, 1).end,
-    }),
-  },
+  createMonthPartRule(['first half of {month}'], 1, 15),
+  createMonthPartRule(['second half of {month}'], 16, 31),
+  createMonthPartRule(['early {month}'], 1, 10),
+  createMonthPartRule(['mid {month}'], 11, 20),
+  createMonthPartRule(['late {month}'], 21, 31),
 ];

@@ -12,11 +12,19 @@ export interface Slots {
   count: number;
   ordinal: number;
   unit: CalendarUnit;
+  weekdayIndex: number;
 }
 
-const DEFAULT_SLOTS: Slots = { day: 1, month: 1, count: 1, ordinal: 1, unit: 'month' };
+const DEFAULT_SLOTS: Slots = {
+  day: 1,
+  month: 1,
+  count: 1,
+  ordinal: 1,
+  unit: 'month',
+  weekdayIndex: 0,
+};
 const CALENDAR_UNITS = Object.keys(calendar.units) as CalendarUnit[];
-const MAX_DAY = 31;
+export const MAX_DAY = 31;
 const MAX_UNIT_COUNT = 999;
 
 export function readInteger({ number }: Token, maximum: number): number | undefined {
@@ -38,16 +46,25 @@ function readMonthSpan({ stem }: Token): Partial<Slots> {
   return { month: span?.firstMonth, count: span?.monthCount };
 }
 
+function readUnit({ stem }: Token, units: readonly CalendarUnit[]): Partial<Slots> {
+  return { unit: units.find((unit) => calendar.units[unit].includes(stem)) };
+}
+
+/** A plural such as `Fridays` is no single date. */
+function readWeekday({ stem, text }: Token): Partial<Slots> {
+  const index = calendar.weekdays.indexOf(stem);
+  return { weekdayIndex: index === -1 || text.toLowerCase().endsWith('s') ? undefined : index };
+}
+
 /** A reader returns undefined values when the token does not fit its placeholder. */
 const SLOT_READERS = new Map<string, (token: Token) => Partial<Slots>>([
   ['{day}', (token) => ({ day: readInteger(token, MAX_DAY) })],
   ['{month}', ({ stem }) => ({ month: findMonthNumber(stem) })],
   ['{count}', (token) => ({ count: readInteger(token, MAX_UNIT_COUNT) })],
   ['{ordinal}', (token) => ({ ordinal: readOrdinal(token) })],
-  [
-    '{unit}',
-    ({ stem }) => ({ unit: CALENDAR_UNITS.find((unit) => calendar.units[unit].includes(stem)) }),
-  ],
+  ['{unit}', (token) => readUnit(token, CALENDAR_UNITS)],
+  ['{dayUnit}', (token) => readUnit(token, ['day', 'week', 'fortnight'])],
+  ['{weekday}', readWeekday],
   ['{span}', readMonthSpan],
 ]);
 

@@ -23,7 +23,10 @@ export type Subject = { name: string } & (
   | { kind: 'text' }
   | { kind: 'subscriptions' }
   | { kind: 'account'; accountIds: string[] }
-  | { kind: 'size'; limit: Decimal; isMinimum: boolean }
+  /** Tests a row's unsigned amount in the home currency. */
+  | { kind: 'size'; isMatch: (magnitude: number) => boolean }
+  /** Monday is 0. */
+  | { kind: 'weekday'; weekdayIndexes: number[] }
 );
 
 /** What a question says, before any figure is computed. */
@@ -48,4 +51,18 @@ export interface SubjectMatch {
 
 export function hasConcept(query: Pick<Query, 'concepts'>, ...candidates: Concept[]): boolean {
   return candidates.some((concept) => query.concepts.has(concept));
+}
+
+/** Whether `subject` says what the money was for, instead of its account, size or day. */
+export function isPurpose({ kind }: Subject): boolean {
+  return kind !== 'account' && kind !== 'size' && kind !== 'weekday';
+}
+
+/** Subjects in one dimension are alternatives, and those in different ones narrow each other. */
+export function getSubjectDimension(subject: Subject): string {
+  return isPurpose(subject) ? 'purpose' : subject.kind;
+}
+
+export function listAccountIds(subjects: readonly Subject[]): string[] {
+  return subjects.flatMap((subject) => (subject.kind === 'account' ? subject.accountIds : []));
 }

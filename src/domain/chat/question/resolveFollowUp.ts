@@ -3,7 +3,7 @@ import type { DateRange } from '@/types/primitives';
 import { getPrecedingPeriod } from '../periods';
 import { indexPhraseLists, matchPhraseAt } from '../text/phraseIndex';
 import { splitWords } from '../text/words';
-import { hasConcept, type Concept, type Query } from './query';
+import { getSubjectDimension, hasConcept, type Concept, type Query, type Subject } from './query';
 
 const MEASURE_CONCEPTS: Concept[] = [
   'spend',
@@ -43,12 +43,17 @@ const NEUTRAL_CONCEPTS: Concept[] = [
   'request',
   'payCycle',
   'allTime',
+  'second',
+  'third',
 ];
 
 const PERIOD_CONCEPTS: Concept[] = ['previousPeriod', 'payCycle', 'allTime'];
 
 /** A longer question with no known topic is a sentence in unknown words, not a follow-up. */
 const MAX_FRAGMENT_WORD_COUNT = 5;
+
+/** A question this short that only names a subject keeps the previous period: `Aldi?`. */
+const MAX_BARE_SUBJECT_WORD_COUNT = 2;
 
 function isFragment({ concepts }: Query): boolean {
   return [...concepts].every((concept) => NEUTRAL_CONCEPTS.includes(concept));
@@ -62,7 +67,13 @@ function isFollowUp(question: string, query: Query): boolean {
   }
   const hasDetail =
     query.periods.length > 0 || query.amount !== null || hasConcept(query, ...PERIOD_CONCEPTS);
+  const isBareSubject =
+    query.subjects.length > 0 &&
+    query.concepts.size === 0 &&
+    !hasDetail &&
+    stems.length <= MAX_BARE_SUBJECT_WORD_COUNT;
   return (
+    isBareSubject ||
     (hasConcept(query, 'reference') && !query.amount) ||
     (query.subjects.length === 0 &&
       hasDetail &&
@@ -76,7 +87,9 @@ function mergeConcepts(query: Query, previous: Query): ReadonlySet<Concept> {
     return query.concepts;
   }
   const inheritedConcepts = [...previous.concepts].filter((concept) =>
-    isFragment(query) ? !PERIOD_CONCEPTS.includes(concept) : MEASURE_CONCEPTS.includes(concept),
+    isFragment(query) || hasConcept(query, 'second', 'third')
+      ? !PERIOD_CONCEPTS.includes(concept)
+      : MEASURE_CONCEPTS.includes(concept),
   );
   return new Set([...inheritedConcepts, ...query.concepts]);
 }
@@ -95,6 +108,15 @@ function mergePeriods(query: Query, previous: Query): DateRange[] {
   return periods.length > 0 ? periods : previous.periods;
 }
 
+/** `And on the Amex?` narrows the previous merchant, whereas `and Aldi?` replaces it. */
+function listInheritedSubjects(query: Query, previousSubjects: readonly Subject[]): Subject[] {
+  if (hasConcept(query, ...TOPIC_CONCEPTS) && !hasConcept(query, 'reference')) {
+    return [];
+  }
+  const dimensions = query.subjects.map(getSubjectDimension);
+  return previousSubjects.filter((subject) => !dimensions.includes(getSubjectDimension(subject)));
+}
+
 /** Fills what a follow-up such as `and in July?` leaves out from the `previous` query. */
 export function resolveFollowUp(
   question: string,
@@ -105,15 +127,12 @@ export function resolveFollowUp(
   if (!previous) {
     return query;
   }
-  const keepsSubjects =
-    query.subjects.length === 0 &&
-    (hasConcept(query, 'reference') || !hasConcept(query, ...TOPIC_CONCEPTS));
   return {
     ...query,
     concepts: mergeConcepts(query, previous),
-    subjects: keepsSubjects ? previous.subjects : query.subjects,
+    subjects: [...listInheritedSubjects(query, previous.subjects), ...query.subjects],
     excludedSubjects: [
-      ...(keepsSubjects ? previous.excludedSubjects : []),
+      ...listInheritedSubjects(query, previous.excludedSubjects),
       ...query.excludedSubjects,
     ],
     periods: mergePeriods(query, previous),

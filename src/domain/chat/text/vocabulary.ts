@@ -20,6 +20,7 @@ export const getVocabularyStems = once(() =>
     ...subjects.merchantGroups.map(({ phrases }) => phrases),
     ...Object.values(subjects.accountTypes),
     ...calendar.monthSpans.map(({ names }) => names),
+    calendar.weekdays,
     calendar.ordinals,
     calendar.rangeConnectors,
     calendar.boundaryWords,

@@ -1,10 +1,9 @@
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
-import sumBy from 'lodash/sumBy';
-import { countDaysBetween, getMonthRange } from '@/utils/dates';
 import { formatMonth } from '@/utils/formatDate';
 import { sumAmounts, type Decimal } from '@/utils/money';
 import { formatCount } from '@/utils/text';
+import { findAveragedDays } from '../facts/averagedDays';
 import { listSelectionCaveats } from '../facts/caveats';
 import type { ComputedAnswer } from '../facts/computedAnswer';
 import { getRangeOfMonths, listUsableMonths, type FactContext } from '../facts/factContext';
@@ -20,7 +19,12 @@ import {
   type MonthAmount,
 } from '../facts/monthlySeries';
 import { getRequestedRange } from '../facts/resolveSelection';
-import { calculateSelection, type Selection } from '../facts/selection';
+import {
+  calculateSelection,
+  calculateAmountInRange,
+  countPayments,
+  type Selection,
+} from '../facts/selection';
 import {
   describeAmount,
   describeSubjects,
@@ -28,10 +32,8 @@ import {
   getSelectionLabel,
   MEASURE_WORDING,
 } from '../facts/wording';
-import { intersectRanges } from '../periods';
 import { findFrequency, type Frequency } from '../question/frequency';
 import { hasConcept } from '../question/query';
-import { listPayments } from './payments';
 
 interface Quotient {
   total: Decimal;
@@ -124,46 +126,40 @@ function buildQuotientAnswer(
   };
 }
 
-/** Divides by the days of the usable months, so that a missing statement does not lower the average. */
 function buildDayBasedAverage(
   context: FactContext,
   selection: Selection,
   frequency: Frequency,
 ): ComputedAnswer {
-  const { formatAmount, dataRange } = context;
-  const coveredRange = intersectRanges(selection.range, dataRange) ?? selection.range;
-  const months = listUsableMonths(context, coveredRange);
-  const ranges = (getRequestedRange(context) ? months : months.slice(-RECENT_MONTH_COUNT)).flatMap(
-    (month) => intersectRanges(getMonthRange(month), coveredRange) ?? [],
-  );
-  const [start, end] = [ranges[0]?.start, ranges.at(-1)?.end];
-  if (!start || !end) {
+  const days = findAveragedDays(context, selection.range);
+  if (!days) {
     return buildNoRowsAnswer(context, selection);
   }
-  const usedSelection = { ...selection, range: { start, end } };
   const total = sumAmounts(
-    ranges.map((range) => calculateSelection(context, { ...selection, range }).amount),
+    days.monthRanges.map((range) => calculateAmountInRange(context, selection, range)),
   );
-  const dayCount = sumBy(ranges, (range) => countDaysBetween(range.start, range.end) + 1);
-  const averageText = formatAmount(total.times(frequency.dayCount).dividedBy(dayCount));
-  return buildQuotientAnswer(context, usedSelection, {
-    total,
-    divisorText: formatCount(dayCount, 'day'),
-    averageText,
-    unitText: frequency.phrase,
-  });
+  return buildQuotientAnswer(
+    context,
+    { ...selection, range: days.range },
+    {
+      total,
+      divisorText: formatCount(days.count, 'day'),
+      averageText: context.formatAmount(total.times(frequency.dayCount).dividedBy(days.count)),
+      unitText: frequency.phrase,
+    },
+  );
 }
 
 function buildPaymentAverage(context: FactContext, selection: Selection): ComputedAnswer {
-  const payments = listPayments(context, selection);
-  if (payments.length === 0) {
+  const paymentCount = countPayments(context, selection);
+  if (paymentCount === 0) {
     return buildNoRowsAnswer(context, selection);
   }
   const total = calculateSelection(context, selection).amount;
-  const averageText = context.formatAmount(total.dividedBy(payments.length));
+  const averageText = context.formatAmount(total.dividedBy(paymentCount));
   return buildQuotientAnswer(context, selection, {
     total,
-    divisorText: formatCount(payments.length, 'payment'),
+    divisorText: formatCount(paymentCount, 'payment'),
     averageText,
     unitText: 'each time',
   });

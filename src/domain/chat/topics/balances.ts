@@ -9,7 +9,7 @@ import type { ComputedAnswer } from '../facts/computedAnswer';
 import type { FactContext } from '../facts/factContext';
 import { buildChart, DEFAULT_LIST_LENGTH, toFigure } from '../facts/figures';
 import { buildMissingRateAnswer, buildNotice } from '../facts/missingData';
-import { hasConcept } from '../question/query';
+import { hasConcept, listAccountIds } from '../question/query';
 import { quoteText } from '../text/quoting';
 
 /**
@@ -17,9 +17,7 @@ import { quoteText } from '../text/quoting';
  * an imported account that is not linked to one may be the same money.
  */
 function listRequestedItems({ snapshot, query }: FactContext): ItemFields[] {
-  const accountIds = query.subjects.flatMap((subject) =>
-    subject.kind === 'account' ? subject.accountIds : [],
-  );
+  const accountIds = listAccountIds(query.subjects);
   const namesAccount = query.subjects.some(({ kind }) => kind === 'account');
   const isRequested = ({ linkedAccountId, isDebt, kind }: ItemFields): boolean => {
     if (namesAccount) {

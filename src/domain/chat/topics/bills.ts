@@ -4,6 +4,7 @@ import {
   calculateHomeYearlyCost,
   summarizeSubscriptions,
 } from '@/domain/subscriptions/summarizeSubscriptions';
+import type { Figure } from '@/types/chat';
 import { formatCount } from '@/utils/text';
 import { listRateCaveats } from '../facts/caveats';
 import type { ComputedAnswer } from '../facts/computedAnswer';
@@ -11,7 +12,12 @@ import type { FactContext } from '../facts/factContext';
 import { buildNotice } from '../facts/missingData';
 import { quoteText } from '../text/quoting';
 import { describeCycleEnd, listSafeToSpendCaveats } from './safeToSpend';
-import { buildMonthlyCostChart, formatPrice, listSubscriptionFigures } from './subscriptionLists';
+import {
+  buildMonthlyCostChart,
+  formatPrice,
+  listSubscriptionFigures,
+  MAX_FIGURE_COUNT,
+} from './subscriptionLists';
 
 export function buildBillsAnswer(context: FactContext): ComputedAnswer {
   const { snapshot, formatAmount } = context;
@@ -70,10 +76,11 @@ export function buildUpcomingChargesAnswer(
       `The first is ${formatAmount(typicalAmount, currency)} to ${quoteText(merchant)} on ${formatDay(next.date)}.`,
     ],
     figures: [
-      ...listSubscriptionFigures(
-        context,
-        upcomingCharges.map(({ subscription }) => subscription),
-      ),
+      ...upcomingCharges.slice(0, MAX_FIGURE_COUNT).map(({ subscription, date }): Figure => ({
+        label: `${subscription.merchant}, ${formatDay(date)}`,
+        value: formatAmount(subscription.typicalAmount, subscription.currency),
+        link: { screen: 'subscription', id: subscription.id },
+      })),
       {
         label: 'Due before payday',
         value: formatAmount(upcomingTotal),

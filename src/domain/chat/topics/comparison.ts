@@ -1,141 +1,105 @@
-import upperFirst from 'lodash/upperFirst';
-import type { DateRange } from '@/types/primitives';
-import { addDaysToDate } from '@/utils/dates';
+import compact from 'lodash/compact';
+import maxBy from 'lodash/maxBy';
 import { formatPercent } from '@/utils/formatMoney';
+import { ZERO, type Decimal } from '@/utils/money';
 import { listSelectionCaveats } from '../facts/caveats';
+import { findMissingSidesAnswer, resolveSides, type Sides } from '../facts/comparisonSides';
 import type { ComputedAnswer } from '../facts/computedAnswer';
-import { getLatestMonthRange, type FactContext } from '../facts/factContext';
-import { buildChart, linkToSelection, toFigure, type LabelledAmount } from '../facts/figures';
-import { findMissingDataAnswer, findMissingPeriodAnswer } from '../facts/missingData';
+import type { FactContext } from '../facts/factContext';
+import { buildChart, toFigure } from '../facts/figures';
 import { resolveSelection } from '../facts/resolveSelection';
-import { calculateSelection, type Selection } from '../facts/selection';
-import { groupSubjects } from '../facts/subjectFilter';
-import { describeSubjects, MEASURE_WORDING } from '../facts/wording';
-import { countMonths, getPrecedingPeriod } from '../periods';
-import { hasConcept, type Subject } from '../question/query';
+import { calculateSelection } from '../facts/selection';
+import { describeAmount, MEASURE_WORDING } from '../facts/wording';
+import { toCategorySubject } from '../question/findCategories';
+import { hasConcept, isPurpose, type Subject } from '../question/query';
+import { quoteText } from '../text/quoting';
 
-interface Side extends LabelledAmount {
-  selection: Selection;
-  /** What sets this side apart: `in July 2026`, `at “Tesco”`. */
-  phrase: string;
+type Direction = 'up' | 'down';
+
+function getDirection(difference: Decimal): Direction {
+  return difference.greaterThan(0) ? 'up' : 'down';
 }
 
-interface Sides {
-  primary: Side;
-  baseline: Side;
-  /** What both sides share, with a leading space. */
-  sharedPhrase: string;
+/** Returns `£5.00 more`, `£5.00 less` or `the same`. */
+function describeDifference({ formatAmount }: FactContext, difference: Decimal): string {
+  const word = difference.greaterThan(0) ? 'more' : 'less';
+  return difference.isZero() ? 'the same' : `${formatAmount(difference.abs())} ${word}`;
 }
 
-function createSide(
+/** Finds the category that moved most in `direction`, when the sides span every category. */
+function findLargestChange(
   context: FactContext,
-  selection: Selection,
-  label: string,
-  phrase: string,
-): Side {
-  const { amount } = calculateSelection(context, selection);
-  return { selection, label, phrase, amount, link: linkToSelection(context, selection) };
+  { primary, baseline }: Sides,
+  direction: Direction,
+): { subject: Subject; difference: Decimal } | undefined {
+  if (primary.selection.measure !== 'spend' || primary.selection.subjects.some(isPurpose)) {
+    return undefined;
+  }
+  const primarySpend = calculateSelection(context, primary.selection).spendByCategory;
+  const baselineSpend = calculateSelection(context, baseline.selection).spendByCategory;
+  const changes = context.snapshot.categories
+    .map((category) => ({
+      subject: toCategorySubject([category]),
+      difference: (primarySpend.get(category.id) ?? ZERO).minus(
+        baselineSpend.get(category.id) ?? ZERO,
+      ),
+    }))
+    .filter(({ difference }) => !difference.isZero() && getDirection(difference) === direction);
+  return maxBy(changes, ({ difference }) => difference.abs().toNumber());
 }
 
-/** Returns the period in question and its baseline. */
-function resolvePeriods(context: FactContext): [DateRange, DateRange] {
-  const { query, today, dataRange } = context;
-  const latestMonth = getLatestMonthRange(context);
-  const [first = latestMonth, second] = query.periods;
-  if (second) {
-    return hasConcept(query, 'than') || first.start > second.start
-      ? [first, second]
-      : [second, first];
-  }
-  if (query.isPeriodBaseline && first.end < dataRange.end) {
-    const isEarlierMonth = countMonths(first) === 1 && first.end < latestMonth.start;
-    return [
-      isEarlierMonth ? latestMonth : { start: addDaysToDate(first.end, 1), end: today },
-      first,
-    ];
-  }
-  return [first, getPrecedingPeriod(first)];
-}
-
-function resolveSides(context: FactContext, selection: Selection): Sides {
-  const alternatives: Subject[] =
-    groupSubjects(selection.subjects).find((group) => group.length > 1) ?? [];
-  const [first, second] = alternatives;
-  if (first && second && context.query.periods.length < 2) {
-    const shared = {
+/** Narrows to the category in `which category went up`, and leads with the winner of `A or B?`. */
+function resolveRequestedSides(context: FactContext): Sides {
+  const { query } = context;
+  const selection = resolveSelection(context);
+  const sides = resolveSides(context, selection);
+  const direction = hasConcept(query, 'decrease', 'smallest') ? 'down' : 'up';
+  const change = hasConcept(query, 'category') && findLargestChange(context, sides, direction);
+  if (change) {
+    return resolveSides(context, {
       ...selection,
-      subjects: selection.subjects.filter((subject) => !alternatives.includes(subject)),
-    };
-    const createSubjectSide = (subject: Subject): Side =>
-      createSide(
-        context,
-        { ...shared, subjects: [subject, ...shared.subjects] },
-        upperFirst(subject.name),
-        describeSubjects({ ...selection, subjects: [subject], excludedSubjects: [] }).trim(),
-      );
-    const sharedPhrase = `${describeSubjects(shared)} ${context.describeRange(selection.range).phrase}`;
-    return { primary: createSubjectSide(first), baseline: createSubjectSide(second), sharedPhrase };
+      subjects: [change.subject, ...selection.subjects],
+    });
   }
-  const createPeriodSide = (range: DateRange): Side => {
-    const { name, phrase } = context.describeRange(range);
-    return createSide(context, { ...selection, range }, name, phrase);
-  };
-  const [primaryRange, baselineRange] = resolvePeriods(context);
-  return {
-    primary: createPeriodSide(primaryRange),
-    baseline: createPeriodSide(baselineRange),
-    sharedPhrase: describeSubjects(selection),
-  };
-}
-
-/** A side may be zero, but its period needs a statement and its subject must occur somewhere. */
-function findMissingSideAnswer(
-  context: FactContext,
-  { selection, amount }: Side,
-): ComputedAnswer | null {
-  if (!amount.isZero()) {
-    return null;
-  }
-  return (
-    findMissingPeriodAnswer(context, selection.range) ??
-    findMissingDataAnswer(context, { ...selection, range: context.dataRange })
-  );
+  const { primary, baseline } = sides;
+  const isChoice =
+    hasConcept(query, 'choice') &&
+    !hasConcept(query, 'than') &&
+    (query.periods.length > 1 || query.subjects.length > 1);
+  const isBaselineWinner = getDirection(baseline.amount.minus(primary.amount)) === direction;
+  return isChoice && isBaselineWinner ? { ...sides, primary: baseline, baseline: primary } : sides;
 }
 
 /** Compares two periods, or two subjects in one period. */
 export function buildComparisonAnswer(context: FactContext): ComputedAnswer {
   const { formatAmount } = context;
-  const selection = resolveSelection(context);
-  const { primary, baseline, sharedPhrase } = resolveSides(context, selection);
-  const missingAnswer =
-    findMissingSideAnswer(context, primary) ?? findMissingSideAnswer(context, baseline);
+  const sides = resolveRequestedSides(context);
+  const missingAnswer = findMissingSidesAnswer(context, sides);
   if (missingAnswer) {
     return missingAnswer;
   }
-  const { verb } = MEASURE_WORDING[selection.measure];
+  const { primary, baseline, sharedPhrase } = sides;
   const difference = primary.amount.minus(baseline.amount);
-  const direction = difference.greaterThan(0)
-    ? ({ word: 'more', verdict: 'up' } as const)
-    : ({ word: 'less', verdict: 'down' } as const);
-  const differenceText = difference.isZero()
-    ? 'the same'
-    : `${formatAmount(difference.abs())} ${direction.word}`;
+  const differenceText = describeDifference(context, difference);
   const sidesText = `${primary.phrase} ${difference.isZero() ? 'as' : 'than'} ${baseline.phrase}`;
-  const hasRatio = baseline.amount.greaterThan(0) && !difference.isZero();
-  const ratioText = hasRatio
-    ? `, a difference of ${formatPercent(difference.abs().dividedBy(baseline.amount))}`
-    : '';
+  const verdict = difference.isZero() ? undefined : getDirection(difference);
+  const change = verdict && findLargestChange(context, sides, verdict);
   return {
     headline: {
-      title: `You ${verb} ${differenceText}`,
+      title: `You ${MEASURE_WORDING[primary.selection.measure].verb} ${differenceText}`,
       detail: sidesText + (sharedPhrase && `,${sharedPhrase}`),
       tone: 'primary',
     },
-    sentences: [
-      `You ${verb} ${formatAmount(primary.amount)} ${primary.phrase}${sharedPhrase}, against ${formatAmount(baseline.amount)} ${baseline.phrase}.`,
-      `That is ${differenceText} ${sidesText}${ratioText}.`,
-    ],
-    verdict: difference.isZero() ? undefined : direction.verdict,
+    sentences: compact([
+      `${describeAmount(context, primary.selection, primary.amount)}, against ${formatAmount(baseline.amount)} ${baseline.phrase}.`,
+      change &&
+        `The main change was ${describeDifference(context, change.difference)} on ${quoteText(change.subject.name)}.`,
+      verdict &&
+        baseline.amount.greaterThan(0) &&
+        `That is ${formatPercent(difference.abs().dividedBy(baseline.amount))} ${verdict === 'up' ? 'more' : 'less'}.`,
+      `That is ${differenceText} ${sidesText}.`,
+    ]),
+    verdict,
     chart: buildChart(context, 'ranking', [primary, baseline]),
     figures: [
       toFigure(context, primary),

@@ -24,11 +24,12 @@ export function describeInsight(insight: Insight): string {
 
 export function toInsightFigure(
   { formatAmount }: FactContext,
-  { title, leak, amountAtStake, link }: Insight,
+  { kind, title, leak, amountAtStake, link }: Insight,
 ): Figure {
+  const yearlyCost = leak?.yearlyCost ?? (kind === 'price_increase' ? amountAtStake : null);
   return {
     label: title,
-    value: leak ? `${formatAmount(leak.yearlyCost)} a year` : formatAmount(amountAtStake),
+    value: yearlyCost ? `${formatAmount(yearlyCost)} a year` : formatAmount(amountAtStake),
     link:
       link.type === 'transactions'
         ? { screen: 'transactions', filter: link.filter }
@@ -51,7 +52,7 @@ export function buildLeaksAnswer(context: FactContext): ComputedAnswer {
       ? {
           headline: {
             title: first.title,
-            detail: 'and nothing else stands out more',
+            detail: 'the main thing that stands out',
             tone: 'primary',
           },
           sentences: insights.map(describeInsight),

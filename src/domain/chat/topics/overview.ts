@@ -6,11 +6,11 @@ import type { ComputedAnswer } from '../facts/computedAnswer';
 import { getLatestMonthRange, type FactContext } from '../facts/factContext';
 import { toFigure } from '../facts/figures';
 import { findMissingPeriodAnswer } from '../facts/missingData';
+import { listRankedItems } from '../facts/rankings';
 import { getRequestedRange } from '../facts/resolveSelection';
 import { selectAll } from '../facts/selection';
 import { hasConcept } from '../question/query';
 import { quoteText } from '../text/quoting';
-import { listRankedItems } from './ranking';
 import { describeSafeAmount } from './safeToSpend';
 import { buildSavingsAnswer } from './savings';
 

@@ -1,5 +1,5 @@
+import compact from 'lodash/compact';
 import sortedIndexBy from 'lodash/sortedIndexBy';
-import { calculateTotals } from '@/domain/cash-flow/totals';
 import { convertToHome } from '@/domain/currency/convertToHome';
 import type { Transaction } from '@/types/transactions';
 import { getAbsoluteAmount, isNegativeAmount, ZERO } from '@/utils/money';
@@ -7,29 +7,34 @@ import { formatCount } from '@/utils/text';
 import { listSelectionCaveats } from '../facts/caveats';
 import type { ComputedAnswer } from '../facts/computedAnswer';
 import type { FactContext } from '../facts/factContext';
-import { buildChart, DEFAULT_LIST_LENGTH, linkToRows, toTransactionFigure } from '../facts/figures';
-import { buildNoRowsAnswer, buildNotice } from '../facts/missingData';
-import { listSelectedRows, type Selection } from '../facts/selection';
+import {
+  buildChart,
+  DEFAULT_LIST_LENGTH,
+  formatRowAmount,
+  linkToRows,
+  toTransactionFigure,
+} from '../facts/figures';
+import { buildMissingRankAnswer, buildNoRowsAnswer, buildNotice } from '../facts/missingData';
+import {
+  describeRank,
+  getListLength,
+  getRankIndex,
+  listRunnerUpSentences,
+} from '../facts/rankings';
+import { isPayment, listSelectedRows, sumRows, type Selection } from '../facts/selection';
 import { createMagnitudeReader } from '../facts/subjectFilter';
 import { describeSubjects } from '../facts/wording';
 import { hasConcept } from '../question/query';
 import { quoteText } from '../text/quoting';
-import { describeRunnersUp, getListLength } from './ranking';
 
 /** Lists the selected rows without the refunds, oldest first. */
 export function listPayments(context: FactContext, selection: Selection): Transaction[] {
-  const isOutflow = selection.measure !== 'income';
-  return listSelectedRows(context, selection).filter(
-    ({ amount }) => isNegativeAmount(amount) === isOutflow,
-  );
+  return listSelectedRows(context, selection).filter((row) => isPayment(row, selection.measure));
 }
 
 /** Returns `£12.99 to “Netflix”`. */
-function describePayment(
-  { formatAmount }: FactContext,
-  { amount, currency, merchant }: Transaction,
-): string {
-  return `${formatAmount(getAbsoluteAmount(amount), currency)} ${isNegativeAmount(amount) ? 'to' : 'from'} ${quoteText(merchant)}`;
+function describePayment(context: FactContext, row: Transaction): string {
+  return `${formatRowAmount(context, row)} ${isNegativeAmount(row.amount) ? 'to' : 'from'} ${quoteText(row.merchant)}`;
 }
 
 /** Returns the `count` rows with the lowest rank, without sorting the rest. A later row wins a tie. */
@@ -64,53 +69,62 @@ export function buildLargestPaymentAnswer(
     getListLength(query),
     (row) => getMagnitude(row) * (isSmallest ? 1 : -1),
   );
-  const [first] = rows;
-  if (!first) {
-    return buildNoRowsAnswer(context, selection);
+  const rankedRow = rows[getRankIndex(query)];
+  if (!rankedRow) {
+    return buildMissingRankAnswer(context, selection, rows.length);
   }
-  const items = rows.map(({ merchant, amount, currency }) => ({
-    label: merchant,
+  // The question has named the merchant, so the dates tell the payments apart.
+  const isOneMerchant = rows.every(({ merchant }) => merchant === selection.subjects[0]?.name);
+  const describeRow = (row: Transaction): string =>
+    `${isOneMerchant ? formatRowAmount(context, row) : describePayment(context, row)} on ${formatDay(row.date)}`;
+  const items = rows.map(({ merchant, date, amount, currency }) => ({
+    label: isOneMerchant ? formatDay(date) : merchant,
     amount: convertToHome(snapshot, getAbsoluteAmount(amount), currency) ?? ZERO,
   }));
-  const rankText = `${isSmallest ? 'smallest' : 'largest'} payment${describeSubjects(selection)} ${context.describeRange(selection.range).phrase}`;
+  const rankText = `${describeRank(query)} payment${describeSubjects(selection)} ${context.describeRange(selection.range).phrase}`;
   return {
     headline: {
-      title: describePayment(context, first),
+      title:
+        isOneMerchant || hasConcept(query, 'when')
+          ? describeRow(rankedRow)
+          : describePayment(context, rankedRow),
       detail: `your ${rankText}`,
       tone: 'primary',
     },
     sentences: [
-      `Your ${rankText} was ${describePayment(context, first)} on ${formatDay(first.date)}.`,
-      ...describeRunnersUp(context, items),
+      `Your ${rankText} was ${describeRow(rankedRow)}.`,
+      ...listRunnerUpSentences(query, rows.map(describeRow)),
     ],
-    chart: buildChart(context, 'ranking', items),
+    chart: buildChart(context, 'ranking', items, getRankIndex(query)),
     figures: rows.map((row) => toTransactionFigure(context, row)),
     caveats: listSelectionCaveats(context, selection),
   };
 }
 
-export function buildLatestPaymentAnswer(
-  context: FactContext,
-  selection: Selection,
-): ComputedAnswer {
-  const { formatDay } = context;
-  const rows = listPayments(context, selection).slice(-getListLength(context.query)).reverse();
-  const [latest, previous] = rows;
-  if (!latest) {
+/** Answers when the latest payment was, or the first. */
+export function buildPaymentDateAnswer(context: FactContext, selection: Selection): ComputedAnswer {
+  const { query, formatDay } = context;
+  const isEarliest = hasConcept(query, 'earliest');
+  const payments = listPayments(context, selection);
+  const rows = isEarliest
+    ? payments.slice(0, getListLength(query))
+    : payments.slice(-getListLength(query)).reverse();
+  const [firstRow, secondRow] = rows;
+  if (!firstRow) {
     return buildNoRowsAnswer(context, selection);
   }
+  const describeRow = (row: Transaction): string =>
+    `${describePayment(context, row)} on ${formatDay(row.date)}`;
   return {
     headline: {
-      title: describePayment(context, latest),
-      detail: `on ${formatDay(latest.date)}`,
+      title: describePayment(context, firstRow),
+      detail: `on ${formatDay(firstRow.date)}`,
       tone: 'primary',
     },
-    sentences: [
-      `The latest payment was ${describePayment(context, latest)} on ${formatDay(latest.date)}.`,
-      ...(previous
-        ? [`Before that came ${describePayment(context, previous)} on ${formatDay(previous.date)}.`]
-        : []),
-    ],
+    sentences: compact([
+      `The ${isEarliest ? 'first' : 'latest'} payment was ${describeRow(firstRow)}.`,
+      secondRow && `${isEarliest ? 'After' : 'Before'} that came ${describeRow(secondRow)}.`,
+    ]),
     figures: rows.map((row) => toTransactionFigure(context, row)),
     caveats: listSelectionCaveats(context, selection),
   };
@@ -130,12 +144,12 @@ export function buildRefundAnswer(context: FactContext, selection: Selection): C
       'No money came back for a purchase in that period.',
     );
   }
-  const totalText = context.formatAmount(calculateTotals(context.snapshot, rows).spend.negated());
+  const totalText = context.formatAmount(sumRows(context, rows, 'spend').negated());
   return {
     headline: { title: `${totalText} refunded${subjectText}`, detail: phrase, tone: 'success' },
     sentences: [
       `You had ${formatCount(rows.length, 'refund')}${subjectText} ${phrase}, worth ${totalText}.`,
-      `The latest refund was ${describePayment(context, latest)} on ${context.formatDay(latest.date)}.`,
+      `${rows.length === 1 ? 'It' : 'The latest refund'} was ${describePayment(context, latest)} on ${context.formatDay(latest.date)}.`,
     ],
     figures: [
       ...rows.slice(-DEFAULT_LIST_LENGTH).map((row) => toTransactionFigure(context, row)),

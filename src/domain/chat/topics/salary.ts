@@ -81,8 +81,7 @@ export function buildSalaryAnswer(context: FactContext): ComputedAnswer {
   const { payer, amount, currency, cadence, lastDate, lastRaise } = salary;
   const { nextPayday } = getPayCycle(snapshot, lastDate);
   const raiseSentence =
-    lastRaise &&
-    `Your salary went ${describeRaise(context, salary)} on ${formatDay(lastRaise.date)}.`;
+    lastRaise && `Your pay went ${describeRaise(context, salary)} on ${formatDay(lastRaise.date)}.`;
   const sentences = [
     `Your salary from ${quoteText(payer)} is ${formatAmount(amount, currency)} ${PAY_CADENCES[cadence].phrase}.`,
     `It last arrived on ${formatDay(lastDate)}, and the next is expected on ${formatDay(nextPayday)}.`,

@@ -16,10 +16,11 @@ import type { ComputedAnswer } from '../facts/computedAnswer';
 import type { FactContext } from '../facts/factContext';
 import { buildChart, DEFAULT_LIST_LENGTH } from '../facts/figures';
 import { buildNotice } from '../facts/missingData';
+import { describeRank, getRankIndex } from '../facts/rankings';
 import { hasConcept } from '../question/query';
 import { quoteText } from '../text/quoting';
 
-const MAX_FIGURE_COUNT = 20;
+export const MAX_FIGURE_COUNT = 20;
 const SUBSCRIPTIONS_LINK = { screen: 'subscriptions' } as const;
 
 /** Returns `£12.99 a month`. */
@@ -76,28 +77,37 @@ export function buildSubscriptionsAnswer(context: FactContext): ComputedAnswer {
     subscriptions,
     (item) => calculateHomeYearlyCost(snapshot, item).toNumber() * (isCheapestFirst ? 1 : -1),
   );
-  const [first] = ranking;
-  if (!first) {
-    return buildNoSubscriptionsAnswer();
+  const ranked = ranking[getRankIndex(query)];
+  if (!ranked) {
+    return ranking.length > 0
+      ? buildNotice(
+          `Only ${formatCount(ranking.length, 'subscription')}`,
+          'in your statements',
+          'The list is not that long.',
+        )
+      : buildNoSubscriptionsAnswer();
   }
-  const rankText = isCheapestFirst ? 'cheapest' : 'most expensive';
+  const rankText = describeRank(query, isCheapestFirst ? 'cheapest' : 'most expensive');
   const countText = formatCount(subscriptions.length, 'subscription');
+  const monthlyText = `${formatAmount(monthlyTotal)} a month`;
+  const yearlyText = `${formatAmount(yearlyTotal)} a year`;
+  const isYearly = hasConcept(query, 'perYear');
   return {
     headline: hasConcept(query, 'largest', 'smallest')
       ? {
-          title: `${first.merchant}: ${formatPrice(context, first)}`,
+          title: `${ranked.merchant}: ${formatPrice(context, ranked)}`,
           detail: `your ${rankText} subscription`,
           tone: 'primary',
         }
       : {
-          title: `${formatAmount(monthlyTotal)} a month`,
-          detail: `on ${countText}, or ${formatAmount(yearlyTotal)} a year`,
+          title: isYearly ? yearlyText : monthlyText,
+          detail: `on ${countText}, or ${isYearly ? monthlyText : yearlyText}`,
           tone: 'primary',
         },
     sentences: compact([
-      `You pay for ${countText}, at ${formatAmount(monthlyTotal)} a month in all.`,
-      `The ${rankText} is ${quoteText(first.merchant)} at ${formatPrice(context, first)}.`,
-      `Your subscriptions come to ${formatAmount(yearlyTotal)} a year.`,
+      `You pay for ${countText}, at ${monthlyText} in all.`,
+      `The ${rankText} is ${quoteText(ranked.merchant)} at ${formatPrice(context, ranked)}.`,
+      `Your subscriptions come to ${yearlyText}.`,
       `They are ${formatMerchants(ranking)}.`,
       bills.length > 0 && `Your bills are separate, at ${formatAmount(monthlyBillTotal)} a month.`,
     ]),

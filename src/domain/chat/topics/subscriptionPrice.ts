@@ -78,6 +78,7 @@ export function buildSubscriptionPriceAnswer(context: FactContext): ComputedAnsw
   const yearlyText =
     isActive(first) && !yearlyCost.isZero() && `${formatAmount(yearlyCost)} a year`;
   const merchantText = formatList(uniq(plans.map(({ merchant }) => merchant)));
+  const planText = plans.length > 1 ? quoteText(first.merchant) : 'It';
   const details =
     plans.length > 1
       ? [describePlanTotal(context, first, plans)]
@@ -95,9 +96,9 @@ export function buildSubscriptionPriceAnswer(context: FactContext): ComputedAnsw
     sentences: compact([
       ...plans.map((plan) => describePlan(context, plan)),
       first.priceIncrease &&
-        `${quoteText(first.merchant)} went ${increaseText} on ${formatDay(first.priceIncrease.date)}.`,
+        `${planText} went ${increaseText} on ${formatDay(first.priceIncrease.date)}.`,
       yearlyText && `That comes to ${yearlyText}.`,
-      `${quoteText(first.merchant)} ${isActive(first) ? 'is' : 'was'} ${describeSchedule(context, first)}.`,
+      `${planText} ${isActive(first) ? 'is' : 'was'} ${describeSchedule(context, first)}.`,
     ]),
     figures: listSubscriptionFigures(context, plans),
   };

@@ -1,18 +1,17 @@
 import compact from 'lodash/compact';
-import { calculateTotals } from '@/domain/cash-flow/totals';
 import type { Headline } from '@/types/chat';
 import { formatPercent } from '@/utils/formatMoney';
-import { isNegativeAmount, type Decimal } from '@/utils/money';
+import type { Decimal } from '@/utils/money';
 import { formatCount } from '@/utils/text';
 import { listSelectionCaveats } from '../facts/caveats';
 import type { ComputedAnswer } from '../facts/computedAnswer';
 import { listUsableMonths, type FactContext } from '../facts/factContext';
 import {
   buildChart,
-  linkToRows,
   linkToSelection,
+  linkToSubtotals,
   toFigure,
-  type LabelledAmount,
+  type LabeledAmount,
 } from '../facts/figures';
 import { buildNoRowsAnswer } from '../facts/missingData';
 import {
@@ -20,10 +19,14 @@ import {
   calculateMonthlySeries,
   MAX_SHOWN_MONTH_COUNT,
 } from '../facts/monthlySeries';
+import { describeItem, listRankedItems, listRunnerUpSentences } from '../facts/rankings';
 import {
   calculateSelection,
-  listSelectedRows,
+  countPayments,
+  isPayment,
+  listSelectedSubtotals,
   selectAll,
+  sumRows,
   type Selection,
 } from '../facts/selection';
 import {
@@ -33,9 +36,8 @@ import {
   getSelectionLabel,
   MEASURE_WORDING,
 } from '../facts/wording';
-import { hasConcept } from '../question/query';
-import { quoteText } from '../text/quoting';
-import { describeRunnersUp, listRankedItems } from './ranking';
+import { hasConcept, isPurpose } from '../question/query';
+import { buildPaymentDateAnswer } from './payments';
 
 const MIN_CHARTED_MONTH_COUNT = 3;
 
@@ -71,27 +73,32 @@ function buildHeadline(
     : { title: formatAmountTitle(amountText, selection), detail: phrase, tone: 'primary' };
 }
 
-/** Lists the largest parts of the spend, or nothing when it has only one. */
-function listParts(context: FactContext, selection: Selection): LabelledAmount[] {
-  const kind = selection.subjects.some((subject) => subject.kind !== 'account')
-    ? 'merchant'
-    : 'category';
-  const parts = selection.measure === 'spend' ? listRankedItems(context, selection, kind) : [];
+function hasSize({ subjects }: Selection): boolean {
+  return subjects.some(({ kind }) => kind === 'size');
+}
+
+/** Lists the largest parts of the amount, or nothing when it has only one. */
+function listParts(context: FactContext, selection: Selection): LabeledAmount[] {
+  const { measure, subjects } = selection;
+  const isByMerchant = measure === 'income' || hasSize(selection) || subjects.some(isPurpose);
+  const parts = listRankedItems(context, selection, isByMerchant ? 'merchant' : 'category');
   return parts.length > 1 ? parts : [];
 }
 
 /** Answers how much was spent or received, how many times, or what share. */
 export function buildTotalAnswer(context: FactContext, selection: Selection): ComputedAnswer {
-  const { query, snapshot, formatAmount } = context;
-  const rows = listSelectedRows(context, selection);
-  if (rows.length === 0) {
+  const { query, formatAmount } = context;
+  const subtotals = listSelectedSubtotals(context, selection);
+  if (subtotals.length === 0) {
     return buildNoRowsAnswer(context, selection);
   }
   const { amount } = calculateSelection(context, selection);
-  const refundRows =
-    selection.measure === 'spend' ? rows.filter((row) => !isNegativeAmount(row.amount)) : [];
-  const refundText = formatAmount(calculateTotals(snapshot, refundRows).spend.negated());
-  const paymentCount = rows.length - refundRows.length;
+  const refunds = subtotals.filter((subtotal) => !isPayment(subtotal, selection.measure));
+  const refundText = formatAmount(sumRows(context, refunds, 'spend').negated());
+  const paymentCount = countPayments(context, selection);
+  if (paymentCount === 1 && hasSize(selection)) {
+    return buildPaymentDateAnswer(context, selection);
+  }
   const countText = formatCount(paymentCount, 'payment');
   const shareText = describeShare(context, selection, amount);
   const parts = listParts(context, selection);
@@ -106,12 +113,14 @@ export function buildTotalAnswer(context: FactContext, selection: Selection): Co
       hasConcept(query, 'count') ? countText : shareText,
     ),
     sentences: compact([
-      `${describeAmount(context, selection, amount)}, in ${countText}.`,
+      `${describeAmount(context, selection, amount)}, ${paymentCount === 1 ? 'in one payment' : `across ${countText}`}.`,
       shareText && `That is ${shareText}.`,
-      refundRows.length > 0 && `That is after ${refundText} in refunds.`,
-      largestPart &&
-        `The largest part was ${quoteText(largestPart.label)} at ${formatAmount(largestPart.amount)}.`,
-      ...describeRunnersUp(context, parts),
+      refunds.length > 0 && `That is after ${refundText} in refunds.`,
+      largestPart && `The largest part was ${describeItem(context, largestPart)}.`,
+      ...listRunnerUpSentences(
+        query,
+        parts.map((part) => describeItem(context, part)),
+      ),
       paymentCount > 1 &&
         `The average payment was ${formatAmount(amount.dividedBy(paymentCount))}.`,
     ]),
@@ -127,10 +136,10 @@ export function buildTotalAnswer(context: FactContext, selection: Selection): Co
         link,
       },
       ...parts.map((part) => toFigure(context, part)),
-      refundRows.length > 0 && {
+      refunds.length > 0 && {
         label: 'Refunds taken off',
         value: refundText,
-        link: linkToRows(refundRows),
+        link: linkToSubtotals(refunds),
       },
       { label: 'Made up of', value: countText, link },
     ]),
