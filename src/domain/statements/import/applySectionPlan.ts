@@ -1,4 +1,3 @@
-import union from 'lodash/union';
 import type { Categorizer } from '@/domain/statements/import/Categorizer';
 import { addTransactions, updateTransactions } from '@/domain/transactions/partitions';
 import type { Account, Statement } from '@/types/accounts';
@@ -46,21 +45,6 @@ function createStatement(plan: SectionPlan, importedAt: string): Statement {
     deletedRowHashes: [...new Set(deletedRowHashes)],
     importedAt,
   };
-}
-
-/** A deleted row's statements also take the hash of its match, so it matches no second row. */
-function pairDeletedRows(statements: readonly Statement[], plan: SectionPlan): Statement[] {
-  const hashesByStoredHash = new Map(
-    listMergedDuplicates(plan)
-      .filter(({ transaction }) => transaction === null)
-      .map(({ row, storedHash }) => [storedHash, row.hash]),
-  );
-  return statements.map((statement) => {
-    const hashes = statement.deletedRowHashes.flatMap((hash) => hashesByStoredHash.get(hash) ?? []);
-    return hashes.length > 0
-      ? { ...statement, deletedRowHashes: union(statement.deletedRowHashes, hashes) }
-      : statement;
-  });
 }
 
 /** A stored account takes the bank and the last digits that it lacks from the file. */
@@ -173,7 +157,7 @@ export function applySectionPlan(
   return {
     ...snapshot,
     accounts: saveAccount(snapshot.accounts, plan),
-    statements: [...pairDeletedRows(snapshot.statements, plan), createStatement(plan, importedAt)],
+    statements: [...snapshot.statements, createStatement(plan, importedAt)],
     transactionsByMonth: saveRows(snapshot, plan, categorizeRow),
     rules: addRuleHits(snapshot.rules, plan),
   };

@@ -224,6 +224,15 @@ describe('rows of the other format', () => {
     expect((await planImport(snapshot, buildPdfSection(rows))).newTransactions).toEqual([]);
   });
 
+  it('matches a deleted row with the row of its own day', async () => {
+    const rows = buildDailyRows('2026-11-02', 3);
+    const snapshot = await importAndDeleteRow(buildSection({ rows }));
+
+    const { likelyDuplicates } = await planImport(snapshot, buildPdfSection(rows));
+
+    expect(likelyDuplicates[0]).toMatchObject({ row: rows[0], transaction: null });
+  });
+
   it('keeps the next equal charge after a deleted row has its match', async () => {
     const snapshot = await importSection(await importAndDeleteRow(), buildPdfSection([buildRow()]));
 

@@ -39,6 +39,10 @@ export function getHashFormat(hash: string): StatementFormat {
   return hash.startsWith(FORMAT_PREFIXES.pdf) ? 'pdf' : 'csv';
 }
 
+export function getDescriptionDigest(hash: string): string | undefined {
+  return hash.split(':')[2];
+}
+
 /** Equal for two rows of one format that differ at most in their descriptions. */
 export function getDateAndAmountKey(hash: string): string {
   return hash.split(':', 2).join(':');
