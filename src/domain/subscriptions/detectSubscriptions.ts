@@ -45,7 +45,7 @@ function listGroupDecisions(
   { merchant, accountId, outflows }: OutflowGroup,
   decidedIds: ReadonlySet<string>,
 ): SubscriptionDecision[] {
-  if (decidedIds.size === 0) {
+  if (subscriptionDecisions.length === 0) {
     return [];
   }
   const names = [merchant, getOriginalMerchant(merchantAliases, merchant)];
