@@ -1,6 +1,6 @@
 import { isCurrencyText } from '../values/currencyText';
 import { splitWords } from '../values/words';
-import type { FigureKind, Token } from './types';
+import type { FigureKind, Line, Token } from './types';
 import { countMatchedWords, matchFigureLabels } from './vocabulary';
 
 export interface FigureLabel {
@@ -58,4 +58,17 @@ export function readFigureLabel(tokens: readonly Token[]): FigureLabel | null {
       (kind === 'debitTotal' || kind === 'creditTotal') &&
       !words.some((word) => matchFigureLabels([word])[0]?.kind === 'total'),
   };
+}
+
+export function readLineLabel({ tokens }: Line): FigureLabel | null {
+  return readFigureLabel(tokens.filter(({ amount }) => !amount));
+}
+
+/** Beside a date, `TOTAL`, `Paid in` and `NEW BALANCE LONDON` describe transactions. */
+export function isFigure(label: FigureLabel | null, isDated: boolean): boolean {
+  return (
+    label !== null &&
+    label.isExact &&
+    !(isDated && (label.kind === 'total' || label.isAlsoDescription))
+  );
 }

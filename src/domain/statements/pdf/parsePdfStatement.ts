@@ -27,13 +27,13 @@ async function readAccounts(
   { today, checkpoint }: ParseOptions,
 ): Promise<AccountResult[]> {
   const dateLines = listDateLines(layout);
-  const readPart = (part: StatementPart): Promise<AccountResult> =>
-    readAccount(part, readCalendar(part, dateLines, order, today), () =>
+  const readPart = (part: StatementPart, followsCard = false): Promise<AccountResult> =>
+    readAccount(part, readCalendar(part, dateLines, order, today), followsCard, () =>
       checkpoint(layout.rows.length),
     );
   const results: AccountResult[] = [];
   for (const part of splitAccounts(layout)) {
-    results.push(await readPart(part));
+    results.push(await readPart(part, results.at(-1)?.account?.accountType === 'credit_card'));
   }
   const currencies = new Set(results.flatMap(({ account }) => account?.currency ?? []));
   if (results.length < 2 || results.every(isMatched) || currencies.size > 1) {

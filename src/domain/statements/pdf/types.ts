@@ -89,6 +89,8 @@ export interface CandidateRow {
   lines: Line[];
   /** Null when no date precedes the row. */
   printedDate: PrintedDate | null;
+  /** False when `printedDate` comes from an earlier line. */
+  hasOwnDate: boolean;
   description: string;
   /** Its `marker` includes the value of an indicator column. */
   amount: PdfAmount;

@@ -1,4 +1,5 @@
 import once from 'lodash/once';
+import chargeLabels from '@/data/pdf/chargeLabels.json';
 import columnLabels from '@/data/pdf/columnLabels.json';
 import dateLabels from '@/data/pdf/dateLabels.json';
 import figureLabels from '@/data/pdf/figureLabels.json';
@@ -67,7 +68,12 @@ export function countMatchedWords(matches: readonly PhraseMatch<string>[]): numb
   return matches.reduce((count, { wordCount }) => count + wordCount, 0);
 }
 
+const { caption, periodStart, periodEnd, statementDate } = dateLabels;
+
+export const matchChargeLabels = createPhraseMatcher(chargeLabels);
 export const matchColumnLabels = createPhraseMatcher(columnLabels);
-export const matchDateLabels = createPhraseMatcher(dateLabels);
+export const matchDateCaptions = createPhraseMatcher({ caption });
+export const matchDateLabels = createPhraseMatcher({ statementDate });
 export const matchFigureLabels = createPhraseMatcher(figureLabels);
+export const matchPeriodLabels = createPhraseMatcher({ periodStart, periodEnd });
 export const matchSectionHeadings = createPhraseMatcher(sectionHeadings);

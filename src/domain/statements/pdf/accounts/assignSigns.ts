@@ -1,3 +1,5 @@
+import intersection from 'lodash/intersection';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import { groupByKey } from '@/utils/groupByKey';
 import type { Direction } from '../../values/amountText';
@@ -27,6 +29,10 @@ const MAX_WORDING_SAMPLE_SIZE = 200;
 
 function hasMinus({ amount }: CandidateRow): boolean {
   return amount.sign === '-';
+}
+
+function getTitle({ table }: CandidateRow): string | undefined {
+  return table.section?.title;
 }
 
 function toSign(isCredit: boolean): Sign {
@@ -97,12 +103,18 @@ export function assignSigns(
   const usualMinus = { debit: isMinusUsual('debit'), credit: isMinusUsual('credit') };
   const unmarkedSign = findUnmarkedSign(rows, isInverted);
   const usesMinus = rows.some(hasMinus);
+  const mixedTitles = new Set(
+    intersection(...partition(rows, hasMinus).map((group) => group.map(getTitle))),
+  );
 
   return rows.map((row) => {
     const { marker, sign } = row.amount;
     const direction = getGroupDirection(row);
     if (direction) {
-      const isReversal = hasMinus(row) !== usualMinus[direction];
+      // An account can print its withdrawals with a minus and its cheques without one.
+      const isUniformSection =
+        !isCard && !row.columnDirection && direction === 'debit' && !mixedTitles.has(getTitle(row));
+      const isReversal = !isUniformSection && hasMinus(row) !== usualMinus[direction];
       return { sign: toSign((direction === 'credit') !== isReversal), source: 'layout' };
     }
     if (marker) {

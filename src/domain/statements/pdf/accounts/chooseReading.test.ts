@@ -114,3 +114,23 @@ Date         Description        Debit      Credit     Balance
 
   expect(warnings).toEqual(['unverified']);
 });
+
+it('reads unsigned cheques and withdrawals with a minus as debits alike', async () => {
+  const amounts = await readAmounts(`
+Withdrawals
+15/03/2026   ALPHA   10.00-
+
+Checks
+16/03/2026   101     20.00
+17/03/2026   102     40.00`);
+
+  expect(amounts).toEqual(['-10.00', '-20.00', '-40.00']);
+});
+
+it('reports that a file lists its newest row first', async () => {
+  const { accounts } = await parsePages(`
+16/03/2026   BETA    -20.00
+15/03/2026   ALPHA   -10.00`);
+
+  expect(accounts[0].isNewestFirst).toBe(true);
+});

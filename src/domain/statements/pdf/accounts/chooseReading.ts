@@ -47,7 +47,8 @@ function* listReadings(
   }
   // The balances hold equally with every amount negated or every balance negated.
   const hasUnnamedColumns = rows.some(
-    ({ columnDirection, table }) => columnDirection && table.columns.length === 0,
+    ({ columnDirection, table }) =>
+      columnDirection && table.columns.every(({ role }) => role !== columnDirection),
   );
   if (convention.isCard || (reading.signSources.has('layout') && !hasUnnamedColumns)) {
     yield { ...reading, balanceSign: reading.balanceSign === 1 ? -1 : 1 };
@@ -56,6 +57,10 @@ function* listReadings(
   }
   if (rows.some(({ table }) => table.section)) {
     yield createReading(rows, { ...convention, usesSections: false });
+  }
+  // Only a running balance outweighs the printed signs, because a total can cancel its own rows.
+  if (!reading.signSources.has('guess') && rows.every(({ balance }) => !balance)) {
+    return;
   }
   for (const isReversed of isNewestFirst(rows) ? [true, false] : [false, true]) {
     yield { ...solveSigns(reading, figures, isReversed), signSources: new Set(['guess']) };

@@ -2,17 +2,21 @@ import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
 import { addDaysToDate, addMonthsToDate, isDateInRange } from '@/utils/dates';
 import { resolveDate, type PrintedDate } from '../../values/dateText';
 import { findPeriod, findPrintedPeriod } from '../../values/period';
-import { UNKNOWN_MONTH } from '../tables/dateColumns';
+import { splitWords } from '../../values/words';
+import { joinTexts } from '../geometry';
+import { UNKNOWN_MONTH } from '../tables/bareDates';
 import type { Line, StatementPart } from '../types';
+import { matchPeriodLabels } from '../vocabulary';
 import { findFirstRow } from './preamble';
 
 const MAX_CANDIDATE_COUNT = 40;
 const MAX_LINE_LENGTH = 300;
+const MAX_CAPTION_WORD_COUNT = 4;
 
 /** A purchase can precede the period in which it is posted. */
 const PERIOD_TOLERANCE_DAYS = 7;
 
-const MIN_IN_PERIOD_RATIO = 0.6;
+const MIN_IN_PERIOD_RATIO = 0.5;
 
 /** Matches text that can hold a year: `2026`, `31/12/26`, `31 Dec 26`. */
 const POSSIBLE_YEAR_PATTERN = /(?:19|20)\d\d|\d[-./]\d\d?[-./]\d\d|\d[- ]?[A-Za-z]{3}[- ]?\d\d/;
@@ -80,6 +84,22 @@ export function countDatesInPeriod(
   ).length;
 }
 
+/** Writes as one range the ends that have a line each: `Statement starts 1 May 2026`. */
+function joinPeriodEnds(dateLines: readonly Line[]): string {
+  const findDateText = (kind: 'periodStart' | 'periodEnd'): string | undefined =>
+    dateLines
+      .flatMap(({ tokens }) =>
+        tokens.filter(({ date }, index) => {
+          const caption = date?.year
+            ? joinTexts(tokens.slice(Math.max(0, index - MAX_CAPTION_WORD_COUNT), index))
+            : '';
+          return matchPeriodLabels(splitWords(caption)).at(-1)?.kind === kind;
+        }),
+      )
+      .at(0)?.text;
+  return [findDateText('periodStart'), findDateText('periodEnd')].join(' - ');
+}
+
 /** Returns the first printed range that holds most of `rowDates`. An offer's range does not. */
 export function findStatementPeriod(
   dateLines: readonly Line[],
@@ -87,8 +107,8 @@ export function findStatementPeriod(
   order: DateOrder,
   today: IsoDate,
 ): DateRange | null {
-  for (const line of dateLines) {
-    const text = line.text.replace(DATE_LABEL_PATTERN, '');
+  const lineTexts = dateLines.map(({ text }) => text.replace(DATE_LABEL_PATTERN, ''));
+  for (const text of [...lineTexts, joinPeriodEnds(dateLines)]) {
     const printedPeriod = findPrintedPeriod(text);
     const period = printedPeriod && findPeriod(text, order, getYearLimit(printedPeriod[1], today));
     if (

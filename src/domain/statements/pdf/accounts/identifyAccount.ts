@@ -55,12 +55,12 @@ function findStatedCurrency(text: string, { rows, figures }: StatementPart): Cur
     : currency;
 }
 
-/** Reads the number that follows a product's name: `Savings - 36000002222`. */
-function findDigitsAfterType(lines: readonly Line[]): string | null {
-  const findNumber = ({ tokens }: Line): string =>
-    tokens.find(({ text }) => ACCOUNT_NUMBER_PATTERN.test(text))?.text ?? '';
+/** Reads the last number that follows a product's name: `Savings - 36000002222`. */
+export function findNumberAfterType(lines: readonly Line[]): string | undefined {
+  const findNumber = ({ tokens }: Line): string | undefined =>
+    tokens.find(({ text, date }) => !date && ACCOUNT_NUMBER_PATTERN.test(text))?.text;
   const heading = lines.findLast((line) => findNumber(line) && findAccountType(line.text));
-  return heading ? getLastFourDigits(findNumber(heading)) : null;
+  return heading && findNumber(heading);
 }
 
 /** A date or an amount beside an account number would be read as its last digits. */
@@ -73,7 +73,7 @@ function findAccountDigits(allLines: readonly Line[]): string | null {
     findLastFourDigits(text.replace(DIGIT_AND_POINT_PATTERN, '$1'));
   return (
     findDigits(lines.map(({ tokens }) => joinTexts(tokens)).join(';')) ??
-    findDigitsAfterType(lines) ??
+    getLastFourDigits(findNumberAfterType(lines) ?? '') ??
     findDigits(readStackedText(lines))
   );
 }

@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 import { toThousandths } from '../../balanceChain';
 import type { CandidateRow, Figure, PdfAmount } from '../types';
 import type { Sign } from './assignSigns';
@@ -45,12 +46,12 @@ export function listPrintedBalances(
   const openings = [...select(figures, 'opening'), ...select(earlier, 'forward')];
   const closings = [...select(figures, 'closing'), ...select(later, 'forward')];
   return {
-    openings: toValues([...openings, ...select(earlier, 'balance'), ...select(above, 'balance')]),
+    openings: toValues(openings.length > 0 ? openings : select([...earlier, ...above], 'balance')),
     // A summary above the rows can hold both balances: `Balance on 1 May`, `Balance on 31 May`.
     closings: toValues([
       ...closings,
       ...select(later, 'balance'),
-      ...select(above, 'balance').slice(openings.length > 0 ? 0 : 1),
+      ...uniqBy(select(above, 'balance'), 'amount').slice(openings.length > 0 ? 0 : 1),
     ]),
     isOpeningStated: openings.length > 0,
     isClosingStated: closings.length > 0,

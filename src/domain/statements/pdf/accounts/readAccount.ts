@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import type { AccountType } from '@/types/accounts';
@@ -9,6 +10,8 @@ import { classifyWording } from '../../values/wording';
 import { joinTexts } from '../geometry';
 import type { CandidateRow, DatedRow, StatementPart } from '../types';
 import { chooseReading, type CheckedReading } from './chooseReading';
+import { isReadingConfirmed, resemblesCard } from './confirmReading';
+import { demoteExampleTables } from './demoteExampleTables';
 import { identifyAccount } from './identifyAccount';
 import type { Calendar } from './readCalendar';
 
@@ -36,9 +39,16 @@ function hasCardRows(rows: readonly CandidateRow[]): boolean {
 
 /** A dropped table that only repeats other rows, such as a cheque summary, hides nothing. */
 function listDroppedRows(allRows: readonly DatedRow[], keptRows: readonly DatedRow[]): DatedRow[] {
-  const getKey = ({ date, size }: DatedRow): string => `${date} ${size}`;
-  const keptKeys = new Set(keptRows.map(getKey));
-  return allRows.filter((row) => row.confidence === 'certain' && !keptKeys.has(getKey(row)));
+  const getKey = ({ date, size, balance }: DatedRow): string =>
+    `${date} ${size} ${balance?.magnitude}`;
+  const keptRowSet = new Set(keptRows);
+  const getKeptKeys = once(
+    () => new Set(keptRows.flatMap((row) => [getKey(row), getKey({ ...row, balance: null })])),
+  );
+  return allRows.filter(
+    (row) =>
+      row.confidence === 'certain' && !keptRowSet.has(row) && !getKeptKeys().has(getKey(row)),
+  );
 }
 
 function toAmountText({ size, amount }: DatedRow, signedSize: number): DecimalString {
@@ -69,14 +79,6 @@ function toFigures(
   };
 }
 
-/** Only an opening balance confirms the first row's sign, and a one-sided total confirms none. */
-function isConfirmed({ evidence, signSources, amounts }: CheckedReading): boolean {
-  if (evidence === 'balances' || !signSources.has('guess')) {
-    return evidence !== null;
-  }
-  return evidence === 'totals' && new Set(amounts.map(Math.sign)).size > 1;
-}
-
 /** The direction of the balance outranks the text, which may advertise a card or name none. */
 function correctAccountType(
   statedType: AccountType | null,
@@ -90,38 +92,46 @@ function correctAccountType(
     : statedType;
 }
 
+/** `followsCard` is true after a card's account, where an account with no stated type is a card. */
 export async function readAccount(
   part: StatementPart,
   calendar: Calendar,
+  followsCard: boolean,
   yieldThread: () => Promise<void>,
 ): Promise<AccountResult> {
   const [pendingRows, bookedRows] = partition(part.rows, 'isPending');
-  const rows = bookedRows.flatMap((row) => {
-    const date = calendar.readDate(row.printedDate);
+  const datedRows = bookedRows.flatMap((row) => {
+    const date = calendar.readDate(row);
     return date ? { ...row, date, size: toThousandths(row.amount.magnitude) } : [];
   });
-  const undatedRows = bookedRows.filter(({ printedDate }) => !calendar.readDate(printedDate));
+  const rows = calendar.period ? demoteExampleTables(datedRows, calendar.period) : datedRows;
+  const undatedRows = bookedRows.filter((row) => !calendar.readDate(row));
   const skippedRows = [...skipRows(pendingRows, 'pending'), ...skipRows(undatedRows, 'unreadable')];
   if (rows.every(({ confidence }) => confidence === 'unlikely')) {
     return { account: null, skippedRows, isUnverified: false };
   }
 
   const identity = identifyAccount(part);
-  const accountType = identity.accountType ?? (hasCardRows(rows) ? 'credit_card' : null);
+  const accountType =
+    identity.accountType ?? (followsCard || hasCardRows(rows) ? 'credit_card' : null);
   const isDebt = accountType === 'credit_card' || accountType === 'loan';
   await yieldThread();
   const reading = await chooseReading(rows, part.figures, isDebt, yieldThread);
   // Swapped debit and credit columns reconcile in the same way as a card that no text names.
-  const isDebtAssumed = !isDebt && reading.balanceSign === -1;
+  const isDirectionAssumed =
+    (!isDebt && reading.balanceSign === -1) || (accountType === null && resemblesCard(reading));
   return {
     account: {
       ...identity,
       accountType: correctAccountType(accountType, reading),
       printedPeriod: calendar.period,
+      isNewestFirst: reading.isReversed,
       ...toFigures(reading),
     },
     skippedRows: [...skippedRows, ...skipRows(listDroppedRows(rows, reading.rows), 'unreadable')],
     isUnverified:
-      calendar.isYearAssumed || isDebtAssumed || (!reading.difference && !isConfirmed(reading)),
+      calendar.isYearAssumed ||
+      isDirectionAssumed ||
+      (!reading.difference && !isReadingConfirmed(reading, part)),
   };
 }

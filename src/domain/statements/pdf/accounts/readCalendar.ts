@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import type { ParseOptions } from '@/types/parsedStatement';
 import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
+import { addMonthsToDate } from '@/utils/dates';
 import { memoizeByIdentity } from '@/utils/memoize';
 import {
   getLocaleDateOrder,
@@ -8,7 +9,8 @@ import {
   type DateOrderDecision,
 } from '../../values/dateOrder';
 import type { PrintedDate } from '../../values/dateText';
-import type { Line, StatementPart } from '../types';
+import { UNKNOWN_MONTH } from '../tables/bareDates';
+import type { CandidateRow, Line, StatementPart } from '../types';
 import {
   countDatesInPeriod,
   findStatementPeriod,
@@ -22,8 +24,8 @@ import { listPreambleLines } from './preamble';
 export interface Calendar {
   period: DateRange | null;
   /** A row with no date, such as a card's interest charge, gets the statement's date. */
-  readDate: (date: PrintedDate | null) => IsoDate | null;
-  /** True when neither the rows nor any full date in the file states the year. */
+  readDate: (row: CandidateRow) => IsoDate | null;
+  /** True when the rows print no year, and the rest of the file does not decide it. */
   isYearAssumed: boolean;
 }
 
@@ -86,10 +88,11 @@ export function readCalendar(
   today: IsoDate,
 ): Calendar {
   const allDates = listRowDates(part);
-  // Where most rows print no year, the `76` of `15 Jan 76 GAS` is not one either.
+  // Where most rows print no year, the `76` of `15 Jan 76 GAS` is not one either, and nor is the
+  // heading `2027` under `23 Dec`.
   const omitsYears = allDates.filter(({ year }) => year === null).length * 2 > allDates.length;
   const dropFalseYear = (date: PrintedDate): PrintedDate =>
-    omitsYears && date.year !== null && date.year < 100 ? { ...date, year: null } : date;
+    omitsYears && date.year !== null ? { ...date, year: null } : date;
   const dates = uniqBy(allDates, 'text').map(dropFalseYear);
   const dateLines = [
     ...new Set([
@@ -109,9 +112,16 @@ export function readCalendar(
       period ?? { start: referenceDate, end: referenceDate },
     ),
   );
+  const lacksMonths = period === null && dates.some(({ month }) => month === UNKNOWN_MONTH);
+  const exceedsYear = period !== null && addMonthsToDate(period.start, 12) < period.end;
   return {
     period,
-    readDate: (date) => (date ? resolveRowDate(date) : statementDate.date),
-    isYearAssumed: omitsYears && statementDate.isAssumed,
+    readDate: ({ printedDate, hasOwnDate, confidence }) => {
+      const date = printedDate ? resolveRowDate(printedDate) : statementDate.date;
+      // The date above a line in a summary can be the due date.
+      const isSummaryLine = !hasOwnDate && confidence === 'unlikely';
+      return isSummaryLine && period && date && date > period.end ? period.end : date;
+    },
+    isYearAssumed: omitsYears && (statementDate.isAssumed || exceedsYear || lacksMonths),
   };
 }

@@ -51,5 +51,6 @@ export function repairSelection(
       : (addedRows ?? findRun(groupByTable(selectedRows), getAmount, -difference)),
   );
   const rows = allRows.filter((row) => selection.has(row) !== changedRows.has(row));
-  return changedRows.size > 0 && rows.length > 0 ? rows : null;
+  // One summary line can equal the sum of all the transactions, and must not replace them.
+  return changedRows.size > 0 && rows.length * 2 >= selectedRows.length ? rows : null;
 }

@@ -65,3 +65,46 @@ it('joins consecutive statements of one account, each with its own year', async 
     },
   ]);
 });
+
+it('reads an account of no stated type after a card as a card', async () => {
+  const { accounts } = await parsePages(`
+Credit card statement
+Date         Description         Amount
+             Previous balance     50.00
+15/03/2026   ALPHA                10.00
+             New balance          60.00
+
+             Previous balance      5.00
+16/03/2026   BETA                 20.00
+             New balance          25.00`);
+
+  expect(accounts.map(({ closingBalance }) => closingBalance)).toEqual(['-60.00', '-25.00']);
+});
+
+it('splits at a heading with another account number, and finds its balances in the summary', async () => {
+  const { accounts } = await parsePages(`
+Savings      3581234567     100.00     125.00
+Checking     3587654321      50.00      40.00
+
+Savings - 3581234567
+Date         Description    Amount
+15/03/2026   ALPHA          +25.00
+
+Checking - 3587654321
+Date         Description    Amount
+16/03/2026   BETA           -10.00`);
+
+  expect(accounts.map(({ closingBalance }) => closingBalance)).toEqual(['125.00', '40.00']);
+});
+
+it('splits where a header repeats on one page and the running balance breaks', async () => {
+  const { accounts } = await parsePages(`
+Date         Description    Amount    Balance
+15/03/2026   ALPHA          -10.00      90.00
+16/03/2026   TO POCKET      -20.00      70.00
+
+Date         Description    Amount    Balance
+16/03/2026   TO POCKET      +20.00     520.00`);
+
+  expect(accounts.map(({ closingBalance }) => closingBalance)).toEqual(['70.00', '520.00']);
+});

@@ -2,7 +2,9 @@ import sortedLastIndex from 'lodash/sortedLastIndex';
 import { groupByKey } from '@/utils/groupByKey';
 import { toThousandths } from '../../balanceChain';
 import type { CandidateRow, Figure, Line, StatementPart } from '../types';
-import { getRowCurrency, readIdentity, type AccountIdentity } from './identifyAccount';
+import { findHeadingNumber, listAccountHeadings, namesOtherAccount } from './accountHeadings';
+import { getRowCurrency } from './identifyAccount';
+import { listPreambleLines } from './preamble';
 
 /** What is printed between two consecutive rows. */
 interface Interval {
@@ -14,36 +16,6 @@ interface Interval {
 
 /** More starts than this are labels in one table, not accounts or monthly statements. */
 const MAX_PART_COUNT = 300;
-
-const MAX_HEADING_TOKEN_COUNT = 14;
-
-/** How many lines above a table are searched for the name of its account. */
-const MAX_HEADING_LINE_DISTANCE = 40;
-
-const IDENTITY_FIELDS = ['accountType', 'currency', 'lastFourDigits'] as const;
-
-function listAccountHeadings(lines: readonly Line[]): { line: Line; identity: AccountIdentity }[] {
-  return lines
-    .slice(-MAX_HEADING_LINE_DISTANCE)
-    .filter(
-      ({ tokens }) =>
-        tokens.length <= MAX_HEADING_TOKEN_COUNT && tokens.every(({ amount }) => !amount),
-    )
-    .map((line) => ({ line, identity: readIdentity(line.text) }))
-    .filter(({ identity }) => IDENTITY_FIELDS.some((field) => identity[field]));
-}
-
-function namesOtherAccount(lines: readonly Line[], accountLines: readonly Line[]): boolean {
-  const [headings, accountHeadings] = [
-    listAccountHeadings(lines),
-    listAccountHeadings(accountLines),
-  ];
-  return IDENTITY_FIELDS.some((field) => {
-    const value = headings.findLast(({ identity, line }) => identity[field] && !line.isPageMargin)
-      ?.identity[field];
-    return value && accountHeadings.every(({ identity }) => identity[field] !== value);
-  });
-}
 
 /**
  * Whether the two balances differ by neither row's amount, whatever the signs and the row
@@ -58,6 +30,24 @@ function breaksRunningBalance({ previousRow, nextRow }: Interval): boolean {
   const changes = [Math.abs(nextBalance - previousBalance), nextBalance + previousBalance];
   return [previousRow, nextRow].every(
     ({ amount }) => !changes.includes(toThousandths(amount.magnitude)),
+  );
+}
+
+/** `accountLines` are the lines above the first row of the current account. */
+function startsOtherAccount(interval: Interval, accountLines: readonly Line[]): boolean {
+  const { previousRow, nextRow, lines } = interval;
+  if (previousRow.table === nextRow.table) {
+    return false;
+  }
+  const areDifferent = (first?: string | null, second?: string | null): boolean =>
+    Boolean(first && second) && first !== second;
+  const headingNumber = findHeadingNumber(lines);
+  // One account repeats its header only on a new page.
+  const isSamePage = previousRow.lines[0]?.pageIndex === nextRow.lines[0]?.pageIndex;
+  return (
+    areDifferent(getRowCurrency(previousRow), getRowCurrency(nextRow)) ||
+    areDifferent(headingNumber, headingNumber && findHeadingNumber(accountLines)) ||
+    (breaksRunningBalance(interval) && (isSamePage || namesOtherAccount(lines, accountLines)))
   );
 }
 
@@ -132,24 +122,34 @@ function findAccountStarts({ rows: allRows, figures, otherLines }: StatementPart
   let accountInterval = 0;
   rows.forEach((nextRow, index) => {
     const previousRow = rows[index - 1];
-    const lines = linesByInterval.get(index);
-    if (!previousRow || !lines) {
+    const lines = linesByInterval.get(index) ?? [];
+    if (!previousRow || lines.length === 0) {
       return;
     }
     const interval = { previousRow, nextRow, lines, figures: figuresByInterval.get(index) ?? [] };
     const opening = findNewOpening(interval, figuresByInterval.get(accountInterval) ?? []);
-    const currencies = new Set([previousRow, nextRow].map(getRowCurrency));
-    const isOtherAccount =
-      previousRow.table !== nextRow.table &&
-      ((currencies.size > 1 && !currencies.has(null)) ||
-        (breaksRunningBalance(interval) &&
-          namesOtherAccount(lines, linesByInterval.get(accountInterval) ?? [])));
-    if (opening || isOtherAccount) {
+    if (opening || startsOtherAccount(interval, linesByInterval.get(accountInterval) ?? [])) {
       starts.push(findStartIndex(interval, opening));
       accountInterval = index;
     }
   });
   return starts;
+}
+
+/** An account with no opening balance of its own can have a line in the summary of all accounts. */
+function addSummaryBalances(part: StatementPart, summaryLines: readonly Line[]): StatementPart {
+  if (part.figures.some(({ kind }) => kind === 'opening')) {
+    return part;
+  }
+  const accountNumber = findHeadingNumber(listPreambleLines(part));
+  const balances = summaryLines
+    .filter(({ tokens }) => tokens.some(({ text }) => text === accountNumber))
+    .flatMap(({ tokens, index }) =>
+      tokens.flatMap(({ amount }): Figure | [] =>
+        amount ? { kind: 'balance', amount, lineIndex: index } : [],
+      ),
+    );
+  return { ...part, figures: [...balances, ...part.figures] };
 }
 
 /** Splits at each new opening balance, currency or account heading. Returns at least one part. */
@@ -160,11 +160,12 @@ export function splitAccounts(document: StatementPart): StatementPart[] {
   }
   const figures = groupByRange(document.figures, ({ lineIndex }) => lineIndex, starts);
   const lines = groupByRange(document.otherLines, ({ index }) => index, starts);
+  const summaryLines = listPreambleLines(document);
   return [...groupByRange(document.rows, ({ lineIndex }) => lineIndex, starts)].map(
-    ([partIndex, rows]) => ({
-      rows,
-      figures: figures.get(partIndex) ?? [],
-      otherLines: lines.get(partIndex) ?? [],
-    }),
+    ([partIndex, rows]) =>
+      addSummaryBalances(
+        { rows, figures: figures.get(partIndex) ?? [], otherLines: lines.get(partIndex) ?? [] },
+        summaryLines,
+      ),
   );
 }

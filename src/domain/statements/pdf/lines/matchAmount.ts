@@ -26,8 +26,8 @@ const LEADING_GROUP_PATTERN = /^\D{0,4}\d{1,3}$/;
 /** Matches a space-separated group: `345`, `345,60-`. */
 const GROUP_PATTERN = /^\d{3}(?:[.,]\d\d)?[^\d.,/]{0,3}$/;
 
-/** Matches a sign on its own: `-`, `+`. */
-const SIGN_PATTERN = /^[-+–−]$/;
+/** Matches a sign on its own: `-`, `+`, `(-)`. */
+const SIGN_PATTERN = /^(?:[-+–−]|\([-+]\))$/;
 
 /** Matches a debit or credit marker on its own: `CR`, `(Dr)`, `S`. */
 const MARKER_PATTERN = /^\(?(?:[CD][Rr]|cr|dr|DB|OD|[CDSH])\.?\)?$/;

@@ -4,6 +4,7 @@ import { joinTexts } from '../geometry';
 import type { Line, WordLine } from '../types';
 import { groupLines } from './groupLines';
 import { joinWrappedValues } from './joinWrappedValues';
+import { expandYearFirstDates, removeCurrencyLetter } from './normalizeWords';
 import { detectNumberFormat } from './numberFormat';
 import { markPageMargins } from './pageMargins';
 import { createTokenizer } from './tokenizeLine';
@@ -19,7 +20,10 @@ export async function readLines(
     await checkpoint(0);
   }
 
-  const tokenizeLine = createTokenizer(detectNumberFormat(wordPages.flat()));
+  const allWordLines = wordPages.flat();
+  expandYearFirstDates(allWordLines);
+  removeCurrencyLetter(allWordLines);
+  const tokenizeLine = createTokenizer(detectNumberFormat(allWordLines));
   const linePages: Line[][] = [];
   let lineCount = 0;
   for (const wordLines of wordPages) {

@@ -8,8 +8,11 @@ const CAPITAL_WIDTH_EM = 0.69;
 const DEFAULT_WIDTH_EM = 0.55;
 const NARROW_CHARACTERS = new Set(" .,:;/'|()-!Iijlftr");
 
-/** Matches a table border or a leader that is drawn with characters: `|`, `____`, `....`. */
-const RULE_PATTERN = /[|\u2500-\u257f]|[-_.=¬·…]{3,}/g;
+/** Matches a border or a leader drawn with characters, or a symbol font's backtick: `|`, `....`. */
+const RULE_PATTERN = /[|`\u2500-\u257f]|[-_.=¬·…]{3,}/g;
+
+/** Matches a letter-spaced label: `B A L A N C E`. */
+const SPACED_LETTERS_PATTERN = /^(?:[A-Za-z] ){3,40}[A-Za-z]$/;
 
 /** Matches a word, without the code points of glyphs that have no Unicode mapping: `£12.50`. */
 const WORD_PATTERN =
@@ -43,6 +46,9 @@ function createLocator({ text, x, width, height }: PdfTextItem): (offset: number
 export function splitItemWords(item: PdfTextItem): Word[] {
   if (SIMPLE_WORD_PATTERN.test(item.text)) {
     return [{ text: item.text, left: item.x, right: item.x + item.width, startsCell: false }];
+  }
+  if (SPACED_LETTERS_PATTERN.test(item.text)) {
+    return splitItemWords({ ...item, text: item.text.split(' ').join('') });
   }
   const locateOffset = createLocator(item);
   const itemText = item.text.replace(RULE_PATTERN, (rule) => ' '.repeat(rule.length));

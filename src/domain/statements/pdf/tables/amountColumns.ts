@@ -1,6 +1,8 @@
+import maxBy from 'lodash/maxBy';
 import pickBy from 'lodash/pickBy';
 import takeRightWhile from 'lodash/takeRightWhile';
-import { clusterSpans, findLargestOverlap, isWholeCell } from '../geometry';
+import { isFigure, readLineLabel } from '../figureLabel';
+import { clusterSpans, findLargestOverlap, isWholeCell, measureOverlap } from '../geometry';
 import type { AmountRole, Column, Line, Table, Token } from '../types';
 import { isAmountRole } from './columnLabels';
 import { findAdjacentColumn, type LabelSide } from './labelSide';
@@ -102,6 +104,46 @@ function createOrderReader(columns: readonly Column[], datedLines: readonly Line
   };
 }
 
+function isUnderUnknownLabel(columns: readonly Column[], token: Token): boolean {
+  return (
+    token.amount !== null && isWholeCell(token) && findLargestOverlap(columns, token)?.role === null
+  );
+}
+
+/** Of several `amount` columns, the billed amount is on most rows, and follows the original one. */
+function keepFullestAmountColumn(
+  columns: readonly Column[],
+  lines: readonly Line[],
+): readonly Column[] {
+  const amountColumns = columns.filter(({ role }) => role === 'amount');
+  if (amountColumns.length < 2) {
+    return columns;
+  }
+  const tokens = lines.flatMap(listAmountTokens);
+  const fullestColumn = maxBy(
+    [...amountColumns].reverse(),
+    (column) => tokens.filter((token) => measureOverlap(column, token) > 0).length,
+  );
+  return columns.map((column) =>
+    column.role === 'amount' && column !== fullestColumn ? { ...column, role: 'ignored' } : column,
+  );
+}
+
+/** Returns the lines that can hold a row's amounts: not a summary, a balance or a total. */
+function listSampleLines(lines: readonly Line[], dateTokens: ReadonlySet<Token>): Line[] {
+  const isDated = ({ tokens }: Line): boolean => tokens.some((token) => dateTokens.has(token));
+  const isRow = (line: Line): boolean => {
+    const label = readLineLabel(line);
+    return isDated(line) ? !isFigure(label, true) : !label?.isLeading;
+  };
+  const rowLines = lines
+    .slice(Math.max(0, lines.findIndex(isDated)))
+    .filter((line) => listAmountTokens(line).length > 0 && isRow(line));
+  const lastDatedIndex = lines.findLast(isDated)?.index ?? Infinity;
+  const datesEveryRow = rowLines.every((line) => isDated(line) || line.index > lastDatedIndex);
+  return datesEveryRow && rowLines.some(isDated) ? rowLines.filter(isDated) : rowLines;
+}
+
 /** Returns the first reader that explains the rows: by header, by alignment, then by order. */
 export function createCellReader(
   { columns, lines }: Table,
@@ -112,7 +154,6 @@ export function createCellReader(
   const datedLines = amountLines.filter(({ tokens }) =>
     tokens.some((token) => dateTokens.has(token)),
   );
-  const datedAmounts = datedLines.map(listAmountTokens);
 
   const maxCellCount = columns.some(({ role }) => role === 'balance') ? 2 : 1;
   const explainsLine = (cells: AmountCells, line: Line): boolean =>
@@ -121,11 +162,17 @@ export function createCellReader(
     datedLines.filter((line) => explainsLine(readCells(line), line)).length >=
     datedLines.length * MIN_EXPLAINED_RATIO;
 
-  const readByHeader = createPositionReader(columns, labelSide);
-  if (columns.length > 0 && explainsRows(readByHeader)) {
+  const readByHeader = createPositionReader(
+    keepFullestAmountColumn(columns, datedLines),
+    labelSide,
+  );
+  const missesAmount = (line: Line): boolean =>
+    line.tokens.some((token) => isUnderUnknownLabel(columns, token)) &&
+    Object.keys(readByHeader(line)).every((role) => role === 'balance' || role === 'fee');
+  if (columns.length > 0 && explainsRows(readByHeader) && !datedLines.some(missesAmount)) {
     return readByHeader;
   }
-  const sampleAmounts = datedLines.length > 0 ? datedAmounts : amountLines.map(listAmountTokens);
+  const sampleAmounts = listSampleLines(lines, dateTokens).map(listAmountTokens);
   const readByAlignment = createPositionReader(inferColumns(sampleAmounts), labelSide);
   return explainsRows(readByAlignment) ? readByAlignment : createOrderReader(columns, datedLines);
 }

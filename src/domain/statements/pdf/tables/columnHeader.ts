@@ -1,15 +1,11 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import takeWhile from 'lodash/takeWhile';
 import { findLargestOverlap, joinTexts, measurePitch, mergeSpans, splitCells } from '../geometry';
-import type { Column, Line, TextSpan } from '../types';
-import {
-  findColumnRole,
-  isAmountRole,
-  isDateRole,
-  measureKnownWordRatio,
-  splitLabels,
-} from './columnLabels';
+import type { Column, Line, TextSpan, Token } from '../types';
+import { isAmountRole, isDateRole, measureKnownWordRatio, splitLabels } from './columnLabels';
+import { nameColumns } from './nameColumns';
 import { readSectionHeading } from './sectionHeading';
+import { readUnknownHeader } from './unknownHeader';
 
 interface ColumnHeader {
   columns: Column[];
@@ -28,8 +24,9 @@ const MIN_LONE_CELL_KNOWN_RATIO = 0.75;
 /** Lines this close are cells of one table row that are centred vertically. */
 const MAX_STAGGER_PITCH_EM = 0.8;
 
-function isFootnote(cell: readonly TextSpan[]): boolean {
-  return cell.length > 2 && joinTexts(cell).startsWith('*');
+/** Leaves out a footnote: `* Gap in sequence`. */
+function listLabelCells(tokens: readonly Token[]): Token[][] {
+  return splitCells(tokens).filter((cell) => cell.length <= 2 || !joinTexts(cell).startsWith('*'));
 }
 
 /** Returns null unless `line` can be all or part of a column header. */
@@ -39,8 +36,8 @@ function readLabels(line: Line): TextSpan[] | null {
   if (tokens.length === 0 || tokens.length > MAX_HEADER_WORD_COUNT) {
     return null;
   }
-  const cells = splitCells(tokens).filter((cell) => !isFootnote(cell));
   const hasValues = tokens.length < line.tokens.length;
+  const cells = listLabelCells(tokens);
   if (cells.length === 1) {
     const isKnown = !hasValues && measureKnownWordRatio(line.text) >= MIN_LONE_CELL_KNOWN_RATIO;
     return isKnown ? splitLabels(tokens) : null;
@@ -49,8 +46,10 @@ function readLabels(line: Line): TextSpan[] | null {
     (cell) => measureKnownWordRatio(joinTexts(cell)) >= MIN_KNOWN_RATIO,
   );
   const minKnownCount = Math.max(hasValues ? 3 : 1, Math.min(3, cells.length * MIN_KNOWN_RATIO));
+  // The cell before a value is that value's caption.
+  const labelCells = hasValues ? cells.slice(0, -1) : cells;
   return knownCells.length >= minKnownCount
-    ? cells
+    ? labelCells
         .flatMap(splitLabels)
         .filter(({ text }) => text.split(' ').length <= MAX_LABEL_WORD_COUNT)
     : null;
@@ -70,28 +69,6 @@ function stackLabels(labelLines: readonly TextSpan[][]): TextSpan[] {
   return stacks.sort((first, second) => first.left - second.left);
 }
 
-function nameColumns(labels: readonly TextSpan[]): Column[] {
-  const roles = labels.map(({ text }) => findColumnRole(text));
-  const lacksCredit =
-    (roles.includes('debit') || roles.includes('fee')) && !roles.includes('credit');
-  const hasDebit = roles.some(
-    (role) => role === 'debit' || role === 'amount' || (role === 'payments' && !lacksCredit),
-  );
-  // After a debit and a credit column, a last `Amount` is the amount in the account.
-  const endsInBalance =
-    roles.includes('debit') && roles.includes('credit') && !roles.includes('balance');
-  return labels.map((label, index) => {
-    const role = findColumnRole(label.text, lacksCredit);
-    if (role === 'amount' && endsInBalance && index === labels.length - 1) {
-      return { ...label, role: 'balance' };
-    }
-    return {
-      ...label,
-      role: role === 'payments' || (role === 'fee' && !hasDebit) ? 'debit' : role,
-    };
-  });
-}
-
 /** Unknown text after the last amount column of a complete header is the title of a sidebar. */
 function removeSidebarLabels(columns: Column[]): Column[] {
   const knownColumns = dropRightWhile(columns, ({ role }) => role === null);
@@ -101,14 +78,20 @@ function removeSidebarLabels(columns: Column[]): Column[] {
   return isComplete ? knownColumns : columns;
 }
 
+/** A payment slip also has labels of amounts, but neither a row's date nor its description. */
 function isTableHeader(columns: readonly Column[]): boolean {
   const roles = new Set(columns.flatMap(({ role }) => role ?? []));
-  return [...roles].some(isAmountRole) && ([...roles].some(isDateRole) || roles.size >= 3);
+  if ([...roles].some(isDateRole)) {
+    return [...roles].some(isAmountRole);
+  }
+  roles.delete('ignored');
+  const hasBothSides = roles.has('debit') && roles.has('credit');
+  return roles.size >= 3 && (hasBothSides || (roles.has('amount') && roles.has('description')));
 }
 
 /** Tells the heading `Deposits` from the first half of the label `Deposits/Additions`. */
 function isSectionHeading(line: Line, labels: readonly TextSpan[], headerLine: Line): boolean {
-  const cellCount = splitCells(line.tokens).length;
+  const cellCount = listLabelCells(line.tokens).length;
   const isStaggered = Math.abs(line.y - headerLine.y) <= headerLine.height * MAX_STAGGER_PITCH_EM;
   const startsAtLeftEdge = (line.tokens[0]?.left ?? 0) < (headerLine.tokens[0]?.right ?? 0);
   return (
@@ -135,11 +118,13 @@ export function readColumnHeader(lines: readonly Line[], start: number): ColumnH
     }
     labelLines.push(labels);
   }
-  if (labelLines.length === 0) {
-    return null;
+  const columns =
+    labelLines.length > 0 ? removeSidebarLabels(nameColumns(stackLabels(labelLines))) : null;
+  if (columns && isTableHeader(columns)) {
+    return { columns, lineCount: labelLines.length };
   }
-  const columns = removeSidebarLabels(nameColumns(stackLabels(labelLines)));
-  return isTableHeader(columns) ? { columns, lineCount: labelLines.length } : null;
+  const unknownColumns = readUnknownHeader(lines, start);
+  return unknownColumns && { columns: unknownColumns, lineCount: 1 };
 }
 
 /** Equal for headers with the same roles in the same order. Holds no text from the file. */

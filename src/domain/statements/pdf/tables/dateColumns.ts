@@ -1,6 +1,9 @@
 import type { PrintedDate } from '../../values/dateText';
+import { splitWords } from '../../values/words';
 import { clusterSpans, findLargestOverlap, type Cluster } from '../geometry';
 import type { Column, ColumnRole, Line, Table, Token } from '../types';
+import { matchDateCaptions } from '../vocabulary';
+import { listBareDates } from './bareDates';
 import { isDateRole } from './columnLabels';
 
 interface DateColumns {
@@ -10,24 +13,18 @@ interface DateColumns {
   allTokens: ReadonlySet<Token>;
 }
 
-/** The `month` of a date in a column that prints only the day. */
-export const UNKNOWN_MONTH = 0;
-
 /** An unlabelled column needs this share of the dates that the fullest column has. */
 const MIN_FILL_RATIO = 0.6;
 
-/** Matches a day of the month: `7`, `07`, `31`. */
-const DAY_PATTERN = /^(?:0?[1-9]|[12]\d|3[01])$/;
-
-function createDayDate({ text }: Token): PrintedDate {
-  return { text, year: null, month: UNKNOWN_MONTH, day: Number(text), isOrderDependent: false };
+/** Whether a period starts at `index`: `01/03/2026 to 31/03/2026`. */
+function startsRange(tokens: readonly Token[], index: number): boolean {
+  const end = tokens[index + 2];
+  return Boolean(end?.date && !tokens[index + 1]?.startsCell && !end.startsCell && end.endsCell);
 }
 
-/** Whether the line starts with a period: `01/03/2026 to 31/03/2026`. */
-function startsWithRange({ tokens: [start, connector, end] }: Line): boolean {
-  return Boolean(
-    start?.date && end?.date && !connector?.startsCell && !end.startsCell && end.endsCell,
-  );
+/** Whether `token` ends the caption of a date in a summary: `Payment due date`. */
+function isDateCaption(token: Token | undefined): boolean {
+  return token !== undefined && !token.date && matchDateCaptions(splitWords(token.text)).length > 0;
 }
 
 /** A date can follow a reference or another date with only a space between them. */
@@ -36,12 +33,15 @@ function listLeadingDates(line: Line, dateLabels: readonly Column[]): Token[] {
   const followsReference = (token: Token): boolean =>
     token === tokens[1] &&
     (dateLabels.length === 0 || findLargestOverlap(dateLabels, token) !== undefined);
-  if (startsWithRange(line) && tokens.every(({ amount }) => !amount)) {
-    return [];
-  }
+  // A row of interest can start with the period that it covers.
+  const isPeriod = (index: number): boolean =>
+    startsRange(tokens, index) && tokens.slice(index).every(({ amount }) => !amount);
   return tokens.filter(
     (token, index) =>
-      token.date && (token.startsCell || tokens[index - 1]?.date || followsReference(token)),
+      token.date &&
+      (token.startsCell || tokens[index - 1]?.date || followsReference(token)) &&
+      !isDateCaption(tokens[index - 1]) &&
+      !isPeriod(index),
   );
 }
 
@@ -51,26 +51,35 @@ export function findDateColumns({ columns, lines }: Table): DateColumns {
   const getRole = (cluster: Cluster<Token>): ColumnRole | null =>
     findLargestOverlap(dateLabels, cluster)?.role ?? null;
   const dateTokens = lines.flatMap((line) => listLeadingDates(line, dateLabels));
-  const dayTokens = lines.flatMap(({ tokens }) =>
-    tokens
-      .slice(0, 1)
-      .filter((token) => DAY_PATTERN.test(token.text) && findLargestOverlap(dateLabels, token)),
+  const bareDates =
+    dateLabels.length > 0 && dateTokens.length * 2 < lines.length
+      ? lines.flatMap((line) => listBareDates(line, dateLabels))
+      : [];
+  const labelledCount = dateTokens.filter((token) => findLargestOverlap(dateLabels, token)).length;
+  const usesBareDates = bareDates.length > dateTokens.length + labelledCount;
+  const bareDatesByToken = new Map(
+    bareDates.flatMap(({ tokens, date }) => tokens.slice(0, 1).map((token) => [token, date])),
   );
-  const clusters = clusterSpans(dayTokens.length > dateTokens.length * 2 ? dayTokens : dateTokens);
+  const clusters = clusterSpans(usesBareDates ? [...bareDatesByToken.keys()] : dateTokens);
   const maxCount = clusters.reduce((count, { items }) => Math.max(count, items.length), 0);
   const isFull = ({ items }: Cluster<Token>): boolean => items.length >= maxCount * MIN_FILL_RATIO;
   const labelledClusters = clusters.filter(getRole);
   const primaryCluster =
     labelledClusters.find(
       (cluster, index) => getRole(cluster) === 'date' && (index === 0 || isFull(cluster)),
-    ) ??
-    labelledClusters[0] ??
-    clusters.find(isFull);
+    ) ?? clusters.find((cluster) => getRole(cluster) ?? isFull(cluster));
   const dateClusters = clusters.filter((cluster) => getRole(cluster) || isFull(cluster));
   return {
     datesByToken: new Map(
-      primaryCluster?.items.map((token) => [token, token.date ?? createDayDate(token)]),
+      primaryCluster?.items.map((token) => [
+        token,
+        token.date ?? bareDatesByToken.get(token) ?? null,
+      ]),
     ),
-    allTokens: new Set(dateClusters.flatMap(({ items }) => items)),
+    allTokens: new Set(
+      usesBareDates
+        ? bareDates.flatMap(({ tokens }) => tokens)
+        : dateClusters.flatMap(({ items }) => items),
+    ),
   };
 }

@@ -15,6 +15,9 @@ export interface RowGrouping {
   rows: RowLines[];
   /** Whether each row prints its date under its description. */
   isDatedBelow: boolean;
+  /** The text lines just above the first row's main line, and just below the last row's. */
+  leadingLines: TableLine[];
+  trailingLines: TableLine[];
 }
 
 /** The text lines between two main lines. A figure line or an end of the table gives null. */
@@ -52,7 +55,7 @@ function listGaps(tableLines: readonly TableLine[]): Gap[] {
 }
 
 /** Returns the leading `lines` that follow `main` without a blank line. */
-function takeContinuation(main: TableLine, lines: readonly TableLine[]): TableLine[] {
+export function takeContinuation(main: TableLine, lines: readonly TableLine[]): TableLine[] {
   return takeWhile(
     lines,
     ({ line }, index) =>
@@ -60,12 +63,19 @@ function takeContinuation(main: TableLine, lines: readonly TableLine[]): TableLi
   );
 }
 
+export function startsRow({ date, textCells }: TableLine): boolean {
+  return date !== null && textCells.length > 0;
+}
+
 /** Whether each row prints its date under its description, so that the last row has one too. */
 function hasDatesBelow(gaps: readonly Gap[]): boolean {
   const rowGaps = gaps.filter(({ upperRow }) => upperRow && !upperRow.main.label);
   const isDatedBelow = ({ upperRow, lines }: Gap): boolean =>
     upperRow?.main.date === null && takeContinuation(upperRow.main, lines).some(({ date }) => date);
-  return rowGaps.length > 0 && rowGaps.every(isDatedBelow);
+  const firstGap = gaps.find(({ lowerRow }) => lowerRow);
+  const isDatedAbove =
+    firstGap?.lowerRow && takeLeadingLines(firstGap.lines, firstGap.lowerRow.main).some(startsRow);
+  return rowGaps.length > 0 && rowGaps.every(isDatedBelow) && !isDatedAbove;
 }
 
 /** Returns the index of the line that follows a visibly wider spacing between two rows, or null. */
@@ -114,9 +124,7 @@ function isCentered(
 
 function detectRowStyle(gaps: readonly Gap[]): RowStyle {
   const startsAboveAmount = ({ lines, lowerRow }: Gap): boolean =>
-    lowerRow?.main.date === null &&
-    !lowerRow.main.label &&
-    lines.some(({ date, textCells }) => date && textCells.length > 0);
+    lowerRow?.main.date === null && !lowerRow.main.label && lines.some(startsRow);
   return {
     hasAmountsLast: gaps.some(startsAboveAmount),
     hasCenteredRows: gaps.some((gap) => findRowSpacing(gap) !== null),
@@ -172,5 +180,10 @@ export function groupRowLines(tableLines: readonly TableLine[]): RowGrouping {
       lowerRow.above = lines.slice(rowStart);
     }
   });
-  return { rows: gaps.flatMap(({ lowerRow }) => lowerRow ?? []), isDatedBelow };
+  return {
+    rows: gaps.flatMap(({ lowerRow }) => lowerRow ?? []),
+    isDatedBelow,
+    leadingLines: gaps.find(({ lowerRow }) => lowerRow)?.lines ?? [],
+    trailingLines: gaps.findLast(({ upperRow }) => upperRow)?.lines ?? [],
+  };
 }

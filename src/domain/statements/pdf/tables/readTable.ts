@@ -6,11 +6,17 @@ import { createFigure } from '../readFigures';
 import type { CandidateRow, Figure, Line, PdfAmount, Table, Token } from '../types';
 import type { AmountCells } from './amountColumns';
 import { isAmountRole } from './columnLabels';
-import { groupRowLines } from './groupRowLines';
-import type { LabelSide } from './labelSide';
+import type { RowGrouping } from './groupRowLines';
 import { assessRows } from './rowConfidence';
 import { readRowText } from './rowText';
-import { readTableLines, type TableLine } from './tableLines';
+import type { TableLine } from './tableLines';
+import { MAX_SYMBOL_LENGTH } from './textCells';
+
+export interface GroupedTable {
+  table: Table;
+  tableLines: TableLine[];
+  grouping: RowGrouping;
+}
 
 export interface TableContent {
   rows: CandidateRow[];
@@ -43,10 +49,20 @@ function getColumnDirection(cells: AmountCells, token: Token): Direction | null 
   return token === cells.credit ? 'credit' : 'debit';
 }
 
+/** Such a line crosses two summary boxes, and each amount has its own label. */
+function hasTextBetweenAmounts({ tokens }: Line): boolean {
+  return tokens
+    .slice(tokens.findIndex(getAmount), tokens.findLastIndex(getAmount))
+    .some((token) => !getAmount(token) && !token.date && token.text.length > MAX_SYMBOL_LENGTH);
+}
+
 /** An unlabelled amount in the balance column is a balance, and one in the debit column is owed. */
 function readColumnFigure({ line, kind, cells, label }: TableLine): Figure | [] {
+  if (kind === 'amount' || hasTextBetweenAmounts(line)) {
+    return [];
+  }
   const balance = getAmount(cells.balance);
-  if (balance && kind !== 'amount') {
+  if (balance) {
     const isBalanceLabel =
       label?.kind === 'opening' || label?.kind === 'closing' || label?.kind === 'forward';
     return createFigure(
@@ -73,13 +89,13 @@ function isUnreadable({ kind, date, textCells }: TableLine): boolean {
 
 /** `previousDate` is the `lastDate` of the table that this one continues. */
 export function readTable(
-  table: Table,
-  labelSide: LabelSide,
+  { table, tableLines, grouping }: GroupedTable,
   previousDate: PrintedDate | null,
 ): TableContent {
-  const tableLines = readTableLines(table, labelSide);
-  const currency = findCurrency(joinTexts(table.columns.filter(({ role }) => isAmountRole(role))));
-  const entries = assessRows(groupRowLines(tableLines), tableLines, previousDate).flatMap((row) => {
+  // The billed amount follows the original one, so the last label decides a tie.
+  const amountColumns = table.columns.filter(({ role }) => isAmountRole(role));
+  const currency = findCurrency(joinTexts(amountColumns.reverse()));
+  const entries = assessRows(grouping, tableLines, previousDate).flatMap((row) => {
     const { cells } = row.main;
     const token = [cells.debit, cells.credit, cells.amount, cells.fee].find(isNonZero);
     const amount = getAmount(token);
@@ -98,11 +114,14 @@ export function readTable(
       hasIndicatorColumn || text.isIndicatorBesideAmount
         ? (text.indicator ?? row.groupDirection)
         : null;
+    // A fee that leaves the balance blank can be charged later, as part of another row.
+    const isAccruedFee = token === cells.fee && !cells.balance;
     return {
       table,
       lineIndex: line.index,
       lines: row.lines.map((tableLine) => tableLine.line),
       printedDate: row.date,
+      hasOwnDate: row.hasOwnDate,
       description: text.description,
       amount: marker && !amount.marker ? { ...amount, marker } : amount,
       columnDirection: getColumnDirection(cells, token),
@@ -111,7 +130,7 @@ export function readTable(
         cells.balance ?? row.lines.find((other) => other.cells.balance)?.cells.balance,
       ),
       currency,
-      confidence: row.confidence,
+      confidence: isAccruedFee && row.confidence === 'certain' ? 'likely' : row.confidence,
       isPending: text.isPending,
     };
   });

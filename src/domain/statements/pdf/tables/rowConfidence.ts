@@ -1,20 +1,25 @@
 import takeWhile from 'lodash/takeWhile';
 import type { Direction } from '../../values/amountText';
 import type { PrintedDate } from '../../values/dateText';
+import { clusterSpans } from '../geometry';
 import type { Confidence, FigureKind } from '../types';
 import type { RowGrouping, RowLines } from './groupRowLines';
-import type { TableLine } from './tableLines';
+import { getTextLeft, type TableLine } from './tableLines';
 
 export interface AssessedRow {
   main: TableLine;
   lines: TableLine[];
   date: PrintedDate | null;
+  hasOwnDate: boolean;
   /** Set when the row is listed under a day's total of debits or credits. */
   groupDirection: Direction | null;
   confidence: Confidence;
 }
 
 const MAX_OUTDENT_POINTS = 6;
+
+/** How many amounts must line up before one that does not is an exception. */
+const MIN_ALIGNED_AMOUNT_COUNT = 3;
 
 const DIRECTIONS_BY_TOTAL: Partial<Record<FigureKind, Direction>> = {
   debitTotal: 'debit',
@@ -23,10 +28,6 @@ const DIRECTIONS_BY_TOTAL: Partial<Record<FigureKind, Direction>> = {
 
 function findOwnDate({ above, main, below }: RowLines, isDatedBelow: boolean): PrintedDate | null {
   return main.date ?? (isDatedBelow ? below : above).find(({ date }) => date)?.date ?? null;
-}
-
-function getTextLeft({ textCells }: TableLine): number {
-  return textCells[0]?.left ?? Infinity;
 }
 
 /** Maps each line to the value that it or the nearest line above it has. */
@@ -60,6 +61,16 @@ function findTrailingLines(tableLines: readonly TableLine[]): Set<TableLine> {
   );
 }
 
+/** Returns the lines whose amount is the only one that does not line up with its column. */
+function findMisalignedLines(rows: readonly RowLines[]): TableLine[] {
+  return (['amount', 'debit', 'credit'] as const).flatMap((role) => {
+    const tokens = rows.flatMap(({ main }) => main.cells[role] ?? []);
+    const clusters = tokens.length > MIN_ALIGNED_AMOUNT_COUNT ? clusterSpans(tokens) : [];
+    const outlier = clusters.length === 2 && clusters.find(({ items }) => items.length === 1);
+    return (outlier && rows.find(({ main }) => main.cells[role] === outlier.items[0])?.main) || [];
+  });
+}
+
 /** `TOTAL` is a merchant in the middle of a table, and a sum at its end. */
 function assessDatedRow({ label }: TableLine, isLast: boolean): Confidence {
   if (!label?.isLeading || label.isAlsoDescription) {
@@ -81,6 +92,7 @@ export function assessRows(
     tableLines.some((tableLine) => tableLine.date && getTotalDirection(tableLine));
   const groupDirections = carryValues(hasDailyTotals ? tableLines : [], getTotalDirection, null);
   const trailingLines = findTrailingLines(tableLines);
+  const misalignedLines = findMisalignedLines(rows);
   const dateTexts = ownDates.flatMap((date) => date?.text ?? []);
   const datesEveryRow = dateTexts.some((text, index) => index > 1 && text === dateTexts[index - 1]);
   const balancesOnlyDatedRows =
@@ -114,6 +126,10 @@ export function assessRows(
     const continuesRow = (tableLine: TableLine): boolean =>
       !isOutdented(tableLine) && !(tableLine.cells.balance && main.cells.balance);
 
+    const confidence = ownDate
+      ? assessDatedRow(main, index === rows.length - 1)
+      : assessUndatedRow(row);
+
     return {
       main,
       lines: [...above, main, ...takeWhile(below, continuesRow)],
@@ -122,8 +138,10 @@ export function assessRows(
         (isPostedSeparately ? main.secondaryDate : null) ??
         carriedDates.get(main) ??
         null,
+      hasOwnDate: Boolean(ownDate),
       groupDirection: groupDirections.get(main) ?? null,
-      confidence: ownDate ? assessDatedRow(main, index === rows.length - 1) : assessUndatedRow(row),
+      confidence:
+        confidence === 'certain' && misalignedLines.includes(main) ? 'likely' : confidence,
     };
   });
 }

@@ -1,4 +1,5 @@
 import type { Direction } from '../../values/amountText';
+import { isCurrencyText } from '../../values/currencyText';
 import { findExactIndicator, findStatus } from '../../values/wording';
 import { joinTexts, measureOverlap } from '../geometry';
 import type { ColumnRole, Section, Token } from '../types';
@@ -18,11 +19,14 @@ const MAX_INDICATOR_LENGTH = 10;
 
 const NON_DESCRIPTION_ROLES = new Set<ColumnRole | null>(['reference', 'status', 'ignored']);
 
-/** Matches the note at the end of a table that is not finished: `continued on the next page`. */
-const CONTINUATION_NOTE_PATTERN = /^\W?(?:continued|fortsetzung)\b/i;
+/** Matches the note under the last row of a page: `continued overleaf`, `** End of statement **`. */
+const END_NOTE_PATTERN = /^\W{0,8}(?:continued|fortsetzung|end of (?:the )?statement)\b/i;
 
 /** Matches an amount with either decimal separator: `60,00`, `$1,200.50`. */
 const AMOUNT_PATTERN = /^\W{0,2}[\d.,]{1,20}[.,]\d\d$/;
+
+/** Matches a description that is empty or only a cheque's number: `1042*`. */
+const SERIAL_NUMBER_PATTERN = /^[\d* ]{0,8}$/;
 
 function readIndicator({ text }: TextCell): Direction | null {
   return text.length <= MAX_INDICATOR_LENGTH ? findExactIndicator(text) : null;
@@ -41,7 +45,8 @@ function isDescriptive(cell: TextCell, { main }: AssessedRow, amountToken: Token
   return (
     !(isSerialNumber || isUnderAmount || AMOUNT_PATTERN.test(cell.text)) &&
     !NON_DESCRIPTION_ROLES.has(cell.role) &&
-    !CONTINUATION_NOTE_PATTERN.test(cell.text)
+    !(cell.tokens.length === 1 && isCurrencyText(cell.text)) &&
+    !END_NOTE_PATTERN.test(cell.text)
   );
 }
 
@@ -64,7 +69,9 @@ export function readRowText(
   );
   const title = section && section.kind !== 'neutral' ? section.title : '';
   return {
-    description: description || `${title} ${cells[0]?.text ?? ''}`.trim(),
+    description: SERIAL_NUMBER_PATTERN.test(description)
+      ? `${title} ${description || (cells[0]?.text ?? '')}`.trim()
+      : description,
     indicator: indicatorCell ? readIndicator(indicatorCell) : null,
     isIndicatorBesideAmount:
       indicatorCell !== undefined &&

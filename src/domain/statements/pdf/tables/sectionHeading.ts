@@ -30,7 +30,7 @@ function chooseKind(kinds: ReadonlySet<string>): SectionKind | null {
 
 /** Returns the section that the wording of `line` names. The caller judges the line's position. */
 export function readSectionHeading({ tokens }: Line): Section | null {
-  const [firstCell = [], secondCell = []] = splitCells(tokens);
+  const [firstCell = [], secondCell = []] = splitCells(tokens.filter(({ text }) => text !== '*'));
   const hasValue =
     tokens[0]?.date || secondCell[0]?.amount || firstCell.some(({ amount }) => amount);
   if (hasValue || firstCell.length > MAX_HEADING_WORD_COUNT) {

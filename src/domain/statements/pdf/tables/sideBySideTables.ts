@@ -1,6 +1,10 @@
 import { getCenter } from '../geometry';
-import type { Column, Table } from '../types';
+import type { Column, Line, Span, Table, Token } from '../types';
 import { isAmountRole, isDateRole } from './columnLabels';
+import { findRepeatedRows, splitsRow } from './repeatedRows';
+
+/** The labels, or the tokens of one row, of each of the tables that stand side by side. */
+type Groups = readonly (readonly Span[])[];
 
 /** How far a cell can start to the left of its centred or right-aligned label. */
 const MAX_CELL_OVERHANG_POINTS = 20;
@@ -24,7 +28,7 @@ function groupRepeatedColumns(columns: readonly Column[]): Column[][] {
   return groups;
 }
 
-function findBoundary(leftGroup?: readonly Column[], rightGroup?: readonly Column[]): number {
+function findBoundary(leftGroup?: readonly Span[], rightGroup?: readonly Span[]): number {
   const gapLeft = leftGroup?.at(-1)?.right;
   const gapRight = rightGroup?.[0]?.left ?? Infinity;
   return gapLeft === undefined
@@ -32,30 +36,67 @@ function findBoundary(leftGroup?: readonly Column[], rightGroup?: readonly Colum
     : Math.max((gapLeft + gapRight) / 2, gapRight - MAX_CELL_OVERHANG_POINTS);
 }
 
-/** Splits a table that prints several rows on each line, such as a list of cheques. */
-export function splitSideBySideTable(table: Table): Table[] {
-  const groups = groupRepeatedColumns(table.columns);
-  if (groups.length < 2 || !groups.every(isCompleteGroup)) {
-    return [table];
-  }
+function listGroupTokens({ tokens }: Line, groups: Groups, index: number): Token[] {
+  const left = findBoundary(groups[index - 1], groups[index]);
+  const right = findBoundary(groups[index], groups[index + 1]);
+  return tokens.filter((token) => getCenter(token) >= left && getCenter(token) < right);
+}
+
+function createGroupTables(
+  { section, lines }: Table,
+  groups: Groups,
+  headers: readonly Column[][],
+): Table[] {
   // Pairs of a date and an amount, under no heading that says otherwise, are daily balances.
-  if (
-    groups.every((group) => group.length === 2) &&
-    (table.section?.kind ?? 'neutral') === 'neutral'
-  ) {
+  const hasDirection = headers.length > 0 && (section?.kind ?? 'neutral') !== 'neutral';
+  if (groups.every((group) => group.length === 2) && !hasDirection) {
     return [];
   }
-  return groups.map((columns, index) => {
-    const left = findBoundary(groups[index - 1], columns);
-    const right = findBoundary(columns, groups[index + 1]);
-    const lines = table.lines.map((line) => ({
-      ...line,
-      tokens: line.tokens.filter((token) => getCenter(token) >= left && getCenter(token) < right),
-    }));
-    return {
-      columns,
-      section: table.section,
-      lines: lines.filter(({ tokens }) => tokens.length > 0),
-    };
+  return groups.map((_, index) => ({
+    columns: headers[index] ?? [],
+    section,
+    lines: lines
+      .map((line) => ({ ...line, tokens: listGroupTokens(line, groups, index) }))
+      .filter(({ tokens }) => tokens.length > 0),
+  }));
+}
+
+/** Splits each line that holds several rows, and the lines around it that split at the same gaps. */
+function splitByRows(table: Table): Table[] {
+  const { lines } = table;
+  const tables: Table[] = [];
+  let unsplitStart = 0;
+  lines.forEach((line, index) => {
+    const groups = index >= unsplitStart && findRepeatedRows(line);
+    if (!groups) {
+      return;
+    }
+    const canSplit = (other: Line | undefined): boolean =>
+      other?.pageIndex === line.pageIndex &&
+      !splitsRow(groups.map((_, groupIndex) => listGroupTokens(other, groups, groupIndex))) &&
+      (findRepeatedRows(other) ?? groups).every((row) => row.length > 2) ===
+        groups.every((row) => row.length > 2);
+    let [start, end] = [index, index + 1];
+    while (start > unsplitStart && canSplit(lines[start - 1])) {
+      start -= 1;
+    }
+    while (canSplit(lines[end])) {
+      end += 1;
+    }
+    tables.push(
+      { ...table, lines: lines.slice(unsplitStart, start) },
+      ...createGroupTables({ ...table, lines: lines.slice(start, end) }, groups, []),
+    );
+    unsplitStart = end;
   });
+  return [...tables, { ...table, lines: lines.slice(unsplitStart) }];
+}
+
+/** Splits a table that prints several rows on each line, such as a list of cheques. */
+export function splitSideBySideTable(table: Table): Table[] {
+  const headers = groupRepeatedColumns(table.columns);
+  if (headers.length > 1 && headers.every(isCompleteGroup)) {
+    return createGroupTables(table, headers, headers);
+  }
+  return splitByRows(table).filter(({ lines }) => lines.length > 0);
 }

@@ -1,5 +1,5 @@
 import type { PrintedDate } from '../../values/dateText';
-import { readFigureLabel, type FigureLabel } from '../figureLabel';
+import { isFigure, readFigureLabel, type FigureLabel } from '../figureLabel';
 import type { Line, Table } from '../types';
 import { createCellReader, type AmountCells } from './amountColumns';
 import { isDateRole } from './columnLabels';
@@ -29,17 +29,19 @@ function classifyLine(
   isDated: boolean,
 ): TableLine['kind'] {
   if (!(cells.amount ?? cells.debit ?? cells.credit ?? cells.fee)) {
-    return cells.balance && label ? 'figure' : 'text';
+    const isTotal = !isDated && label?.kind === 'total' && label.isLeading;
+    return (cells.balance && label) || isTotal ? 'figure' : 'text';
   }
-  // Beside a date, `TOTAL`, `Paid in` and `NEW BALANCE LONDON` describe transactions.
-  const isFigure =
-    label?.isExact && !(isDated && (label.kind === 'total' || label.isAlsoDescription));
-  return isFigure ? 'figure' : 'amount';
+  return isFigure(label, isDated) ? 'figure' : 'amount';
 }
 
 /** The second line of a date cell holds a weekday or a value date: `Mon`, `(25-03)`. */
 function isDateRemainder({ role, tokens }: TextCell): boolean {
   return isDateRole(role) && tokens.length === 1;
+}
+
+export function getTextLeft({ textCells }: TableLine): number {
+  return textCells[0]?.left ?? Infinity;
 }
 
 export function readTableLines(table: Table, labelSide: LabelSide): TableLine[] {
@@ -64,7 +66,10 @@ export function readTableLines(table: Table, labelSide: LabelSide): TableLine[] 
     if (!dateToken && !hasAmounts && textCells.length === 0) {
       return [];
     }
-    const label = hasAmounts ? readFigureLabel(textCells.flatMap(({ tokens }) => tokens)) : null;
+    const label =
+      hasAmounts || line.tokens.some(({ amount, startsCell }) => amount && startsCell)
+        ? readFigureLabel(textCells.flatMap(({ tokens }) => tokens))
+        : null;
     return {
       line,
       kind: classifyLine(cells, label, dateToken !== undefined),

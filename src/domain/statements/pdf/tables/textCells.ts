@@ -18,8 +18,8 @@ export const MAX_SYMBOL_LENGTH = 3;
 /** Matches a time of day, or its suffix: `09:30:15`, `PM`. */
 const TIME_PATTERN = /^(?:\d\d?:\d\d(?::\d\d)?(?:[AP]M)?|[AP]M)$/i;
 
-/** Matches the content of an empty cell, or a footnote mark: `-`, `*`. */
-const PLACEHOLDER_PATTERN = /^[-*^.\u2010-\u2bff]+$/;
+/** Matches a footnote mark, or what an empty cell shows or tells a screen reader: `*`, `blank`. */
+const PLACEHOLDER_PATTERN = /^(?:[-*^.#(\u00a1-\u00bf\u2010-\u2bff]+|blank\.?)$/;
 
 /** Captures the label of a date that ends a cell: `Value date` in `Value date: 31/12/2026`. */
 const LABELLED_DATE_PATTERN = /^(\D{3,20})\d\d?[-./ ]\w{2,4}(?:[-./ ]\d{2,4})?\)?$/;
@@ -70,8 +70,11 @@ function createTextCell(tokens: Token[], columns: readonly Column[]): TextCell {
   return { text, left, right, tokens, role: role ?? null };
 }
 
-function isEmptyCell({ text, tokens }: TextCell): boolean {
-  return tokens.length === 1 && (PLACEHOLDER_PATTERN.test(text) || isCurrencyText(text));
+/** A currency on its own line of a description belongs to a foreign amount. */
+function isEmptyCell({ text, tokens }: TextCell, sharesLine: boolean): boolean {
+  return (
+    tokens.length === 1 && (PLACEHOLDER_PATTERN.test(text) || (sharesLine && isCurrencyText(text)))
+  );
 }
 
 function isSecondDate({ text, tokens, role }: TextCell, isBesideValues: boolean): boolean {
@@ -96,6 +99,8 @@ export function createTextCellReader(
       .map((cellTokens) => createTextCell(cellTokens, table.columns))
       .filter(
         (cell) =>
-          isInTable(cell) && !isEmptyCell(cell) && !isSecondDate(cell, valueTokens.length > 0),
+          isInTable(cell) &&
+          !isEmptyCell(cell, tokens.length > 1) &&
+          !isSecondDate(cell, valueTokens.length > 0),
       );
 }
