@@ -22,7 +22,14 @@ function isSafeToSpend({ has, hasPastPeriod }: Signals): boolean {
   return asksPermission || (!hasPastPeriod && (has('safeToSpend') || looksToPayday));
 }
 
-function isSubscriptionPrice({ has, hasPeriod, hasPurpose, namesSubscription }: Signals): boolean {
+function isSubscriptionPrice(signals: Signals): boolean {
+  const { has, hasPeriod, periodCount, hasPurpose, namesSubscription } = signals;
+  if (
+    periodCount > 1 ||
+    (has('howMuch') && has('past') && has('spend') && !has('change', 'price'))
+  ) {
+    return false;
+  }
   if (!namesSubscription) {
     return (
       has('subscriptions') && hasPurpose && !hasPeriod && !has('past', 'unused', 'change', 'trend')
@@ -125,7 +132,8 @@ const TOPIC_RULES = {
   safeToSpend: isSafeToSpend,
   unusedSubscriptions: ({ has }) => has('unused'),
   leaks: ({ has, hasKnownPurpose }) => has('leaks') && !has('than', 'compare') && !hasKnownPurpose,
-  cancelledSubscriptions: ({ has }) => has('cancelled') && !has('hypothetical'),
+  cancelledSubscriptions: ({ has, hasMerchant }) =>
+    has('cancelled') && !has('hypothetical') && !(hasMerchant && has('howMuch')),
   priceIncreases: ({ has, periodCount }) =>
     has('subscriptions', 'price') &&
     has('change', 'trend', 'raise') &&

@@ -41,6 +41,7 @@ describe('missing data', () => {
     ['What did Starbucks cost in November?', 'Nothing found for ‘Starbucks’ in November 2026'],
     ['groceries at Waitrose in November', 'Nothing found for ‘Waitrose’ in November 2026'],
     ['Waitrose vs Tesco', 'Nothing found for ‘Waitrose’ from October to November 2026'],
+    ['pet food in November', 'No spending on pets in November 2026'],
     ['travel in November', 'No spending on Travel in November 2026'],
     ['petrol in November', 'No spending on fuel in November 2026'],
     ['Pret in October', 'No spending at Pret A Manger in October 2026'],
@@ -123,6 +124,7 @@ describe('follow-ups', () => {
     [['spending in October'], 'how much of that was Tesco?', '£40.00 at Tesco in October 2026'],
     [['Pret in November', 'and Tesco?'], 'and October?', '£40.00 at Tesco in October 2026'],
     [['Tesco in November'], 'and on my debit card?', '£100.00 at Tesco from'],
+    [['groceries this year'], 'per month?', '£70.00 a month on Groceries'],
     [['Pret in October'], 'Tesco?', '£40.00 at Tesco in October 2026'],
     [['biggest payment in November'], 'and the next biggest?', '£7.45 to Pret A Manger'],
     [['Can I afford £250?'], 'what about 3k?', 'Not right now: £100.00 short'],
@@ -137,6 +139,7 @@ describe('follow-ups', () => {
 it.each([
   'Should I invest in Tesla?',
   'Is bitcoin a good idea?',
+  'Is now a good time to buy Tesla stock?',
   'How can I pay less tax?',
   'Should I take out a loan for £5,000?',
   'How do I improve my credit score?',
@@ -157,6 +160,12 @@ it('says that it has no figure for a forecast', () => {
   expect(
     answerQuestion(buildChatSnapshot(), 'How much will I spend next month?').headline.title,
   ).toBe('I have no exact figure for that');
+});
+
+it('gives no figure for a period that it cannot read', () => {
+  expect(answerQuestion(buildChatSnapshot(), 'spending a few months ago').headline.title).toBe(
+    'I have no exact figure for that',
+  );
 });
 
 it('ranks merchants by their number of payments', () => {

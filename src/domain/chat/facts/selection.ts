@@ -65,12 +65,16 @@ export const listSelectedRows = memoizeBySelection((context, selection): readonl
 );
 
 /** Lists the selected rows, merged by merchant and category. */
-export const listSelectedSubtotals = memoizeBySelection((context, selection): readonly Subtotal[] =>
-  mergeRows(
-    listSubjectRows(context, selection),
-    (row) => row.merchant,
-    (left, right) => left.categoryId === right.categoryId,
-  ).filter(createMeasurePredicate(context, selection.measure)),
+export const listSelectedSubtotals = memoizeBySelection(
+  (context, selection): readonly Subtotal[] => {
+    // Few rows are income, so filtering first is faster. Most are spend, so merging first is.
+    const listRows = selection.measure === 'income' ? listSelectedRows : listSubjectRows;
+    return mergeRows(
+      listRows(context, selection),
+      (row) => row.merchant,
+      (left, right) => left.categoryId === right.categoryId,
+    ).filter(createMeasurePredicate(context, selection.measure));
+  },
 );
 
 function getMeasureAmount(totals: Totals, measure: Measure): Decimal {

@@ -15,7 +15,9 @@ export function createMagnitudeReader(snapshot: Snapshot): (transaction: Transac
   const getRate = memoizeByValue(
     (currency: string) => getHomeRate(snapshot, currency)?.toNumber() ?? 0,
   );
-  return ({ amount, currency }) => Math.abs(Number(amount)) * getRate(currency);
+  const { homeCurrency } = snapshot.settings;
+  return ({ amount, currency }) =>
+    Math.abs(parseFloat(amount)) * (currency === homeCurrency ? 1 : getRate(currency));
 }
 
 function isLetter(character = ''): boolean {
@@ -40,7 +42,7 @@ function createTextPredicate(text: string): RowPredicate {
     (note !== '' && includesPhrase(foldText(note), phrase));
 }
 
-export function createSubjectPredicate(snapshot: Snapshot, subject: Subject): RowPredicate {
+function createSubjectPredicate(snapshot: Snapshot, subject: Subject): RowPredicate {
   switch (subject.kind) {
     case 'category':
       return ({ categoryId }) => subject.categoryIds.includes(categoryId);

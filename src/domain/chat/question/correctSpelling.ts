@@ -47,7 +47,11 @@ function isSingleTypo(typed: string, candidate: string): boolean {
   if (typed.length !== candidate.length) {
     return Math.max(typed.length, candidate.length) >= MIN_INSERTION_LENGTH;
   }
-  return typed.length >= MIN_SUBSTITUTION_LENGTH || sortLetters(typed) === sortLetters(candidate);
+  return (
+    typed.length >= MIN_SUBSTITUTION_LENGTH ||
+    typed.replace('k', 'c').replace('z', 's') === candidate ||
+    sortLetters(typed) === sortLetters(candidate)
+  );
 }
 
 function findCorrection({ stem, text }: Token, knownStems: readonly string[]): string | undefined {

@@ -42,7 +42,7 @@ function matchSizeAt(
         ? createMatch(`of ${limitText}`, (magnitude) => magnitude === limit)
         : null;
     default: {
-      if (!upperNumber) {
+      if (upperNumber?.kind !== 'money') {
         return null;
       }
       const upperLimit = upperNumber.value.toNumber();

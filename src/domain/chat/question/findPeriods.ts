@@ -1,7 +1,7 @@
 import calendar from '@/data/chat/calendar.json';
 import type { DateRange, IsoDate } from '@/types/primitives';
 import { addDaysToDate, addMonthsToDate } from '@/utils/dates';
-import { scanTokens, type Token, type TokenSpan } from '../text/tokenize';
+import { listStems, scanTokens, type Token, type TokenSpan } from '../text/tokenize';
 import { includesStem } from '../text/words';
 import { getLatestDay } from './calendarRanges';
 import { matchPeriodAt, type PeriodMatch, type PeriodOptions } from './matchPeriod';
@@ -141,4 +141,15 @@ export function findPeriods(tokens: readonly Token[], options: FindPeriodsOption
     const { start, end } = applyOpenEnd(tokens, match, options);
     return { ...match, range: { start: start <= end ? start : end, end } };
   });
+}
+
+/** Whether the tokens that no period took still describe one, as `past umpteen weeks` does. */
+export function hasUnreadPeriod(remainingTokens: readonly Token[]): boolean {
+  const stems = listStems(remainingTokens);
+  const unitWords = Object.values(calendar.units).flat();
+  return stems.some(
+    (stem, index) =>
+      includesStem(unitWords, stem) &&
+      (stems[index + 1] === 'ago' || includesStem(['last', 'past', 'previous'], stems[index - 2])),
+  );
 }

@@ -91,7 +91,7 @@ export function findCommonWordNames(remainingTokens: readonly Token[]): SubjectM
   });
 }
 
-/** Lists the runs of words that no step recognised. `remainingTokens` is `tokens` after masking. */
+/** Lists the runs of words that no step recognized. `remainingTokens` is `tokens` after masking. */
 export function findUnknownWords(
   tokens: readonly Token[],
   remainingTokens: readonly Token[],
@@ -107,12 +107,14 @@ export function findUnknownWords(
       return null;
     }
     const match = readTextSubject(tokens, remainingTokens, start);
+    const nextStem = tokens[start + match.length]?.stem;
     const isVerbOrAdverb =
       includesStem(grammar.verbLeaders, tokens[start - 1]?.stem) ||
+      includesStem(grammar.verbFollowers, nextStem) ||
       VERB_OR_ADVERB_PATTERN.test(token.stem);
     const isSubject = hasKnownSubject
       ? includesStem([...STRONG_PREPOSITIONS, 'from', ...LIST_WORDS], leadingStem) ||
-        includesStem(LIST_WORDS, tokens[start + match.length]?.stem)
+        includesStem(LIST_WORDS, nextStem)
       : includesStem(grammar.subjectPrepositions, leadingStem) || !isVerbOrAdverb;
     return { ...match, isSubject };
   });

@@ -145,7 +145,7 @@ describe('subjects', () => {
     ).toMatchObject([{ categoryIds: ['transport'] }]);
   });
 
-  it.each(['Tesla', 'Costco', 'pets', 'Boots', 'work'])(
+  it.each(['Tesla', 'Costco', 'prep', 'Boots', 'work'])(
     'does not correct "%s" to another name',
     (name) => {
       const query = parseWith(`What did I spend on ${name}?`, {

@@ -13,7 +13,7 @@ import { findAmount } from './findAmounts';
 import { findCategories } from './findCategories';
 import { findMerchants } from './findMerchants';
 import { findPaymentSizes } from './findPaymentSizes';
-import { findPeriods } from './findPeriods';
+import { findPeriods, hasUnreadPeriod } from './findPeriods';
 import { findCommonWordNames, findUnknownWords } from './findUnknownWords';
 import { findWeekdays } from './findWeekdays';
 import { getMerchantIndex } from './merchantIndex';
@@ -67,7 +67,7 @@ function listSubjects(matches: readonly SubjectMatch[], isList: boolean): Subjec
     : subjects;
 }
 
-/** Each step masks the words that it recognises, so the order of the steps is their precedence. */
+/** Each step masks the words that it recognizes, so the order of the steps is their precedence. */
 function parseStandaloneQuestion(question: string, inputs: ChatInputs): Query {
   const { snapshot, today, locale } = inputs;
   const { homeCurrency } = snapshot.settings;
@@ -93,10 +93,11 @@ function parseStandaloneQuestion(question: string, inputs: ChatInputs): Query {
       isComparison: findConcept(unmaskedConcepts, 'compare', 'than', 'change') !== undefined,
     }),
   );
+  const isPeriodUnread = hasUnreadPeriod(remainingTokens);
   const categories = consume(findCategories(remainingTokens, snapshot.categories, merchantIndex));
   const weekdays = consume(findWeekdays(remainingTokens));
   const isAboutPayments =
-    findConcept(unmaskedConcepts, 'payment') &&
+    (findConcept(unmaskedConcepts, 'payment') || listStems(tokens).includes('between')) &&
     !findConcept(unmaskedConcepts, 'afford', 'hypothetical');
   const sizes = isAboutPayments ? consume(findPaymentSizes(remainingTokens, homeCurrency)) : [];
   const unknownMerchants = consume(findCommonWordNames(remainingTokens));
@@ -112,6 +113,9 @@ function parseStandaloneQuestion(question: string, inputs: ChatInputs): Query {
   SUBJECT_BEARING_CONCEPTS.filter((concept) => findConcept(unmaskedConcepts, concept)).forEach(
     (concept) => concepts.add(concept),
   );
+  if (isPeriodUnread) {
+    concepts.add('unsupported');
+  }
   const baselineStart = findConcept(conceptMatches, 'than')?.start ?? Infinity;
   const isList = findConcept(conceptMatches, 'conjunction', 'compare', 'than') !== undefined;
   const { included, excluded } = partitionExclusions(

@@ -1,6 +1,7 @@
 import { answerQuestion, buildChatSnapshot } from '@test/support/chatBuilders';
 
 it.each([
+  ['November spending with groceries excluded', '£7.45 spent excluding Groceries'],
   ['November spending, not groceries', '£7.45 spent excluding Groceries'],
   ['November spending minus the groceries', '£7.45 spent excluding Groceries'],
   ['non-grocery spending in November', '£7.45 spent excluding Groceries'],

@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import grammar from '@/data/chat/grammar.json';
-import { indexPhraseLists, matchPhraseBefore } from '../text/phraseIndex';
+import { indexPhraseLists, matchPhraseAt, matchPhraseBefore } from '../text/phraseIndex';
 import { listStems, type Token } from '../text/tokenize';
 import { includesStem } from '../text/words';
 import type { SubjectMatch } from './query';
@@ -11,6 +11,8 @@ const LIST_WORDS = ['and', 'or', 'at', ...grammar.determiners];
 
 const getNegationIndex = once(() => indexPhraseLists({ negation: grammar.subjectNegations }));
 
+const getSuffixIndex = once(() => indexPhraseLists({ suffix: grammar.exclusionSuffixes }));
+
 function skipWordsBackward(
   stems: readonly string[],
   end: number,
@@ -19,9 +21,22 @@ function skipWordsBackward(
   return includesStem(words, stems[end - 1]) ? skipWordsBackward(stems, end - 1, words) : end;
 }
 
+/** True for `rent` in `not on rent` and in `rent aside`, but not in `rent aside from fees`. */
+function isNegated(stems: readonly string[], { start, length }: SubjectMatch): boolean {
+  const negationEnd = skipWordsBackward(stems, start, [
+    ...grammar.determiners,
+    ...grammar.subjectPrepositions,
+  ]);
+  const suffix = matchPhraseAt(getSuffixIndex(), stems, start + length);
+  return (
+    matchPhraseBefore(getNegationIndex(), stems, negationEnd) !== undefined ||
+    (suffix !== null && stems[suffix.start + suffix.length] !== 'from')
+  );
+}
+
 /**
  * Excludes the list of subjects that comes first after `exclusionStart`, which is the index of a
- * word such as `excluding`, and any list that directly follows a negation such as `not`.
+ * word such as `excluding`, and any list whose first subject is negated.
  */
 export function partitionExclusions(
   tokens: readonly Token[],
@@ -36,11 +51,7 @@ export function partitionExclusions(
     const isListed = previous
       ? skipWordsBackward(stems, match.start, LIST_WORDS) <= previous.start + previous.length
       : match.start > exclusionStart;
-    const negationEnd = skipWordsBackward(stems, match.start, [
-      ...grammar.determiners,
-      ...grammar.subjectPrepositions,
-    ]);
-    if (isListed || matchPhraseBefore(getNegationIndex(), stems, negationEnd)) {
+    if (isListed || isNegated(stems, match)) {
       excluded.push(match);
     } else {
       included.push(match);

@@ -60,7 +60,13 @@ export const RELATIVE_PERIOD_RULES: PeriodRule<IsoDate>[] = [
     }),
   },
   {
-    templates: ['this|current {unit}', 'this calendar {unit}', '{unit} to date', '{unit} so far'],
+    templates: [
+      'this|current {unit}',
+      'this calendar {unit}',
+      '{unit} to date',
+      'the {unit} so far',
+      'year so far',
+    ],
     resolve: ({ unit }, today) => ({ start: getCalendarUnit(unit, 0, today).start, end: today }),
   },
   {
@@ -102,7 +108,11 @@ export const RELATIVE_PERIOD_RULES: PeriodRule<IsoDate>[] = [
     resolve: ({ unit }, today) => getRecentUnits(unit, 2, today),
   },
   {
-    templates: ['last|past few {unit}', 'recent {unit}', 'recently'],
+    templates: ['last|past half year', 'last|past half a year'],
+    resolve: (_slots, today) => getRecentUnits('month', 6, today),
+  },
+  {
+    templates: ['last|past few|several {unit}', 'recent {unit}', 'recently'],
     resolve: ({ unit }, today) => getRecentUnits(unit, 3, today),
   },
   {
@@ -176,7 +186,7 @@ export const CALENDAR_PERIOD_RULES: PeriodRule<number>[] = [
       getRecentUnits(unit, count, getMonthSpan(year, month, 1).end),
   },
   createMonthPartRule(['first half of {month}'], 1, 15),
-  createMonthPartRule(['second half of {month}'], 16, 31),
+  createMonthPartRule(['second half of {month}', 'halfway through {month}'], 16, 31),
   createMonthPartRule(['early {month}'], 1, 10),
   createMonthPartRule(['mid {month}'], 11, 20),
   createMonthPartRule(['late {month}'], 21, 31),

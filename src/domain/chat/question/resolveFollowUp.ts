@@ -3,6 +3,7 @@ import type { DateRange } from '@/types/primitives';
 import { getPrecedingPeriod } from '../periods';
 import { indexPhraseLists, matchPhraseAt } from '../text/phraseIndex';
 import { splitWords } from '../text/words';
+import { findFrequency } from './frequency';
 import { getSubjectDimension, hasConcept, type Concept, type Query, type Subject } from './query';
 
 const MEASURE_CONCEPTS: Concept[] = [
@@ -52,8 +53,8 @@ const PERIOD_CONCEPTS: Concept[] = ['previousPeriod', 'payCycle', 'allTime'];
 /** A longer question with no known topic is a sentence in unknown words, not a follow-up. */
 const MAX_FRAGMENT_WORD_COUNT = 5;
 
-/** A question this short that only names a subject keeps the previous period: `Aldi?`. */
-const MAX_BARE_SUBJECT_WORD_COUNT = 2;
+/** A question this short that only names a subject or a frequency is a follow-up: `Aldi?`. */
+const MAX_BARE_WORD_COUNT = 2;
 
 function isFragment({ concepts }: Query): boolean {
   return [...concepts].every((concept) => NEUTRAL_CONCEPTS.includes(concept));
@@ -67,13 +68,11 @@ function isFollowUp(question: string, query: Query): boolean {
   }
   const hasDetail =
     query.periods.length > 0 || query.amount !== null || hasConcept(query, ...PERIOD_CONCEPTS);
-  const isBareSubject =
-    query.subjects.length > 0 &&
-    query.concepts.size === 0 &&
-    !hasDetail &&
-    stems.length <= MAX_BARE_SUBJECT_WORD_COUNT;
+  const isBareSubject = query.subjects.length > 0 && query.concepts.size === 0;
+  const isBareFrequency =
+    query.subjects.length === 0 && query.concepts.size === 1 && findFrequency(query) !== undefined;
   return (
-    isBareSubject ||
+    ((isBareSubject || isBareFrequency) && !hasDetail && stems.length <= MAX_BARE_WORD_COUNT) ||
     (hasConcept(query, 'reference') && !query.amount) ||
     (query.subjects.length === 0 &&
       hasDetail &&

@@ -108,6 +108,12 @@ function listAttributes(segments: readonly Segment[], dimension: string): Attrib
   );
 }
 
+/** In an answer only about income, `The largest part was £3,000` is income too. */
+function getUnstatedMeasure(factSegments: readonly Segment[]): Attribute {
+  const [measure, otherMeasure] = listAttributes(factSegments, 'measure');
+  return measure?.value === 'income' && !otherMeasure ? measure : DEFAULT_MEASURE;
+}
+
 /** Checks that each number in the reply is a fact's number, and each sentence says what a fact does. */
 export function findClaimDefect(
   { reply, factText, question, nameStems }: ComparedTexts,
@@ -119,7 +125,7 @@ export function findClaimDefect(
   const factMonths = listAttributes(factSegments, 'month');
   const impliedAttributes = [DEFAULT_MEASURE, ...listAttributes(questionSegments, 'subject')];
   const sharedAttributes = [
-    DEFAULT_MEASURE,
+    getUnstatedMeasure(factSegments),
     ...listAttributes(questionSegments, 'relativePeriod'),
     ...(factMonths.length === 1 ? factMonths : []),
   ];

@@ -191,9 +191,28 @@ it.each([
 
 it.each([
   ['It might be a bit tight.', AFFORDABLE],
+  ['All of it went to Tesco.', GROCERIES],
   ['You have spent £404.37 on groceries since October.', GROCERIES],
 ])('rejects the word that no check reads in "%s"', (reply, evidence) => {
   expect(findReplyDefect(reply, evidence)).toBe('unverifiable-word');
+});
+
+it('rejects a part of the income that is restated as spending', () => {
+  const evidence = {
+    question: 'Income?',
+    facts: ['You received £3,020.00.', 'The largest part was “Acme” at £3,000.00.'],
+  };
+
+  expect(findReplyDefect('You paid £3,000.00 to Acme.', evidence)).toBe('misattributed-number');
+});
+
+it('rejects a double payment that is moved to another merchant', () => {
+  const evidence = {
+    question: 'Any leaks?',
+    facts: ['You pay for “Spotify” twice.', '“Netflix” went up £2.00.'],
+  };
+
+  expect(findReplyDefect('You pay for Netflix twice.', evidence)).toBe('unsupported-statement');
 });
 
 it('rejects a roast that names a merchant from no fact', () => {

@@ -59,7 +59,7 @@ function maskNames(text: string, names: readonly string[]): string {
   }, removeQuotes(text));
 }
 
-/** Whether `reply` capitalises, inside a sentence, a word outside `knownStems`. */
+/** Whether `reply` capitalizes, inside a sentence, a word outside `knownStems`. */
 function addsName(reply: string, knownStems: ReadonlySet<string>): boolean {
   return splitSentences(reply).some((sentence) =>
     tokenize(sentence)

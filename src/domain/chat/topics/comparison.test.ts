@@ -8,7 +8,7 @@ it('leads with the larger of two choices', () => {
 
 it('explains an expensive month by the category that rose most', () => {
   expect(answerQuestion(buildChatSnapshot(), 'Why was November so expensive?').text).toContain(
-    'The main change was £60.00 more on Groceries.',
+    'The main difference was £60.00 more on Groceries.',
   );
 });
 

@@ -93,7 +93,7 @@ export function buildComparisonAnswer(context: FactContext): ComputedAnswer {
     sentences: compact([
       `${describeAmount(context, primary.selection, primary.amount)}, against ${formatAmount(baseline.amount)} ${baseline.phrase}.`,
       change &&
-        `The main change was ${describeDifference(context, change.difference)} on ${quoteText(change.subject.name)}.`,
+        `The main difference was ${describeDifference(context, change.difference)} on ${quoteText(change.subject.name)}.`,
       verdict &&
         baseline.amount.greaterThan(0) &&
         `That is ${formatPercent(difference.abs().dividedBy(baseline.amount))} ${verdict === 'up' ? 'more' : 'less'}.`,

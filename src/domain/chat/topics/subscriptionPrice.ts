@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 import { isActive } from '@/domain/subscriptions/status';
 import { calculateHomeYearlyCost } from '@/domain/subscriptions/summarizeSubscriptions';
@@ -81,7 +82,11 @@ export function buildSubscriptionPriceAnswer(context: FactContext): ComputedAnsw
   const planText = plans.length > 1 ? quoteText(first.merchant) : 'It';
   const details =
     plans.length > 1
-      ? [describePlanTotal(context, first, plans)]
+      ? [
+          describePlanTotal(context, first, plans),
+          hasConcept(query, 'when', 'upcoming') &&
+            describeSchedule(context, minBy(plans, 'nextExpected') ?? first),
+        ]
       : [increaseText, describeSchedule(context, first)];
   return {
     headline: {
