@@ -7,6 +7,7 @@ import type { PickedFile } from '@/types/files';
 import { DevControls } from './controls/DevControls';
 import { SamplePicker } from './controls/SamplePicker';
 import { createDevDependencies } from './createDevDependencies';
+import type { FakeModelMode } from './stand-ins/fakeLanguageModel';
 
 interface PickRequest {
   resolve: (files: Promise<PickedFile[]>) => void;
@@ -19,10 +20,11 @@ const MemoizedApp = memo(App);
 
 const devDependencies = createDevDependencies();
 
-/** On a wide window, shows the app at phone size with the dev controls beside it. */
+/** A wide window has the dev controls beside the app. A phone has them under the file picker. */
 export function DevApp(): ReactNode {
   const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   const [pickRequest, setPickRequest] = useState<PickRequest | null>(null);
+  const [modelMode, setModelMode] = useState<FakeModelMode>('normal');
   const dependencies = useMemo(
     (): AppDependencies => ({
       ...devDependencies,
@@ -34,6 +36,13 @@ export function DevApp(): ReactNode {
     [],
   );
 
+  const controls = (
+    <DevControls
+      dependencies={devDependencies}
+      modelMode={modelMode}
+      onChangeModelMode={setModelMode}
+    />
+  );
   return (
     <View style={styles.window}>
       <View testID="phone" style={[styles.app, isWide && styles.phoneFrame]}>
@@ -45,10 +54,12 @@ export function DevApp(): ReactNode {
               pickRequest.resolve(files);
               setPickRequest(null);
             }}
-          />
+          >
+            {!isWide && controls}
+          </SamplePicker>
         )}
       </View>
-      {isWide && <DevControls dependencies={devDependencies} />}
+      {isWide && <View style={styles.sidebar}>{controls}</View>}
     </View>
   );
 }
@@ -56,6 +67,7 @@ export function DevApp(): ReactNode {
 const styles = StyleSheet.create({
   window: { flex: 1, justifyContent: 'center', backgroundColor: LIGHT_THEME.colors.chartNeutral },
   app: { flex: 1, overflow: 'hidden' },
+  sidebar: { position: 'absolute', left: '50%', marginLeft: 220, width: 210 },
   phoneFrame: {
     alignSelf: 'center',
     width: 390,

@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { reloadAppAsync } from 'expo';
-import { useState, useTransition, type ReactNode } from 'react';
+import { useTransition, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Section } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
@@ -13,10 +13,15 @@ import { DevButton } from './DevButton';
 
 interface DevControlsProps {
   dependencies: DevDependencies;
+  modelMode: FakeModelMode;
+  onChangeModelMode: (mode: FakeModelMode) => void;
 }
 
-export function DevControls({ dependencies }: DevControlsProps): ReactNode {
-  const [modelMode, setModelMode] = useState<FakeModelMode>('normal');
+export function DevControls({
+  dependencies,
+  modelMode,
+  onChangeModelMode,
+}: DevControlsProps): ReactNode {
   const [isPending, startTransition] = useTransition();
 
   function resetData(hasSampleData: boolean): void {
@@ -31,7 +36,7 @@ export function DevControls({ dependencies }: DevControlsProps): ReactNode {
 
   function selectModelMode(mode: FakeModelMode): void {
     dependencies.languageModel.setMode(mode);
-    setModelMode(mode);
+    onChangeModelMode(mode);
     // The app checks the model's status when it returns to the foreground.
     focusManager.onFocus();
   }
@@ -59,5 +64,5 @@ export function DevControls({ dependencies }: DevControlsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { position: 'absolute', left: '50%', marginLeft: 220, width: 210, gap: SPACING.xs },
+  panel: { gap: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Card, Section } from '@/components/ui';
 import { LIGHT_THEME, SPACING } from '@/constants/theme';
 import type { ServiceDependencies } from '@/types/dependencies';
@@ -11,15 +11,20 @@ import { DevButton } from './DevButton';
 interface SamplePickerProps {
   dependencies: ServiceDependencies;
   onPick: (files: Promise<PickedFile[]>) => void;
+  children: ReactNode;
 }
 
 export function SamplePicker({
   dependencies: { clock, documentPicker },
   onPick,
+  children,
 }: SamplePickerProps): ReactNode {
   const today = toIsoDate(clock.getCurrentTime());
   return (
-    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+    <ScrollView
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+      contentContainerStyle={styles.content}
+    >
       <Card style={styles.panel}>
         <Section title="Dev file picker" />
         <DevButton
@@ -39,15 +44,19 @@ export function SamplePicker({
         />
         <DevButton label="Cancel picking" onPress={() => onPick(Promise.resolve([]))} />
       </Card>
-    </View>
+      {children}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
+  backdrop: { backgroundColor: LIGHT_THEME.colors.backdrop },
+  content: {
+    flexGrow: 1,
     justifyContent: 'center',
-    padding: SPACING.xxl,
-    backgroundColor: LIGHT_THEME.colors.backdrop,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xxl,
+    paddingVertical: 2 * SPACING.xxxl,
   },
   panel: { gap: SPACING.sm },
 });
