@@ -14,6 +14,7 @@ test('transaction list', async ({ page }) => {
   await page.getByRole('radio', { name: /Eating out/ }).click();
   await captureScreen(page, 'transactions-filtered');
   await page.getByLabel('Search merchant').fill('zzz');
+  await page.getByText('No transactions match').waitFor();
   await captureScreen(page, 'transactions-no-match');
 });
 

@@ -2,7 +2,35 @@ import { PHONE_VIEWPORT } from './app';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
-const RENDER_DELAY_MS = 350;
+const STABLE_DURATION_MS = 250;
+const STABILITY_TIMEOUT_MS = 3000;
+
+/** Waits until nothing but a spinner has changed for `STABLE_DURATION_MS`. */
+function waitUntilStable(page) {
+  return page.evaluate(
+    async ({ durationMs, timeoutMs }) => {
+      const deadline = performance.now() + timeoutMs;
+      let lastChangeTime = performance.now();
+      const observer = new MutationObserver((records) => {
+        if (records.some(({ target }) => !target.parentElement?.closest('[role=progressbar]'))) {
+          lastChangeTime = performance.now();
+        }
+      });
+      observer.observe(document.body, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+        characterData: true,
+      });
+      do {
+        await new Promise(requestAnimationFrame);
+        await new Promise((resolve) => requestIdleCallback(resolve, { timeout: durationMs }));
+      } while (performance.now() < Math.min(deadline, lastChangeTime + durationMs));
+      observer.disconnect();
+    },
+    { durationMs: STABLE_DURATION_MS, timeoutMs: STABILITY_TIMEOUT_MS },
+  );
+}
 
 /** Saves the screen in light and dark, at 320 and 390 points. `height` shows a long screen whole. */
 export async function captureScreen(page, name, { height = null } = {}) {
@@ -11,7 +39,7 @@ export async function captureScreen(page, name, { height = null } = {}) {
     await page.mouse.move(0, 0);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(RENDER_DELAY_MS);
+      await waitUntilStable(page);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${name}.${viewport.width}.${colorScheme}.png`,
       });
