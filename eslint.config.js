@@ -97,6 +97,7 @@ module.exports = defineConfig([
         ),
         { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
         { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
+        { object: 'router', property: 'push', message: 'A double tap pushes twice. Use navigate.' },
       ],
     },
   },

@@ -23,6 +23,7 @@ export function createDevDependencies(): DevDependencies {
     documentPicker: browserDocumentPicker,
     shareFile: downloadFile,
     DatePicker: BrowserDatePicker,
+    setNativeAppearance: () => {},
     // A browser reports no currency, so the preview uses that of the sample statements.
     locale: { ...dependencies.locale, currencyCode: 'GBP' },
   };

@@ -16,5 +16,13 @@ export default function MainLayout(): ReactNode {
     }
   }, [hasQueuedFiles]);
 
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    // From iOS 26 the back swipe starts anywhere by default, and would capture a drag along a chart.
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        fullScreenGestureEnabled: route.name === 'items/[id]/index' ? false : undefined,
+      })}
+    />
+  );
 }

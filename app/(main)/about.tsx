@@ -24,7 +24,7 @@ export default function AboutScreen(): ReactNode {
       <EmptyState
         icon="lock-closed"
         title="Your money stays on your phone"
-        message="Statements, transactions and questions are never uploaded. There is no account, no server and no tracking, and your data is kept out of iCloud and Android backups. It leaves only in a file that you choose to share."
+        message="No account, no server, no tracking and no cloud backups. Your data leaves only in a file that you share."
       />
       <ListCard>
         <ValueRow

@@ -2,7 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { CurrencyList } from '@/components/currency/CurrencyList';
 import { HomeCurrencyConfirmation } from '@/components/settings/HomeCurrencyConfirmation';
-import { Screen, ScreenHeader, Sheet } from '@/components/ui';
+import {
+  navigateBack,
+  runAfterSheetCloses,
+  Screen,
+  ScreenHeader,
+  Sheet,
+  showSuccessToast,
+} from '@/components/ui';
 import { useTable } from '@/hooks/useStore';
 import type { CurrencyCode } from '@/types/primitives';
 
@@ -17,6 +24,12 @@ export default function HomeCurrencyScreen(): ReactNode {
     setIsConfirming(currency !== homeCurrency);
   }
 
+  function closeScreen(): void {
+    setIsConfirming(false);
+    runAfterSheetCloses(navigateBack);
+    showSuccessToast(`Totals are now in ${newCurrency}`);
+  }
+
   return (
     <Screen
       isScrollable={false}
@@ -29,7 +42,7 @@ export default function HomeCurrencyScreen(): ReactNode {
         title={`Show totals in ${newCurrency}?`}
         message="Transactions and items keep their own currencies, and your exchange rates are kept."
       >
-        <HomeCurrencyConfirmation currency={newCurrency} />
+        <HomeCurrencyConfirmation currency={newCurrency} onSaved={closeScreen} />
       </Sheet>
     </Screen>
   );

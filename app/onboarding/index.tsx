@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { StepHeader } from '@/components/onboarding/StepHeader';
 import { StepIntro } from '@/components/onboarding/StepIntro';
 import { Button, IconBadge, ListCard, ListRow, Screen, TextButton } from '@/components/ui';
@@ -38,12 +37,8 @@ export default function PrivacyStepScreen(): ReactNode {
       <TextButton
         label="New phone? Restore a backup"
         onPress={() => router.navigate('/onboarding/restore')}
-        style={styles.restoreLink}
+        isCentered
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  restoreLink: { alignSelf: 'center' },
-});

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { clickButton, launchApp, openTab, skipOnboarding, test } from '../support/app';
+import { clickButton, getButton, launchApp, openTab, skipOnboarding, test } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 const TOAST_DURATION_MS = 3000;
@@ -23,7 +23,8 @@ test('net worth with sample data', async ({ page }) => {
   await clickButton(page, 'Delete item');
   await clickButton(page, 'Delete');
   await page.waitForTimeout(TOAST_DURATION_MS);
-  await page.getByText('Add from your statements').scrollIntoViewIfNeeded();
+  await clickButton(page, /not included$/);
+  await getButton(page, /^Add Marcus/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'net-worth-suggestion', { height: 844 });
   await openTab(page, 'Settings');
   await clickButton(page, /Exchange rates/);

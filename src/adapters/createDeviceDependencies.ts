@@ -9,6 +9,7 @@ import { deviceFileSystem } from './deviceFileSystem';
 import { deviceKeyValueStore } from './deviceKeyValueStore';
 import { getDeviceLocale } from './getDeviceLocale';
 import { extractPdfText } from './pdf/extractPdfText';
+import { setNativeAppearance } from './setNativeAppearance';
 import { shareFile } from './shareFile';
 
 export function createDeviceDependencies(languageModel: LanguageModel): AppDependencies {
@@ -25,5 +26,6 @@ export function createDeviceDependencies(languageModel: LanguageModel): AppDepen
     locale: getDeviceLocale(),
     clock: { getCurrentTime: () => new Date() },
     DatePicker: DeviceDatePicker,
+    setNativeAppearance,
   };
 }

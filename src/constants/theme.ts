@@ -142,6 +142,9 @@ export const TYPOGRAPHY = {
   },
 } satisfies Record<string, TextStyle>;
 
+/** Limits on the phone's text size setting. `compact` is for text in a slot of fixed width. */
+export const MAX_FONT_SCALES = { text: 1.6, control: 1.3, compact: 1.15 } as const;
+
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Pairs of a content colour and the container that it is legible on. */

@@ -6,6 +6,7 @@ import type { DocumentPicker, FileSystem, KeyValueStore, ShareFile } from './fil
 import type { LanguageModel } from './languageModel';
 import type { DeviceLocale } from './locale';
 import type { ExtractPdfText } from './pdf';
+import type { Appearance } from './settings';
 import type { Store } from './store';
 
 export interface Clock {
@@ -29,6 +30,8 @@ export interface ServiceDependencies {
 
 export interface AppDependencies extends ServiceDependencies {
   DatePicker: ComponentType<DatePickerProps>;
+  /** Themes what the system draws: switches, date dialogs, the file picker and the share sheet. */
+  setNativeAppearance: (appearance: Appearance) => void;
 }
 
 /** The first parameter of every service, narrowed with `Pick` to the members that it uses. */

@@ -93,7 +93,7 @@ it('links a currency with no rate to Exchange rates', async () => {
 
   await pressButton(/Add a rate for EUR/);
 
-  expect(screen).toHavePathname('/exchange-rates');
+  expect(screen).toHavePathname('/exchange-rates/EUR');
 });
 
 it("opens a category's transactions for the month", async () => {

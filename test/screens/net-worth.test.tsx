@@ -1,7 +1,14 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildAccount, buildStatement, buildTransaction, TODAY } from '@test/support/builders';
 import { buildItem, buildNetWorthSnapshot, buildRate } from '@test/support/netWorthBuilders';
-import { pressButton, pressControl, renderApp, typeText } from '@test/support/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from '@test/support/renderApp';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
 
 function renderWithSavings(initialUrl, tables = {}) {
   const values = { '2025-06-10': '1000.00', '2026-03-10': '1400.00', '2026-11-10': '1500.00' };
@@ -26,20 +33,28 @@ describe('Net Worth', () => {
     expect(screen.getByText('↑ £100.00 in 3 months')).toBeOnTheScreen();
   });
 
-  it('shows the month-end value under a touch', async () => {
+  it('shows the month-end value under a horizontal drag', async () => {
     await renderWithSavings('/net-worth');
     const chart = screen.getByLabelText(/^History chart/);
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 377 } } });
+    await advanceTime();
 
-    fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 125 } });
+    act(() => fireGestureHandler(getByGestureTestId('scrub'), [{ x: 40 }, { x: 80 }, { x: 125 }]));
 
     expect(screen.getByText('On 31 Mar 2026')).toBeOnTheScreen();
     expect(screen.getByText('£1,400.00')).toBeOnTheScreen();
   });
 
+  it('offers imported accounts at once while there are no items', async () => {
+    await renderWithSavings('/net-worth', { ...buildCardTables(), items: [] });
+
+    expect(screen.getByRole('button', { name: 'Add Amex' })).toBeOnTheScreen();
+  });
+
   it('adds an imported card as a debt', async () => {
     await renderWithSavings('/net-worth', buildCardTables());
 
+    await pressButton('1 imported account not included');
     await pressButton('Add Amex');
 
     expect(screen.getByText('£1,425.00')).toBeOnTheScreen();
@@ -118,7 +133,7 @@ describe('Exchange rates', () => {
   });
 
   it('refuses a zero rate beside the field', async () => {
-    await renderRates('/exchange-rates?currency=EUR');
+    await renderRates('/exchange-rates/EUR');
 
     await typeText('1 EUR in GBP', '0');
     await pressButton('Save');

@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 import { formatRecoveryCode } from '@/domain/backup/recoveryCode';
 import { buildSnapshot, buildTransaction } from '@test/support/builders';
 import { createBackupFile } from '@test/support/createBackupFile';
@@ -27,6 +28,15 @@ it('asks for the buffer again when the home currency changes', async () => {
   await pressButton('Switch to EUR');
 
   expect(screen.getByText('€250.00')).toBeOnTheScreen();
+});
+
+it('applies the chosen appearance to native controls', async () => {
+  const { setNativeAppearance } = await renderApp({ initialUrl: '/settings' });
+
+  await pressButton(/Appearance/);
+  await pressControl('radio', 'Dark');
+
+  expect(setNativeAppearance).toHaveBeenLastCalledWith('dark');
 });
 
 it('does not erase until ERASE is typed', async () => {
@@ -73,6 +83,15 @@ describe('Restore', () => {
     await openBackupFile(buildSnapshot(), formatRecoveryCode(new Uint8Array(16)));
 
     expect(await screen.findByText(/own code. Nothing was changed/)).toBeOnTheScreen();
+  });
+
+  it('returns to the previous step on the system back action', async () => {
+    await openBackupFile(buildSnapshot());
+    await screen.findByText('This backup is intact');
+
+    act(() => router.back());
+
+    expect(await screen.findByText('Enter its code')).toBeOnTheScreen();
   });
 
   it('replaces the data only after the confirmation', async () => {

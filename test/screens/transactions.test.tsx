@@ -144,7 +144,7 @@ describe('the form for a cash transaction', () => {
   it('asks before discarding typed text', async () => {
     await fillForm('5');
 
-    await pressButton('Back');
+    await pressButton('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });

@@ -23,7 +23,11 @@ export async function advanceTime(durationMs = DEFAULT_ADVANCE_MS) {
 /** Renders the real routes. `options` are those of `createTestContext`. */
 export async function renderApp({ initialUrl = '/', beforeLaunch = () => {}, ...options } = {}) {
   const { store: _seedStore, ...serviceDependencies } = await createTestContext(options);
-  const dependencies = { ...serviceDependencies, DatePicker: TestDatePicker };
+  const dependencies = {
+    ...serviceDependencies,
+    DatePicker: TestDatePicker,
+    setNativeAppearance: jest.fn(),
+  };
   await beforeLaunch(dependencies);
   renderRouter('./app', {
     initialUrl,

@@ -45,7 +45,7 @@ export default function NetWorthScreen(): ReactNode {
           <ItemGroups items={netWorth.items} />
         </>
       )}
-      <AccountSuggestions />
+      <AccountSuggestions isInitiallyCollapsed={netWorth.items.length > 0} />
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export default function NewTransactionScreen(): ReactNode {
   return (
     <Screen
       header={
-        <ScreenHeader overline="Not on a statement" title="Add transaction" navigation="back" />
+        <ScreenHeader overline="Not on a statement" title="Add transaction" navigation="close" />
       }
       footer={<Button label="Save" isLoading={form.isSaving} onPress={form.submitDraft} />}
     >

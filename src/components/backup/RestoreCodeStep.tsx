@@ -7,7 +7,6 @@ import {
   Screen,
   ScreenHeader,
   TextField,
-  UnsavedChangesGuard,
 } from '@/components/ui';
 import { parseRecoveryCode } from '@/domain/backup/recoveryCode';
 import { useOpenBackup } from '@/hooks/useBackup';
@@ -76,6 +75,8 @@ export function RestoreCodeStep({
         autoFocus
         multiline
         maxLength={MAX_CODE_TEXT_LENGTH}
+        returnKeyType="done"
+        onSubmitEditing={submitCode}
       />
       <ListCard>
         <ListRow
@@ -84,7 +85,6 @@ export function RestoreCodeStep({
           leading={<IconBadge icon="document-lock-outline" shape="square" />}
         />
       </ListCard>
-      <UnsavedChangesGuard hasChanges={codeText !== ''} isFinished={false} />
     </Screen>
   );
 }

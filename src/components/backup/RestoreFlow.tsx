@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import type { EncryptedBackup } from '@/services/backup';
 import type { Backup } from '@/storage/backup/backupPayload';
@@ -5,11 +7,31 @@ import { RestoreCodeStep } from './RestoreCodeStep';
 import { RestoreFileStep } from './RestoreFileStep';
 import { RestoreReviewStep } from './RestoreReviewStep';
 
+/** The actions of the Android back button and the iOS back swipe. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 /** The typed code outlives its step, so the user can try it on another file. */
 export function RestoreFlow(): ReactNode {
+  const navigation = useNavigation();
   const [file, setFile] = useState<EncryptedBackup | null>(null);
   const [codeText, setCodeText] = useState('');
   const [backup, setBackup] = useState<Backup | null>(null);
+
+  function openPreviousStep(): void {
+    if (backup) {
+      setBackup(null);
+    } else {
+      setFile(null);
+    }
+  }
+
+  usePreventRemove(file !== null, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) {
+      openPreviousStep();
+    } else {
+      navigation.dispatch(action);
+    }
+  });
 
   if (!file) {
     return <RestoreFileStep onPick={setFile} />;
@@ -21,9 +43,9 @@ export function RestoreFlow(): ReactNode {
         codeText={codeText}
         onChangeCodeText={setCodeText}
         onOpen={setBackup}
-        onBack={() => setFile(null)}
+        onBack={openPreviousStep}
       />
     );
   }
-  return <RestoreReviewStep backup={backup} onBack={() => setBackup(null)} />;
+  return <RestoreReviewStep backup={backup} onBack={openPreviousStep} />;
 }

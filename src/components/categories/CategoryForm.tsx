@@ -74,7 +74,7 @@ export function CategoryForm({ category = NEW_CATEGORY }: { category?: CategoryI
     <ScreenHeader
       overline="Categories"
       title={id ? 'Edit category' : 'New category'}
-      navigation="back"
+      navigation="close"
     >
       {id !== undefined && !isRequired && (
         <DeleteAction

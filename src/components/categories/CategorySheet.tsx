@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconBadge, Sheet, Text, Touchable, type SheetVisibilityProps } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SPACING } from '@/constants/theme';
 import { useTable } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -14,9 +14,6 @@ interface CategorySheetProps extends SheetVisibilityProps {
   /** Called after `onClose`. */
   onSelect: (categoryId: string) => void;
 }
-
-/** "Entertainment" must fit a third of a 320-point screen. */
-const MAX_LABEL_FONT_SCALE = 1.15;
 
 export function CategorySheet({
   value,
@@ -49,7 +46,7 @@ export function CategorySheet({
               color={id === value ? 'primary' : 'onSurface'}
               align="center"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
             >
               {name}
             </Text>

@@ -1,10 +1,10 @@
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Text, Touchable, useLayoutWidth } from '@/components/ui';
-import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useTable } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import type { IsoMonth } from '@/types/primitives';
@@ -42,7 +42,6 @@ const MAX_COLUMN_WIDTH = 30;
 const COLUMN_WIDTH_RATIO = 0.68;
 const BAR_GAP = 3;
 const BAR_RADIUS = 5;
-const MAX_FONT_SCALE = 1.15;
 const ANIMATION_DURATION_MS = 450;
 
 /** Centres each month's bars in a slot of `slotWidth`. */
@@ -79,7 +78,7 @@ function ColumnButton({ column, isSelected, onPress }: ColumnButtonProps): React
           color={isSelected ? 'primary' : 'onSurfaceVariant'}
           align="center"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
         >
           {formatMonth(month, 'month') + (hasData && !isComplete ? '*' : '')}
         </Text>
@@ -97,6 +96,8 @@ export function MonthlyBarChart({
   const { homeCurrency } = useTable('settings');
   const { width, onLayout } = useLayoutWidth();
   const isMotionReduced = useReducedMotion();
+  // The library's tick labels take no `maxFontSizeMultiplier`, and are truncated when they grow.
+  const tickScale = Math.min(1, MAX_FONT_SCALES.compact / useWindowDimensions().fontScale);
   const values = columns.flatMap(({ bars }) => bars.map(({ amount }) => amount.toNumber()));
   const { step, stepCount } = calculateAxisScale(Math.max(...values));
   const tickLabels = range(stepCount + 1).map((index) =>
@@ -128,7 +129,12 @@ export function MonthlyBarChart({
               yAxisLabelWidth={axisWidth}
               yAxisLabelTexts={tickLabels}
               yAxisLabelContainerStyle={styles.tick}
-              yAxisTextStyle={{ ...TYPOGRAPHY.axis, color: colors.onSurfaceVariant }}
+              yAxisTextStyle={{
+                ...TYPOGRAPHY.axis,
+                fontSize: TYPOGRAPHY.axis.fontSize * tickScale,
+                lineHeight: TYPOGRAPHY.axis.lineHeight * tickScale,
+                color: colors.onSurfaceVariant,
+              }}
               isAnimated={!isMotionReduced}
               animationDuration={ANIMATION_DURATION_MS}
               disableScroll

@@ -1,30 +1,44 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '@/constants/theme';
-import type { Decimal } from '@/utils/money';
 
 interface SparkBarsProps {
-  amounts: readonly Decimal[];
+  /** In any unit. The largest value fills `height`. */
+  values: readonly number[];
   selectedIndex: number;
   hexColor: string;
+  height: number;
+  /** Defaults to the width of the parent. */
+  width?: number;
 }
 
-const MAX_BAR_HEIGHT = 24;
 const MIN_BAR_HEIGHT = 2;
-const BAR_WIDTH = 7;
+const MAX_BAR_WIDTH = 28;
+const RADIUS_TO_HEIGHT_RATIO = 1 / 14;
 const UNSELECTED_OPACITY = 0.4;
 
-/** Decorative: the row around it opens the same trend with labels. */
-export function SparkBars({ amounts, selectedIndex, hexColor }: SparkBarsProps): ReactNode {
-  const values = amounts.map((amount) => amount.toNumber());
-  const maxValue = Math.max(1, ...values);
+/** Bars without axes. Decorative: the caller supplies the labels and the text summary. */
+export function SparkBars({
+  values,
+  selectedIndex,
+  hexColor,
+  height,
+  width,
+}: SparkBarsProps): ReactNode {
+  const maxValue = Math.max(...values);
+  const heightPerUnit = maxValue > 0 ? height / maxValue : 0;
   return (
-    <View aria-hidden style={styles.bars}>
+    <View aria-hidden style={[styles.bars, { width, height }]}>
       {values.map((value, index) => {
-        const height = Math.max(MIN_BAR_HEIGHT, (value / maxValue) * MAX_BAR_HEIGHT);
-        const opacity = index === selectedIndex ? 1 : UNSELECTED_OPACITY;
+        const barStyle = {
+          height: Math.max(MIN_BAR_HEIGHT, value * heightPerUnit),
+          borderRadius: height * RADIUS_TO_HEIGHT_RATIO,
+          opacity: index === selectedIndex ? 1 : UNSELECTED_OPACITY,
+          backgroundColor: hexColor,
+        };
         return (
-          <View key={index} style={[styles.bar, { height, opacity, backgroundColor: hexColor }]} />
+          <View key={index} style={styles.slot}>
+            <View style={[styles.bar, barStyle]} />
+          </View>
         );
       })}
     </View>
@@ -32,6 +46,7 @@ export function SparkBars({ amounts, selectedIndex, hexColor }: SparkBarsProps):
 }
 
 const styles = StyleSheet.create({
-  bars: { height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xxs },
-  bar: { width: BAR_WIDTH, borderRadius: MIN_BAR_HEIGHT },
+  bars: { flexDirection: 'row', alignItems: 'flex-end' },
+  slot: { flex: 1, alignItems: 'center' },
+  bar: { width: '72%', maxWidth: MAX_BAR_WIDTH },
 });

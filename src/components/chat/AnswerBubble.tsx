@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ImportButton } from '@/components/import/ImportButton';
-import { Banner, Button, Divider, Icon, Text, Touchable } from '@/components/ui';
+import { Banner, Button, Divider, Icon, openTab, Text, Touchable } from '@/components/ui';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { AnswerFacts } from '@/types/chat';
 import { formatCount } from '@/utils/text';
@@ -67,7 +66,7 @@ export function AnswerBubble({ text, facts, onShowFigures }: AnswerBubbleProps):
           label="Open Net Worth"
           variant="secondary"
           isCompact
-          onPress={() => router.navigate('/net-worth')}
+          onPress={() => openTab('/net-worth')}
         />
       )}
       {figures.length > 0 && <BasedOnButton figureCount={figures.length} onPress={onShowFigures} />}

@@ -2,7 +2,16 @@ import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openSubscription } from '@/components/subscriptions/openSubscription';
-import { Button, Divider, Sheet, ValueRow, type SheetVisibilityProps } from '@/components/ui';
+import { openTransactions } from '@/components/transactions/openTransactions';
+import {
+  Button,
+  Divider,
+  openTab,
+  runAfterSheetCloses,
+  Sheet,
+  ValueRow,
+  type SheetVisibilityProps,
+} from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useToday';
 import type { AnswerFacts, FigureLink } from '@/types/chat';
@@ -14,9 +23,11 @@ interface BasedOnSheetProps extends SheetVisibilityProps {
 
 function openLink(link: FigureLink, title: string): void {
   if (link.screen === 'transactions') {
-    router.push({ pathname: '/transactions/filtered', params: { ...link.filter, title } });
+    openTransactions(title, link.filter);
   } else if (link.screen === 'subscription') {
     openSubscription(link.id);
+  } else if (link.screen === 'net-worth') {
+    openTab('/net-worth');
   } else {
     router.navigate(`/${link.screen}`);
   }
@@ -32,7 +43,7 @@ export function BasedOnSheet({
 
   function followLink(link: FigureLink, title: string): void {
     onClose();
-    openLink(link, title);
+    runAfterSheetCloses(() => openLink(link, title));
   }
 
   return (

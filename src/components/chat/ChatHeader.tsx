@@ -7,7 +7,11 @@ export function ChatHeader(): ReactNode {
   const startNewChat = useStartNewChat();
   return (
     <ScreenHeader overline="On this phone" title="Chat">
-      <IconButton icon="time-outline" label="Past chats" onPress={() => router.push('/chats')} />
+      <IconButton
+        icon="time-outline"
+        label="Past chats"
+        onPress={() => router.navigate('/chats')}
+      />
       <Chip label="New chat" icon="create-outline" onPress={startNewChat.submit} />
     </ScreenHeader>
   );

@@ -69,7 +69,7 @@ export function ChatOffNotice({
               key={route}
               {...texts}
               leading={<IconBadge icon={icon} shape="square" />}
-              onPress={() => router.push(route)}
+              onPress={() => router.navigate(route)}
             />
           ))}
         </ListCard>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui';
-import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { MAX_QUESTION_LENGTH } from '@/domain/chat/question/parseQuestion';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -15,7 +15,6 @@ interface ComposerProps {
 }
 
 const INPUT_LABEL = 'Ask about your money';
-const MAX_FONT_SCALE = 1.3;
 
 export function Composer({
   draft,
@@ -52,7 +51,7 @@ export function Composer({
         onSubmitEditing={sendDraft}
         editable={!isChatOff}
         maxLength={MAX_QUESTION_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
         returnKeyType="send"
         keyboardAppearance={isDark ? 'dark' : 'light'}
         style={[styles.input, inputColors]}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openChat(threadId: string): void {
-  router.push({ pathname: '/chats/[id]', params: { id: threadId } });
+  router.navigate({ pathname: '/chats/[id]', params: { id: threadId } });
 }

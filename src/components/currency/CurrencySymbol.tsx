@@ -6,12 +6,13 @@ import { useTheme } from '@/hooks/useTheme';
 import type { CurrencyCode } from '@/types/primitives';
 import { getCurrency } from '@/utils/currencies';
 
-const MAX_SYMBOL_LENGTH = 2;
+/** Matches one or two Latin letters or currency signs, the scripts that match Inter: `zł`, `€`. */
+const SHORT_SYMBOL_PATTERN = /^[\u0020-\u024f\u20a0-\u20bf]{1,2}$/;
 
 export function CurrencySymbol({ code }: { code: CurrencyCode }): ReactNode {
   const { colors } = useTheme();
   const { symbol } = getCurrency(code);
-  const fitsCircle = symbol.length <= MAX_SYMBOL_LENGTH;
+  const fitsCircle = SHORT_SYMBOL_PATTERN.test(symbol);
   return (
     <View aria-hidden style={[styles.circle, { backgroundColor: colors.surfaceVariant }]}>
       <Text variant={fitsCircle ? 'bodyStrong' : 'badge'} allowFontScaling={false}>

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { openRateForm } from '@/components/exchange-rates/openRateForm';
 import { Banner } from '@/components/ui';
 import type { CurrencyCode } from '@/types/primitives';
 import { formatList } from '@/utils/text';
@@ -11,7 +11,8 @@ interface MissingRatesBannerProps {
 }
 
 export function MissingRatesBanner({ currencies, message }: MissingRatesBannerProps): ReactNode {
-  if (currencies.length === 0) {
+  const [firstCurrency] = currencies;
+  if (!firstCurrency) {
     return null;
   }
   return (
@@ -19,9 +20,7 @@ export function MissingRatesBanner({ currencies, message }: MissingRatesBannerPr
       tone="warning"
       title={`Add ${currencies.length === 1 ? 'a rate' : 'rates'} for ${formatList(currencies)}`}
       message={message}
-      onPress={() =>
-        router.push({ pathname: '/exchange-rates', params: { currency: currencies[0] } })
-      }
+      onPress={() => openRateForm(firstCurrency)}
     />
   );
 }

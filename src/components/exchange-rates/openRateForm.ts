@@ -2,5 +2,5 @@ import { router } from 'expo-router';
 import type { CurrencyCode } from '@/types/primitives';
 
 export function openRateForm(currency: CurrencyCode): void {
-  router.push({ pathname: '/exchange-rates', params: { currency } });
+  router.navigate({ pathname: '/exchange-rates/[currency]', params: { currency } });
 }

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ImportButton } from '@/components/import/ImportButton';
 import { StatementHelpRow } from '@/components/import/StatementHelp';
-import { EmptyState, IconBadge, ListCard, ListRow } from '@/components/ui';
+import { EmptyState, IconBadge, ListCard, ListRow, openTab } from '@/components/ui';
 
 export function FirstImportPrompt(): ReactNode {
   return (
@@ -20,7 +19,7 @@ export function FirstImportPrompt(): ReactNode {
           title="Start with net worth"
           subtitle="Add savings, property and debts"
           leading={<IconBadge icon="stats-chart-outline" shape="square" />}
-          onPress={() => router.navigate('/net-worth')}
+          onPress={() => openTab('/net-worth')}
         />
       </ListCard>
     </>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openTransactions } from '@/components/spending/openTransactions';
+import { openTransactions } from '@/components/transactions/openTransactions';
 import { Divider, Text, Touchable, useLayoutWidth } from '@/components/ui';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { HomeOverview } from '@/domain/cash-flow/homeOverview';
@@ -66,7 +66,7 @@ export function MonthFigures({ overview }: { overview: HomeOverview }): ReactNod
           label="Savings rate"
           value={savingsRate ? formatPercent(savingsRate) : '—'}
           isCompact={isCompact}
-          onPress={() => router.push({ pathname: '/spending', params: { month } })}
+          onPress={() => router.navigate({ pathname: '/spending', params: { month } })}
         />
       </View>
     </View>

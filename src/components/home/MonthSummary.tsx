@@ -34,7 +34,7 @@ export function MonthSummary({ overview }: { overview: HomeOverview }): ReactNod
   }
   return (
     <>
-      <SafeToSpendCard safeToSpend={safeToSpend} onPress={() => router.push('/safe-to-spend')}>
+      <SafeToSpendCard safeToSpend={safeToSpend} onPress={() => router.navigate('/safe-to-spend')}>
         <MonthFigures overview={overview} />
       </SafeToSpendCard>
       {safeToSpend.needsNewerStatement && <FreshnessBanner safeToSpend={safeToSpend} />}

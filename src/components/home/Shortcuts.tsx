@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, IconBadge, Text, Touchable } from '@/components/ui';
-import { SPACING, type Tone } from '@/constants/theme';
+import { MAX_FONT_SCALES, SPACING, type Tone } from '@/constants/theme';
 import { useStartImport } from '@/hooks/useImportQueue';
 import type { IconName } from '@/types/icons';
 
@@ -13,13 +13,16 @@ interface ShortcutProps {
   onPress: () => void;
 }
 
-const MAX_FONT_SCALE = 1.3;
-
 function Shortcut({ label, icon, tone, onPress }: ShortcutProps): ReactNode {
   return (
     <Touchable onPress={() => onPress()} style={styles.shortcut}>
       <IconBadge icon={icon} tone={tone} />
-      <Text variant="badge" align="center" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text
+        variant="badge"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+      >
         {label}
       </Text>
     </Touchable>
@@ -35,19 +38,19 @@ export function Shortcuts(): ReactNode {
         label="Subscriptions"
         icon="repeat"
         tone="warning"
-        onPress={() => router.push('/subscriptions')}
+        onPress={() => router.navigate('/subscriptions')}
       />
       <Shortcut
         label="Insights"
         icon="bulb"
         tone="success"
-        onPress={() => router.push('/insights')}
+        onPress={() => router.navigate('/insights')}
       />
       <Shortcut
         label="Accounts"
         icon="wallet"
         tone="primary"
-        onPress={() => router.push('/accounts')}
+        onPress={() => router.navigate('/accounts')}
       />
     </Card>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DonutChart } from '@/components/charts/DonutChart';
 import { ComparisonNote } from '@/components/spending/ComparisonNote';
-import { openTransactions } from '@/components/spending/openTransactions';
+import { openTransactions } from '@/components/transactions/openTransactions';
 import { Card, Text, TextButton } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { HomeOverview } from '@/domain/cash-flow/homeOverview';
@@ -15,7 +15,7 @@ import { formatMoney, formatPercent } from '@/utils/formatMoney';
 import { SpendingRow, type SpendingRowProps } from './SpendingRow';
 
 function openAllCategories(month: IsoMonth): void {
-  router.push({ pathname: '/spending', params: { month } });
+  router.navigate({ pathname: '/spending', params: { month } });
 }
 
 function listRows(

@@ -5,7 +5,7 @@ import { useTable } from '@/hooks/useStore';
 import { formatCount } from '@/utils/text';
 
 function openTransfers(): void {
-  router.push('/transfers');
+  router.navigate('/transfers');
 }
 
 export function TransferSuggestionBanner({ count }: { count: number }): ReactNode {

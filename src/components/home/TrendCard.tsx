@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LegendItem } from '@/components/charts/LegendItem';
 import { MonthlyBarChart } from '@/components/charts/MonthlyBarChart';
 import { Card, Text } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { MonthOverview } from '@/domain/cash-flow/monthOverview';
 import { useTable } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
@@ -31,17 +32,6 @@ function describeTrend({ comparison, months }: MonthOverview, currency: Currency
   return `You spent ${formatMoney(difference.abs(), currency)} ${direction} than ${period}`;
 }
 
-function LegendItem({ label, hexColor }: { label: string; hexColor: string }): ReactNode {
-  return (
-    <View style={styles.legendItem}>
-      <View style={[styles.legendMarker, { backgroundColor: hexColor }]} />
-      <Text variant="caption" color="onSurfaceVariant">
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 export function TrendCard({ overview, onSelectMonth }: TrendCardProps): ReactNode {
   const { colors } = useTheme();
   const { homeCurrency } = useTable('settings');
@@ -60,8 +50,10 @@ export function TrendCard({ overview, onSelectMonth }: TrendCardProps): ReactNod
           <Text role="heading" variant="subheading" style={styles.title}>
             Six months
           </Text>
-          <LegendItem label="Income" hexColor={colors.chartSecondary} />
-          <LegendItem label="Spent" hexColor={colors.primary} />
+          <View style={styles.legend}>
+            <LegendItem label="Income" hexColor={colors.chartSecondary} />
+            <LegendItem label="Spent" hexColor={colors.primary} />
+          </View>
         </View>
         <Text variant="caption" color="onSurfaceVariant">
           {describeTrend(overview, homeCurrency)}
@@ -86,6 +78,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   title: { flexGrow: 1 },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  legendMarker: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.pill },
+  legend: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui';
+import { LegendItem } from '@/components/charts/LegendItem';
 import { RADIUS, SPACING, type ColorName } from '@/constants/theme';
 import { useTable } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
@@ -27,12 +27,7 @@ export function AccountShareBar({ shares }: { shares: readonly AccountShare[] })
       </View>
       <View style={styles.legend}>
         {segments.map(({ label, backgroundColor }) => (
-          <View key={label} style={styles.legendItem}>
-            <View style={[styles.mark, { backgroundColor }]} />
-            <Text variant="caption" color="onSurfaceVariant" style={styles.legendLabel}>
-              {label}
-            </Text>
-          </View>
+          <LegendItem key={label} label={label} hexColor={backgroundColor} />
         ))}
       </View>
     </View>
@@ -44,6 +39,4 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: SPACING.xxs },
   mark: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.pill },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
-  legendLabel: { flexShrink: 1 },
 });

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { openTransactions } from '@/components/spending/openTransactions';
-import { Text, TextButton, Touchable } from '@/components/ui';
-import { SIZES } from '@/constants/theme';
+import { openTransactions } from '@/components/transactions/openTransactions';
+import { TextButton } from '@/components/ui';
 import { useStartImport } from '@/hooks/useImportQueue';
 import type { Insight, InsightLink } from '@/types/insights';
 import { formatCount } from '@/utils/text';
@@ -34,15 +32,12 @@ export function InsightCard({ insight, onDismiss }: InsightCardProps): ReactNode
   const actions = (
     <>
       <InsightLinkButton link={link} />
-      <Touchable
-        aria-label={`Dismiss: ${title}`}
+      <TextButton
+        label="Dismiss"
+        accessibilityLabel={`Dismiss: ${title}`}
+        color="onSurfaceVariant"
         onPress={() => onDismiss(id)}
-        style={styles.dismiss}
-      >
-        <Text variant="captionStrong" color="onSurfaceVariant">
-          Dismiss
-        </Text>
-      </Touchable>
+      />
     </>
   );
   return (
@@ -51,7 +46,3 @@ export function InsightCard({ insight, onDismiss }: InsightCardProps): ReactNode
     </FindingCard>
   );
 }
-
-const styles = StyleSheet.create({
-  dismiss: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
-});

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { TextButton } from '@/components/ui';
 import { useDismissedInsights, useRestoreInsights } from '@/hooks/useInsights';
 import { formatCount } from '@/utils/text';
@@ -14,11 +13,7 @@ export function RestoreInsightsButton(): ReactNode {
     <TextButton
       label={`Restore ${formatCount(insightIds.length, 'dismissed insight')}`}
       onPress={() => restoration.submit(insightIds)}
-      style={styles.button}
+      isCentered
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { alignSelf: 'center' },
-});

@@ -14,7 +14,7 @@ export function TopInsight(): ReactNode {
   return (
     <Section
       title="Top insight"
-      action={{ label: 'All insights', onPress: () => router.push('/insights') }}
+      action={{ label: 'All insights', onPress: () => router.navigate('/insights') }}
     >
       <InsightCard insight={insight} onDismiss={dismissInsight} />
     </Section>

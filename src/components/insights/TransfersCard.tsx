@@ -12,7 +12,9 @@ import { FindingCard } from './FindingCard';
 export function TransfersCard(): ReactNode {
   const snapshot = useSnapshot();
   const { paired, suggested } = useTransfersByStatus();
-  const link = <TextButton label="Review transfers" onPress={() => router.push('/transfers')} />;
+  const link = (
+    <TextButton label="Review transfers" onPress={() => router.navigate('/transfers')} />
+  );
   const matchedText = `${formatCount(paired.length, 'transfer')} matched`;
 
   if (suggested.length > 0) {

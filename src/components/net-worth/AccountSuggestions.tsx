@@ -1,16 +1,29 @@
-import type { ReactNode } from 'react';
-import { IconButton, ListCard, ListRow, Section, showSuccessToast } from '@/components/ui';
+import { useState, type ReactNode } from 'react';
+import {
+  IconButton,
+  ListCard,
+  ListRow,
+  Section,
+  showSuccessToast,
+  TextButton,
+} from '@/components/ui';
 import { getLinkedItemFields, listAccountSuggestions } from '@/domain/net-worth/linkedAccounts';
 import { useAddAccountItems, useNetWorthTables } from '@/hooks/useNetWorth';
 import { useToday } from '@/hooks/useToday';
 import type { Account } from '@/types/accounts';
 import { formatMoney } from '@/utils/formatMoney';
-import { formatList } from '@/utils/text';
+import { formatCount, formatList } from '@/utils/text';
 import { KindIcon } from './KindIcon';
 import { formatValueDate } from './wording';
 
+interface AccountSuggestionsProps {
+  /** Shows only a link until it is pressed, because the user may have left the accounts out on purpose. */
+  isInitiallyCollapsed: boolean;
+}
+
 /** Offers each imported account that has a balance and no item. */
-export function AccountSuggestions(): ReactNode {
+export function AccountSuggestions({ isInitiallyCollapsed }: AccountSuggestionsProps): ReactNode {
+  const [isCollapsed, setIsCollapsed] = useState(isInitiallyCollapsed);
   const tables = useNetWorthTables();
   const today = useToday();
   const addAccountItems = useAddAccountItems();
@@ -26,6 +39,15 @@ export function AccountSuggestions(): ReactNode {
 
   if (suggestions.length === 0) {
     return null;
+  }
+  if (isCollapsed) {
+    return (
+      <TextButton
+        isCentered
+        label={`${formatCount(suggestions.length, 'imported account')} not included`}
+        onPress={() => setIsCollapsed(false)}
+      />
+    );
   }
   const addAllAction = {
     label: 'Add all',

@@ -43,7 +43,7 @@ export function HistoryCard({
     return () => clearTimeout(timer);
   }, [isReleased]);
 
-  function selectPoint(index: number | null): void {
+  function selectPoint(index: number): void {
     setSelectedIndex(index);
     setIsReleased(false);
   }

@@ -1,5 +1,6 @@
 import { useId, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { LineChart } from 'react-native-gifted-charts';
 import { useReducedMotion } from 'react-native-reanimated';
 import { LinearGradient, Stop } from 'react-native-svg';
@@ -15,13 +16,14 @@ import {
   listAxisLabels,
   type HistoryPoint,
 } from './chartGeometry';
+import { createScrubGesture } from './createScrubGesture';
 
 interface HistoryChartProps {
   /** Sorted by date, with one point per date. */
   points: readonly HistoryPoint[];
   formatAmount: (amount: Amount) => string;
   selectedIndex: number | null;
-  onSelect: (index: number | null) => void;
+  onSelect: (index: number) => void;
   onRelease: () => void;
 }
 
@@ -36,7 +38,7 @@ const PLOT_INSET = MARKER_RADIUS + 1;
 const BASE_HEIGHT = 18;
 const LINE_RANGE_HEIGHT = PLOT_HEIGHT - BASE_HEIGHT - 2 * PLOT_INSET;
 
-/** A line on the summary gradient. A touch or a drag selects the nearest point. */
+/** A line on the summary gradient. A tap or a horizontal drag selects the nearest point. */
 export function HistoryChart({
   points,
   formatAmount,
@@ -66,80 +68,76 @@ export function HistoryChart({
     ({ amount, date }) => `${formatAmount(amount)} on ${formatDate(date, 'dayMonthYear')}`,
   );
 
-  function selectNearestPoint({ nativeEvent }: GestureResponderEvent): void {
-    onSelect(findNearestIndex(xRatios, (nativeEvent.locationX - PLOT_INSET) / lineWidth));
+  function selectNearestPoint(x: number): void {
+    onSelect(findNearestIndex(xRatios, (x - PLOT_INSET) / lineWidth));
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`History chart, from ${startText} to ${endText}`}
-      onLayout={onLayout}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={selectNearestPoint}
-      onResponderMove={selectNearestPoint}
-      onResponderRelease={onRelease}
-      onResponderTerminate={() => onSelect(null)}
-      style={styles.chart}
-    >
-      <View style={styles.plot}>
-        {selectedIndex !== null && (
-          <View
-            style={[
-              styles.cursor,
-              { left: getX(selectedIndex), backgroundColor: colors.onGradientVariant },
-            ]}
-          />
-        )}
-        {width > 0 && (
-          <LineChart
-            // The entry animation ends at the width that the chart had when it mounted.
-            key={width}
-            data={data}
-            width={width}
-            height={PLOT_HEIGHT}
-            maxValue={PLOT_HEIGHT}
-            // The area's right edge is computed from this, not from each point's own spacing.
-            spacing={lineWidth / (points.length - 1)}
-            initialSpacing={PLOT_INSET}
-            endSpacing={PLOT_INSET}
-            hideAxesAndRules
-            yAxisLabelWidth={0}
-            yAxisThickness={0}
-            yAxisExtraHeight={0}
-            xAxisThickness={0}
-            disableScroll
-            isAnimated={!isMotionReduced}
-            color={colors.onGradient}
-            thickness={LINE_THICKNESS}
-            dataPointsColor={colors.onGradient}
-            dataPointsRadius={MARKER_RADIUS}
-            areaChart
-            areaGradientId={gradientId}
-            areaGradientComponent={() => (
-              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                <Stop offset="0" stopColor={colors.onGradient} stopOpacity={0.3} />
-                <Stop offset="1" stopColor={colors.onGradient} stopOpacity={0} />
-              </LinearGradient>
-            )}
-          />
-        )}
+    <GestureDetector gesture={createScrubGesture(selectNearestPoint, onRelease)}>
+      <View
+        accessible
+        role="img"
+        aria-label={`History chart, from ${startText} to ${endText}`}
+        onLayout={onLayout}
+        style={styles.chart}
+      >
+        <View style={styles.plot}>
+          {selectedIndex !== null && (
+            <View
+              style={[
+                styles.cursor,
+                { left: getX(selectedIndex), backgroundColor: colors.onGradientVariant },
+              ]}
+            />
+          )}
+          {width > 0 && (
+            <LineChart
+              // The entry animation ends at the width that the chart had when it mounted.
+              key={width}
+              data={data}
+              width={width}
+              height={PLOT_HEIGHT}
+              maxValue={PLOT_HEIGHT}
+              // The area's right edge is computed from this, not from each point's own spacing.
+              spacing={lineWidth / (points.length - 1)}
+              initialSpacing={PLOT_INSET}
+              endSpacing={PLOT_INSET}
+              hideAxesAndRules
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              yAxisExtraHeight={0}
+              xAxisThickness={0}
+              disableScroll
+              isAnimated={!isMotionReduced}
+              color={colors.onGradient}
+              thickness={LINE_THICKNESS}
+              dataPointsColor={colors.onGradient}
+              dataPointsRadius={MARKER_RADIUS}
+              areaChart
+              areaGradientId={gradientId}
+              areaGradientComponent={() => (
+                <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+                  <Stop offset="0" stopColor={colors.onGradient} stopOpacity={0.3} />
+                  <Stop offset="1" stopColor={colors.onGradient} stopOpacity={0} />
+                </LinearGradient>
+              )}
+            />
+          )}
+        </View>
+        <View style={styles.axis}>
+          {listAxisLabels(firstPoint.date, lastPoint.date).map((label, index) => (
+            <Text key={index} variant="caption" color="onGradientVariant">
+              {label}
+            </Text>
+          ))}
+        </View>
       </View>
-      <View style={styles.axis}>
-        {listAxisLabels(firstPoint.date, lastPoint.date).map((label, index) => (
-          <Text key={index} variant="caption" color="onGradientVariant">
-            {label}
-          </Text>
-        ))}
-      </View>
-    </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  // With `box-only`, a touch's `locationX` is relative to this view, never to a child.
-  chart: { gap: SPACING.xs, pointerEvents: 'box-only', userSelect: 'none' },
+  chart: { gap: SPACING.xs, pointerEvents: 'box-only' },
   plot: { height: PLOT_HEIGHT, overflow: 'hidden' },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: StyleSheet.hairlineWidth },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListCard, ListRow, Section, Text, TextButton } from '@/components/ui';
+import { ListRow, PagedListCard, Section, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useTable } from '@/hooks/useStore';
 import type { AssetItem, ItemValue } from '@/types/netWorth';
@@ -9,8 +9,6 @@ import { formatDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { Decimal } from '@/utils/money';
 import { formatChange } from './wording';
-
-const PAGE_SIZE = 24;
 
 interface ValueHistoryProps {
   item: AssetItem;
@@ -20,7 +18,6 @@ interface ValueHistoryProps {
 
 export function ValueHistory({ item, values }: ValueHistoryProps): ReactNode {
   const { homeCurrency } = useTable('settings');
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const newestFirst = [...values].reverse();
 
   function renderRow({ date, value, valuePointId }: ItemValue, index: number): ReactNode {
@@ -52,15 +49,11 @@ export function ValueHistory({ item, values }: ValueHistoryProps): ReactNode {
   }
   return (
     <Section title="Value history">
-      <ListCard>
-        {newestFirst.slice(0, rowCount).map(renderRow)}
-        {values.length > rowCount && (
-          <TextButton
-            label="Show earlier values"
-            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-          />
-        )}
-      </ListCard>
+      <PagedListCard
+        items={newestFirst}
+        renderRow={renderRow}
+        showMoreLabel="Show earlier values"
+      />
     </Section>
   );
 }

@@ -4,11 +4,11 @@ import {
   Banner,
   Button,
   DeleteAction,
+  ErrorText,
   ListCard,
   Screen,
   ScreenHeader,
   showSuccessToast,
-  Text,
   TextField,
   UnsavedChangesGuard,
 } from '@/components/ui';
@@ -59,7 +59,7 @@ export function RuleForm({ rule }: { rule?: Rule }): ReactNode {
   }
 
   const header = (
-    <ScreenHeader overline="Rules" title={id ? 'Edit rule' : 'New rule'} navigation="back">
+    <ScreenHeader overline="Rules" title={id ? 'Edit rule' : 'New rule'} navigation="close">
       {id !== undefined && (
         <DeleteAction
           subject="rule"
@@ -90,9 +90,7 @@ export function RuleForm({ rule }: { rule?: Rule }): ReactNode {
         <CategoryRow value={categoryId} placeholder="Choose" onSelect={setCategoryId} />
       </ListCard>
       {showsErrors && categoryId === null && (
-        <Text role="alert" variant="caption" color="error">
-          Choose the category for this rule.
-        </Text>
+        <ErrorText message="Choose the category for this rule." />
       )}
       {input && <RulePreview input={input} />}
       <UnsavedChangesGuard

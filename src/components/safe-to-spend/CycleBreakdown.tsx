@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { openTransactions } from '@/components/spending/openTransactions';
+import { openTransactions } from '@/components/transactions/openTransactions';
 import { ListCard, Section, ValueRow } from '@/components/ui';
 import type { SafeToSpend } from '@/domain/cash-flow/safeToSpend';
 import { useTable } from '@/hooks/useStore';
@@ -32,7 +32,7 @@ export function CycleBreakdown({ safeToSpend }: { safeToSpend: SafeToSpend }): R
         <ValueRow
           label="Bills to come"
           value={formatMoney(upcomingTotal.negated(), homeCurrency)}
-          onPress={() => router.push('/subscriptions')}
+          onPress={() => router.navigate('/subscriptions')}
         />
         {!buffer.isZero() && (
           <ValueRow label="Buffer" value={formatMoney(buffer.negated(), homeCurrency)} />

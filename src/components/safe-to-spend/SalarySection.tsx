@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { openTransactions } from '@/components/spending/openTransactions';
+import { openTransactions } from '@/components/transactions/openTransactions';
 import { IconBadge, ListCard, ListRow, Section, Text } from '@/components/ui';
 import { CATEGORY_IDS } from '@/constants/categories';
 import { useTable } from '@/hooks/useStore';

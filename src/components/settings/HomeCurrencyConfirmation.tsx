@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Banner, navigateBack, showSuccessToast } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { previewHomeCurrency } from '@/domain/currency/previewHomeCurrency';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { useSnapshot } from '@/hooks/useStore';
@@ -8,8 +8,16 @@ import { formatMoney } from '@/utils/formatMoney';
 import { formatList } from '@/utils/text';
 import { BufferForm } from './BufferForm';
 
+interface HomeCurrencyConfirmationProps {
+  currency: CurrencyCode;
+  onSaved: () => void;
+}
+
 /** Names the rates that will be missing, asks for the buffer again and saves both settings. */
-export function HomeCurrencyConfirmation({ currency }: { currency: CurrencyCode }): ReactNode {
+export function HomeCurrencyConfirmation({
+  currency,
+  onSaved,
+}: HomeCurrencyConfirmationProps): ReactNode {
   // Read once, so the text does not change while the screen closes after the save.
   const [snapshot] = useState(useSnapshot());
   const updateSettings = useUpdateSettings();
@@ -17,10 +25,7 @@ export function HomeCurrencyConfirmation({ currency }: { currency: CurrencyCode 
   const { settings } = snapshot;
 
   function saveHomeCurrency(bufferAmount: DecimalString): void {
-    updateSettings.submit({ homeCurrency: currency, bufferAmount }, () => {
-      navigateBack();
-      showSuccessToast(`Totals are now in ${currency}`);
-    });
+    updateSettings.submit({ homeCurrency: currency, bufferAmount }, onSaved);
   }
 
   return (

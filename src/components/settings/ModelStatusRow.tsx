@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Badge } from '@/components/ui';
+import { Badge, openTab } from '@/components/ui';
 import { MODEL_STATUS_WORDING } from '@/constants/modelStatusWording';
 import type { Tone } from '@/constants/theme';
 import { useModelStatus } from '@/hooks/useModelStatus';
@@ -35,7 +34,7 @@ export function ModelStatusRow(): ReactNode {
       title="On-device AI"
       titleAccessory={status && <Badge {...STATUS_BADGES[status]} />}
       subtitle={describeStatus(status)}
-      onPress={status === 'downloadable' ? () => router.navigate('/chat') : undefined}
+      onPress={status === 'downloadable' ? () => openTab('/chat') : undefined}
     />
   );
 }

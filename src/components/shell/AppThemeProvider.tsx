@@ -1,6 +1,7 @@
 import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { ToastHost } from '@/components/ui';
@@ -35,6 +36,12 @@ export function AppThemeProvider({ appearance, children }: AppThemeProviderProps
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  useEffect(() => {
+    // The root view shows behind screen transitions and the keyboard's rounded corners.
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
   return (
     <ThemeContext value={theme}>
       <NavigationThemeProvider value={navigationTheme}>

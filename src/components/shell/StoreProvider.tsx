@@ -2,6 +2,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { ImportQueueContext } from '@/contexts/ImportQueueContext';
 import { StoreContext } from '@/contexts/StoreContext';
+import { useDependencies } from '@/hooks/useDependencies';
 import { useTable } from '@/hooks/useStore';
 import { useOpenStore } from '@/hooks/useStoreLifecycle';
 import type { PickedFile } from '@/types/files';
@@ -10,9 +11,15 @@ import { StoreErrorScreen } from './StoreErrorScreen';
 import { useAppFonts } from './useAppFonts';
 
 function OpenStoreProviders({ children }: { children: ReactNode }): ReactNode {
+  const { setNativeAppearance } = useDependencies();
   const { appearance } = useTable('settings');
   const [files, setFiles] = useState<readonly PickedFile[]>([]);
   const importQueue = useMemo(() => ({ files, setFiles }), [files]);
+
+  useEffect(() => {
+    setNativeAppearance(appearance);
+  }, [appearance, setNativeAppearance]);
+
   return (
     <ImportQueueContext value={importQueue}>
       <AppThemeProvider appearance={appearance}>{children}</AppThemeProvider>

@@ -17,6 +17,7 @@ interface CategoryTrendRowProps {
 }
 
 const MAX_MERCHANT_COUNT = 3;
+const TREND_SIZE = { width: 54, height: 24 };
 
 export function CategoryTrendRow({ item, overview }: CategoryTrendRowProps): ReactNode {
   const { category, spend, change } = item;
@@ -40,7 +41,8 @@ export function CategoryTrendRow({ item, overview }: CategoryTrendRowProps): Rea
         <View style={styles.trailing}>
           <Text variant="amount">{formatMoney(spend, homeCurrency)}</Text>
           <SparkBars
-            amounts={trend.map((trendMonth) => getCategorySpend(trendMonth, category.id))}
+            {...TREND_SIZE}
+            values={trend.map((trendMonth) => getCategorySpend(trendMonth, category.id).toNumber())}
             selectedIndex={trend.findIndex((trendMonth) => trendMonth.month === month)}
             hexColor={category.color}
           />
@@ -48,7 +50,7 @@ export function CategoryTrendRow({ item, overview }: CategoryTrendRowProps): Rea
       }
       hasChevron={false}
       onPress={() =>
-        router.push({ pathname: '/spending/[id]', params: { id: category.id, month } })
+        router.navigate({ pathname: '/spending/[id]', params: { id: category.id, month } })
       }
     />
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, OptionSheet, Text, Touchable } from '@/components/ui';
-import { RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { IconName } from '@/types/icons';
 import type { IsoMonth } from '@/types/primitives';
@@ -22,7 +22,6 @@ interface StepButtonProps extends Pick<MonthSelectorProps, 'onSelectMonth'> {
 }
 
 const MAX_UNSEARCHABLE_MONTH_COUNT = 18;
-const MAX_FONT_SCALE = 1.3;
 
 const toMonthOption = memoizeByValue((month: IsoMonth) => ({
   value: month,
@@ -65,7 +64,7 @@ export function MonthSelector({ month, months, onSelectMonth }: MonthSelectorPro
           onPress={() => setIsSheetVisible(true)}
           style={styles.month}
         >
-          <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
             {formatMonth(month)}
           </Text>
         </Touchable>
@@ -92,17 +91,18 @@ export function MonthSelector({ month, months, onSelectMonth }: MonthSelectorPro
 }
 
 const styles = StyleSheet.create({
-  pill: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS.pill },
+  // Yoga widens a content-sized row around a child with `flexGrow`, which would hide Home's title.
+  pill: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
   step: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  month: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: -SPACING.xs,
-  },
+  month: { justifyContent: 'center', marginHorizontal: -SPACING.xs },
 });

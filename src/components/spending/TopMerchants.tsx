@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { openTransactions } from '@/components/transactions/openTransactions';
 import { IconBadge, ListCard, ListRow, Section, Text } from '@/components/ui';
 import { useCategoryMerchants } from '@/hooks/useCashFlow';
 import { useTable } from '@/hooks/useStore';
@@ -7,7 +8,6 @@ import type { IsoMonth } from '@/types/primitives';
 import { formatMonth } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/text';
-import { openTransactions } from './openTransactions';
 
 interface TopMerchantsProps {
   category: Category;

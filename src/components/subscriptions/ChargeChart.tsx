@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MonthlyBarChart, type MonthColumn } from '@/components/charts/MonthlyBarChart';
-import { openTransactions } from '@/components/spending/openTransactions';
+import { openTransactions } from '@/components/transactions/openTransactions';
 import { SPACING } from '@/constants/theme';
 import { useTable } from '@/hooks/useStore';
 import type { IsoMonth } from '@/types/primitives';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { openTransactions } from '@/components/spending/openTransactions';
+import { openTransactions } from '@/components/transactions/openTransactions';
 import { ListCard, Section, ValueRow } from '@/components/ui';
 import { useTable } from '@/hooks/useStore';
 import type { Subscription } from '@/types/subscriptions';
@@ -36,7 +36,9 @@ export function ChargeHistory({ subscription, charges }: ChargeHistoryProps): Re
             key={id}
             label={formatDate(date, 'dayMonthYear')}
             value={formatMoney(amount, currency, { homeCurrency })}
-            onPress={() => router.push({ pathname: '/transactions/[id]', params: { id, date } })}
+            onPress={() =>
+              router.navigate({ pathname: '/transactions/[id]', params: { id, date } })
+            }
           />
         ))}
       </ListCard>

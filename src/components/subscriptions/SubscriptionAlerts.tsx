@@ -5,7 +5,7 @@ import { IconBadge, ListCard, ListRow, Section } from '@/components/ui';
 import { useSubscriptionAlerts } from '@/hooks/useInsights';
 
 function openSubscriptions(): void {
-  router.push('/subscriptions');
+  router.navigate('/subscriptions');
 }
 
 export function SubscriptionAlerts(): ReactNode {

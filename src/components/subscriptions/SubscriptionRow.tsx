@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
   },
   merchant: { flexShrink: 1 },
-  schedule: { flexGrow: 1, flexShrink: 1 },
+  schedule: { flexGrow: 1, maxWidth: '100%' },
 });

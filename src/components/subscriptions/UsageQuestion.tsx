@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconBadge, ListRow, showSuccessToast, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { ButtonPair, Card, IconBadge, ListRow, showSuccessToast, Text } from '@/components/ui';
 import { CADENCE_WORDING } from '@/constants/cadenceWording';
 import { SPACING } from '@/constants/theme';
 import { useSnapshot } from '@/hooks/useStore';
@@ -51,28 +51,15 @@ export function UsageQuestion({
         leading={<IconBadge icon={category.icon} hexColor={category.color} />}
         trailing={<Text variant="amount">{formatMoney(typicalAmount, currency, settings)}</Text>}
       />
-      <View style={styles.answers}>
-        <Button
-          isCompact
-          label="Yes, I use it"
-          variant="secondary"
-          onPress={() => submitAnswer(true)}
-          style={styles.answer}
-        />
-        <Button
-          isCompact
-          label="No, unused"
-          variant="secondary"
-          onPress={() => submitAnswer(false)}
-          style={styles.answer}
-        />
-      </View>
+      <ButtonPair
+        isCompact
+        secondary={{ label: 'Yes, I use it', onPress: () => submitAnswer(true) }}
+        primary={{ label: 'No, unused', variant: 'secondary', onPress: () => submitAnswer(false) }}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },
-  answers: { flexDirection: 'row', gap: SPACING.sm },
-  answer: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openSubscription(id: string): void {
-  router.push({ pathname: '/subscriptions/[id]', params: { id } });
+  router.navigate({ pathname: '/subscriptions/[id]', params: { id } });
 }

@@ -71,7 +71,9 @@ export function TransactionList({
             <TransactionRow
               transaction={item}
               detail={describeRow(accounts, item)}
-              onPress={() => router.push({ pathname: '/transactions/[id]', params: { id, date } })}
+              onPress={() =>
+                router.navigate({ pathname: '/transactions/[id]', params: { id, date } })
+              }
             />
           </SwipeToDelete>
         </ListCardSegment>

@@ -57,5 +57,5 @@ export function TransactionRow({ transaction, detail, onPress }: TransactionRowP
 
 const styles = StyleSheet.create({
   subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  detail: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_DETAIL_WIDTH },
+  detail: { flexGrow: 1, flexBasis: MIN_DETAIL_WIDTH },
 });

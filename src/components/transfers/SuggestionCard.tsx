@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { ButtonPair, Card } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { TransferPair } from '@/domain/cash-flow/transfers/transferEvidence';
 import { TransferSides } from './TransferSides';
@@ -14,27 +14,15 @@ export function SuggestionCard({ pair, onDecide }: SuggestionCardProps): ReactNo
   return (
     <Card style={styles.card}>
       <TransferSides pair={pair} />
-      <View style={styles.actions}>
-        <Button
-          isCompact
-          label="Not a transfer"
-          variant="secondary"
-          onPress={() => onDecide(false)}
-          style={styles.action}
-        />
-        <Button
-          isCompact
-          label="It's a transfer"
-          onPress={() => onDecide(true)}
-          style={styles.action}
-        />
-      </View>
+      <ButtonPair
+        isCompact
+        secondary={{ label: 'Not a transfer', onPress: () => onDecide(false) }}
+        primary={{ label: "It's a transfer", onPress: () => onDecide(true) }}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1 },
 });

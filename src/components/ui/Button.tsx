@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
-import { RADIUS, SIZES, SPACING, TYPOGRAPHY, type ColorName } from '@/constants/theme';
+import {
+  MAX_FONT_SCALES,
+  RADIUS,
+  SIZES,
+  SPACING,
+  TYPOGRAPHY,
+  type ColorName,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { IconName } from '@/types/icons';
 import { Icon } from './Icon';
@@ -11,8 +18,6 @@ const VARIANTS = {
   secondary: { container: 'surfaceVariant', content: 'onSurface' },
   destructive: { container: 'error', content: 'onPrimary' },
 } satisfies Record<string, { container: ColorName; content: ColorName }>;
-
-const MAX_FONT_SCALE = 1.3;
 
 interface ButtonProps {
   label: string;
@@ -46,7 +51,7 @@ export function Button({
       icon={icon && (({ color }) => <Icon name={icon} size={18} hexColor={color} />)}
       loading={isLoading}
       disabled={disabled}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.control}
       onPress={() => !isLoading && onPress()}
       style={[isCompact ? styles.compactButton : styles.button, style]}
       contentStyle={isCompact ? styles.compactContent : styles.content}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
-import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { IconName } from '@/types/icons';
 import { Icon } from './Icon';
@@ -16,8 +16,6 @@ interface ChipProps {
   /** A second control after the label, such as a filter's clear button. */
   trailingAction?: { icon: IconName; label: string; onPress: () => void };
 }
-
-const MAX_FONT_SCALE = 1.3;
 
 export function Chip({
   label,
@@ -38,11 +36,16 @@ export function Chip({
       accessibilityLabel={label}
       selected={isSelected}
       showSelectedCheck={false}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.control}
       onPress={() => onPress()}
       icon={icon && (() => <Icon name={icon} size={16} color={contentColor} />)}
       closeIcon={
-        trailingAction && (() => <Icon name={trailingAction.icon} size={16} color={contentColor} />)
+        trailingAction &&
+        (() => (
+          <View style={styles.trailingTarget}>
+            <Icon name={trailingAction.icon} size={16} color={contentColor} />
+          </View>
+        ))
       }
       closeIconAccessibilityLabel={trailingAction?.label}
       onClose={trailingAction?.onPress}
@@ -57,4 +60,12 @@ export function Chip({
 const styles = StyleSheet.create({
   chip: { borderRadius: RADIUS.pill, maxWidth: '100%' },
   label: { ...TYPOGRAPHY.captionStrong, marginVertical: SPACING.md },
+  // Paper sizes this touch target by its content, plus a right margin of `SPACING.sm`.
+  trailingTarget: {
+    width: SIZES.touchTarget - SPACING.sm,
+    height: SIZES.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACING.xs,
+  },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { SIZES, SPACING, type ColorName } from '@/constants/theme';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { MAX_FONT_SCALES, SIZES, SPACING, type ColorName } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -32,11 +32,12 @@ export function ListRow({
   hasChevron = onPress !== undefined,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.text);
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <View style={styles.titleLine}>
             <Text variant="bodyStrong" color={titleColor} numberOfLines={2} style={styles.title}>
               {title}
@@ -86,7 +87,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, gap: SPACING.xxs },
+  // With `flexShrink` too, Yoga would ignore `flexBasis`, and the row would never wrap.
+  text: { flexGrow: 1, gap: SPACING.xxs },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { navigateBack } from './navigateBack';
+import { navigateBack } from './navigation';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 

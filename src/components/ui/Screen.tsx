@@ -1,8 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -13,6 +15,16 @@ interface ScreenProps {
   /** The tab bar already covers the bottom safe area. */
   isTab?: boolean;
   children: ReactNode;
+}
+
+/** Scrolls to the top when the selected tab is pressed. It needs a navigator, and `Screen` does not. */
+function TabPressScroller({
+  scrollViewRef,
+}: {
+  scrollViewRef: RefObject<ScrollView | null>;
+}): ReactNode {
+  useScrollToTop(scrollViewRef);
+  return null;
 }
 
 export function Screen({
@@ -26,9 +38,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isFooterOverContent = !isScrollable || Math.round(contentHeight - viewportHeight) > 0;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isOverflowing, setIsOverflowing] = useState(false);
+  const isFooterOverContent = !isScrollable || isOverflowing;
   const footerStyle = {
     paddingBottom: Math.max(bottomInset + SPACING.xs, SPACING.lg),
     backgroundColor: isFooterOverContent ? colors.surface : colors.background,
@@ -38,18 +50,20 @@ export function Screen({
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom safe area, so its padding goes under the keyboard.
+      keyboardVerticalOffset={-Math.max(0, bottomInset - SPACING.sm)}
       style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}
     >
       {header}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-          onContentSizeChange={(_width, height) => setContentHeight(height)}
-          contentContainerStyle={[styles.content, { paddingBottom: contentInset + SPACING.xxl }]}
+        <FormScrollView
+          scrollViewRef={scrollViewRef}
+          onOverflowChange={setIsOverflowing}
+          contentStyle={[styles.content, { paddingBottom: contentInset + SPACING.xxl }]}
         >
           {children}
-        </ScrollView>
+          {isTab && <TabPressScroller scrollViewRef={scrollViewRef} />}
+        </FormScrollView>
       ) : (
         <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
       )}

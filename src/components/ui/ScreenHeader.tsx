@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '@/constants/theme';
 import { IconButton } from './IconButton';
-import { navigateBack } from './navigateBack';
+import { navigateBack } from './navigation';
 import { Text } from './Text';
 
 interface ScreenHeaderProps {
@@ -21,8 +21,6 @@ const NAVIGATION_BUTTONS = {
   close: { icon: 'close', label: 'Close' },
 } as const;
 
-const MAX_TITLE_FONT_SCALE = 1.15;
-
 export function ScreenHeader({
   overline,
   title,
@@ -38,7 +36,7 @@ export function ScreenHeader({
           variant="label"
           color="onSurfaceVariant"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
         >
           {overline}
         </Text>
@@ -46,7 +44,7 @@ export function ScreenHeader({
           role="heading"
           variant="title"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
         >
           {title}
         </Text>

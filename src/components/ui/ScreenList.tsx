@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
@@ -15,6 +16,7 @@ export function ScreenList<Item>({
 }: ScreenListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -26,6 +26,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         style={[styles.input, { color: colors.onSurface }]}
       />

@@ -1,9 +1,17 @@
-import { useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import {
   getSheetLockOwnerId,
@@ -11,60 +19,59 @@ import {
   subscribeToSheetLock,
   tryAcquireSheetLock,
 } from './sheetLock';
-import { Text } from './Text';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { ToastHost } from './ToastHost';
 
 export interface SheetVisibilityProps {
   isVisible: boolean;
-  /** Called when the user taps the backdrop or presses the back button. */
+  /** Called when the user taps the backdrop, drags the sheet down or presses the back button. */
   onClose: () => void;
 }
 
-interface SheetProps extends SheetVisibilityProps {
-  title: string;
-  message?: string;
-  /** Actions that stay visible while the content scrolls. */
-  footer?: ReactNode;
-  /** True when `children` holds its own virtualised list. */
-  isFullHeight?: boolean;
-  children?: ReactNode;
-}
+/** True for a sheet's content until its opening animation ends. */
+export const SheetOpeningContext = createContext(false);
 
 const ANIMATION_DURATION_MS = 250;
-const MAX_WIDTH = 480;
+
+/** `onModalHide` is called before the native modal has been dismissed. */
+const NATIVE_DISMISSAL_DELAY_MS = 50;
 
 /** A bottom sheet. Sheets do not nest: a second one opens after the first has closed. */
 export function Sheet({
   isVisible,
-  onClose,
-  title,
-  message,
-  footer,
-  isFullHeight,
-  children,
-}: SheetProps): ReactNode {
+  ...panelProps
+}: SheetVisibilityProps & SheetPanelProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   const sheetId = useId();
   const lockOwnerId = useSyncExternalStore(subscribeToSheetLock, getSheetLockOwnerId);
+  const [isOpening, setIsOpening] = useState(true);
 
   useEffect(() => {
     if (isVisible && lockOwnerId === null) {
+      // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+      Keyboard.dismiss();
       tryAcquireSheetLock(sheetId);
     }
   }, [isVisible, lockOwnerId, sheetId]);
-  useEffect(() => () => releaseSheetLock(sheetId), [sheetId]);
+  // A frozen tab commits no updates, so its sheet never hides. Freezing does clean up layout effects.
+  useLayoutEffect(() => () => releaseSheetLock(sheetId), [sheetId]);
+
+  function finishClosing(): void {
+    setIsOpening(true);
+    setTimeout(() => releaseSheetLock(sheetId), NATIVE_DISMISSAL_DELAY_MS);
+  }
 
   if (lockOwnerId !== sheetId) {
     return null;
   }
-  const sheetStyle = { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.md };
   return (
     <Modal
       isVisible={isVisible}
-      onBackButtonPress={onClose}
-      onModalHide={() => releaseSheetLock(sheetId)}
+      onBackButtonPress={panelProps.onClose}
+      onModalShow={() => setIsOpening(false)}
+      onModalHide={finishClosing}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
@@ -74,8 +81,8 @@ export function Sheet({
         <Pressable
           role="button"
           aria-label="Close sheet"
-          onPress={onClose}
-          style={[styles.fill, { backgroundColor: colors.backdrop }]}
+          onPress={panelProps.onClose}
+          style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
         />
       }
       statusBarTranslucent
@@ -83,31 +90,12 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.xxxl }]}
       >
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, isFullHeight && styles.fill, sheetStyle]}
-        >
-          <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
-          <View style={styles.group}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {message !== undefined && <Text color="onSurfaceVariant">{message}</Text>}
-          </View>
-          {isFullHeight && <View style={[styles.fill, styles.content]}>{children}</View>}
-          {!isFullHeight && Boolean(children) && (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {Boolean(footer) && <View style={styles.group}>{footer}</View>}
-        </View>
+        <SheetOpeningContext value={isOpening}>
+          <SheetPanel {...panelProps} />
+        </SheetOpeningContext>
       </KeyboardAvoidingView>
       {isVisible && <ToastHost />}
     </Modal>
@@ -115,7 +103,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  backdrop: { flex: 1 },
   modal: { margin: 0 },
   container: {
     flex: 1,
@@ -123,21 +111,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  sheet: {
-    flexShrink: 1,
-    gap: SPACING.lg,
-    width: '100%',
-    maxWidth: MAX_WIDTH,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: SPACING.sm,
-    borderRadius: RADIUS.pill,
-  },
-  group: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { SIZES, SPACING } from '@/constants/theme';
 import { Text } from './Text';
@@ -14,15 +14,20 @@ interface SwitchRowProps {
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <Pressable accessible={false} onPress={() => onChange(!value)} style={styles.text}>
         <Text color={description === undefined ? 'onSurfaceVariant' : 'onSurface'}>{label}</Text>
         {description !== undefined && (
           <Text variant="caption" color="onSurfaceVariant">
             {description}
           </Text>
         )}
-      </View>
-      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
+      </Pressable>
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        style={styles.switch}
+      />
     </View>
   );
 }
@@ -30,4 +35,6 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: SIZES.button },
   text: { flex: 1, gap: SPACING.xxs, paddingVertical: SPACING.md },
+  // On iOS, a switch defaults to `flex-start`.
+  switch: { alignSelf: 'center' },
 });

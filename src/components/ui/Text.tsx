@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
+import { MAX_FONT_SCALES, TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -8,8 +8,6 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
 }
-
-const MAX_FONT_SCALE = 1.6;
 
 export function Text({
   variant = 'body',
@@ -21,7 +19,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.text}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -8,6 +8,9 @@ interface TextButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  /** Replaces `label` for screen readers, when several buttons share it. */
+  accessibilityLabel?: string;
+  isCentered?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,11 +18,17 @@ export function TextButton({
   label,
   onPress,
   color = 'primary',
+  accessibilityLabel,
+  isCentered,
   style,
 }: TextButtonProps): ReactNode {
   return (
-    <Touchable onPress={() => onPress()} style={[styles.button, style]}>
-      <Text variant="captionStrong" color={color}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+    >
+      <Text variant="captionStrong" color={color} align={isCentered ? 'center' : undefined}>
         {label}
       </Text>
     </Touchable>

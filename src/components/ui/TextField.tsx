@@ -1,8 +1,16 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+} from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { ErrorText } from './ErrorText';
+import { FocusedFieldContext } from './FormScrollView';
+import { SheetOpeningContext } from './Sheet';
 import { Text } from './Text';
 
 type InputProps = Pick<
@@ -31,19 +39,44 @@ interface TextFieldProps extends InputProps {
   unit?: string;
 }
 
-export function TextField({ label, error, hint, unit, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  error,
+  hint,
+  unit,
+  autoFocus,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
-  const message = error ?? hint;
+  const isSheetOpening = use(SheetOpeningContext);
+  const setFocusedField = use(FocusedFieldContext);
+  const fieldRef = useRef<View>(null);
+  const inputRef = useRef<NativeTextInput>(null);
+  // Android shows no keyboard for a field that is focused before its modal window is.
+  const [isFocusDeferred] = useState(autoFocus && isSheetOpening);
+
+  useEffect(() => {
+    if (isFocusDeferred && !isSheetOpening) {
+      inputRef.current?.focus();
+    }
+  }, [isFocusDeferred, isSheetOpening]);
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <Text variant="captionStrong" color="onSurfaceVariant" style={styles.text}>
         {label}
       </Text>
       <View style={styles.inputRow}>
         <TextInput
+          ref={inputRef}
           mode="outlined"
           accessibilityLabel={label}
           error={error !== undefined}
+          autoFocus={autoFocus && !isFocusDeferred}
+          submitBehavior="blurAndSubmit"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+          onFocus={() => setFocusedField(fieldRef.current)}
+          onBlur={() => setFocusedField(null)}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.onSurfaceVariant}
           contentStyle={unit !== undefined && styles.contentWithUnit}
@@ -52,19 +85,17 @@ export function TextField({ label, error, hint, unit, ...inputProps }: TextField
           {...inputProps}
         />
         {unit !== undefined && (
-          <Text color="onSurfaceVariant" style={styles.unit}>
-            {unit}
-          </Text>
+          <View style={styles.unit}>
+            <Text color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
+              {unit}
+            </Text>
+          </View>
         )}
       </View>
-      {message !== undefined && (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'error' : 'onSurfaceVariant'}
-          style={styles.text}
-        >
-          {message}
+      {error !== undefined && <ErrorText message={error} />}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
+          {hint}
         </Text>
       )}
     </View>
@@ -77,6 +108,6 @@ const styles = StyleSheet.create({
   input: { fontSize: TYPOGRAPHY.button.fontSize },
   inputRow: { justifyContent: 'center' },
   contentWithUnit: { paddingRight: 72 },
-  unit: { position: 'absolute', right: SPACING.lg },
+  unit: { position: 'absolute', right: SPACING.lg, pointerEvents: 'none' },
   outline: { borderRadius: RADIUS.button },
 });

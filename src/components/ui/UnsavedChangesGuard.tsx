@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
-import { navigateBack } from './navigateBack';
+import { navigateBack } from './navigation';
 
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;

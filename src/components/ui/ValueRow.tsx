@@ -10,6 +10,8 @@ interface ValueRowProps {
   value: string;
   /** Shown when `value` is empty. */
   placeholder?: string;
+  /** A second line under `value`. */
+  detail?: string;
   valueColor?: ColorName;
   isTotal?: boolean;
   onPress?: () => void;
@@ -19,6 +21,7 @@ export function ValueRow({
   label,
   value,
   placeholder = '',
+  detail,
   valueColor,
   isTotal,
   onPress,
@@ -28,19 +31,25 @@ export function ValueRow({
       <Text
         variant={isTotal ? 'bodyStrong' : 'body'}
         color={isTotal ? 'onSurface' : 'onSurfaceVariant'}
-        style={styles.label}
+        style={!detail && styles.fill}
       >
         {label}
       </Text>
-      <Text
-        variant={value ? 'bodyStrong' : 'body'}
-        color={value ? valueColor : 'onSurfaceVariant'}
-        align="right"
-        numberOfLines={3}
-        style={styles.value}
-      >
-        {value || placeholder}
-      </Text>
+      <View style={detail ? styles.fill : styles.value}>
+        <Text
+          variant={value ? 'bodyStrong' : 'body'}
+          color={value ? valueColor : 'onSurfaceVariant'}
+          align="right"
+          numberOfLines={3}
+        >
+          {value || placeholder}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="caption" color="onSurfaceVariant" align="right" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </View>
     </>
   );
   if (!onPress) {
@@ -52,7 +61,7 @@ export function ValueRow({
   }
   return (
     <Touchable
-      aria-label={`${label}, ${value || placeholder}`}
+      aria-label={[label, value || placeholder, detail].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >
@@ -64,6 +73,6 @@ export function ValueRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
-  label: { flex: 1 },
+  fill: { flex: 1 },
   value: { maxWidth: '62%' },
 });

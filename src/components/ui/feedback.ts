@@ -17,7 +17,9 @@ export function showSuccessToast(message: string, action?: ToastAction): void {
   void impactAsync(ImpactFeedbackStyle.Light);
   runAfterSheetCloses(() => {
     Toast.show({ type: 'success', text1: message, props: { action }, visibilityTime });
-    AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(
+      action ? `${message}. ${action.label} is at the top of the screen.` : message,
+    );
   });
 }
 

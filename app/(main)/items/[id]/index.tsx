@@ -1,10 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ItemSummary } from '@/components/net-worth/ItemSummary';
 import { ValueHistory } from '@/components/net-worth/ValueHistory';
 import {
-  Button,
+  ButtonPair,
   DeleteAction,
   navigateBack,
   NotFoundScreen,
@@ -13,7 +12,6 @@ import {
   showSuccessToast,
 } from '@/components/ui';
 import { ASSET_KIND_DETAILS } from '@/constants/assetKinds';
-import { SPACING } from '@/constants/theme';
 import { listItemValues } from '@/domain/net-worth/itemValues';
 import { useAssetItem, useDeleteItem, useNetWorthTables } from '@/hooks/useNetWorth';
 
@@ -49,19 +47,16 @@ export default function ItemScreen(): ReactNode {
     </ScreenHeader>
   );
   const footer = (
-    <View style={styles.actions}>
-      <Button
-        label="Edit item"
-        variant="secondary"
-        onPress={() => router.navigate({ pathname: '/items/[id]/edit', params: { id } })}
-        style={styles.action}
-      />
-      <Button
-        label="Add a value"
-        onPress={() => router.navigate({ pathname: '/items/[id]/value', params: { id } })}
-        style={styles.action}
-      />
-    </View>
+    <ButtonPair
+      secondary={{
+        label: 'Edit item',
+        onPress: () => router.navigate({ pathname: '/items/[id]/edit', params: { id } }),
+      }}
+      primary={{
+        label: 'Add a value',
+        onPress: () => router.navigate({ pathname: '/items/[id]/value', params: { id } }),
+      }}
+    />
   );
   return (
     <Screen header={header} footer={footer}>
@@ -70,8 +65,3 @@ export default function ItemScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flexGrow: 1 },
-});

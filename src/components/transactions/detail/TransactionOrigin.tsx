@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { openTransactions } from '@/components/transactions/openTransactions';
 import { ListCard, ListRow, Section, ValueRow } from '@/components/ui';
 import { explainCategory } from '@/domain/transactions/explainCategory';
 import { useSnapshot } from '@/hooks/useStore';
@@ -21,13 +22,13 @@ export function TransactionOrigin({ transaction }: { transaction: Transaction })
         <ValueRow
           label="Account"
           value={getRecord(snapshot.accounts, accountId).name}
-          onPress={() => router.push(`/accounts/${accountId}`)}
+          onPress={() => router.navigate(`/accounts/${accountId}`)}
         />
         {transferCounterpart && (
           <ValueRow
             label="Paired with"
             value={getRecord(snapshot.accounts, transferCounterpart.accountId).name}
-            onPress={() => router.push('/transfers')}
+            onPress={() => router.navigate('/transfers')}
           />
         )}
         <ValueRow
@@ -38,7 +39,7 @@ export function TransactionOrigin({ transaction }: { transaction: Transaction })
         <ListRow
           title="More from this merchant"
           titleColor="primary"
-          onPress={() => router.push({ pathname: '/transactions/filtered', params: { merchant } })}
+          onPress={() => openTransactions(merchant, { merchant })}
         />
       </ListCard>
     </Section>

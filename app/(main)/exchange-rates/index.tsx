@@ -1,21 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RateForm } from '@/components/exchange-rates/RateForm';
 import { RateRow } from '@/components/exchange-rates/RateRow';
 import { Banner, EmptyState, ListCard, Screen, ScreenHeader } from '@/components/ui';
 import { useForeignCurrencies } from '@/hooks/useExchangeRates';
 import { useTable } from '@/hooks/useStore';
 
-/** With a `currency` parameter, shows that rate's form, so closing it returns to the caller. */
 export default function ExchangeRatesScreen(): ReactNode {
-  const parameters = useLocalSearchParams<{ currency?: string }>();
   const { homeCurrency } = useTable('settings');
   const currencies = useForeignCurrencies();
-  const edited = currencies.find(({ currency }) => currency === parameters.currency);
-
-  if (edited) {
-    return <RateForm currency={edited.currency} />;
-  }
   return (
     <Screen
       header={

@@ -2,5 +2,5 @@ import { router } from 'expo-router';
 import type { TransactionFilter } from '@/types/transactions';
 
 export function openTransactions(title: string, filter: TransactionFilter): void {
-  router.push({ pathname: '/transactions/filtered', params: { ...filter, title } });
+  router.navigate({ pathname: '/transactions/filtered', params: { ...filter, title } });
 }
