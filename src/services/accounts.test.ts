@@ -1,5 +1,6 @@
 import { recomputePatterns } from '@/domain/patterns/recomputePatterns';
 import { listTransactions } from '@/domain/transactions/partitions';
+import { importWithDefaults } from '@dev/importWithDefaults';
 import {
   buildAccount,
   buildSnapshot,
@@ -7,7 +8,9 @@ import {
   buildTransaction,
 } from '@test/support/builders';
 import { createTestContext } from '@test/support/createTestContext';
+import { buildCsvFile } from '@test/support/statementFiles';
 import { deleteAccount, deleteStatement, updateAccount } from './accounts';
+import { dismissSubscription } from './subscriptions';
 
 const CARD_DETAILS = { name: 'Card', type: 'credit_card', currency: 'GBP' };
 
@@ -87,6 +90,20 @@ describe('deleteStatement', () => {
     const { subscriptionDecisions } = await runService(deleteStatement, 'card-statement');
 
     expect(subscriptionDecisions).toEqual([{ ...SUBSCRIPTION_DECISION, transactionIds: [] }]);
+  });
+
+  it('applies a subscription decision again when the statement is imported again', async () => {
+    const lines = ['09', '10', '11'].map((month) => `2026-${month}-24,NETFLIX.COM,-12.99`);
+    const file = buildCsvFile('Date,Description,Amount', ...lines);
+    const context = await createTestContext();
+    await importWithDefaults(context, file);
+    const { statements, subscriptions } = context.store.getSnapshot();
+    await dismissSubscription(context, subscriptions[0].id);
+
+    await deleteStatement(context, statements[0].id);
+    await importWithDefaults(context, file);
+
+    expect(context.store.getSnapshot().subscriptions).toMatchObject([{ status: 'dismissed' }]);
   });
 });
 
