@@ -27,6 +27,8 @@ export interface CsvLayout {
   hasSeparateFee?: boolean;
   /** Amounts are whole numbers of cents. */
   hasAmountsInCents?: boolean;
+  /** The transaction type whose payer column names the sender of a request, who gets the money. */
+  paymentRequestType?: string;
 }
 
 /** Text that identifies a bank outside the transaction rows of a PDF or a CSV file. */

@@ -31,6 +31,7 @@ const layoutSchema = z
     hasPositivePurchases: z.literal(true).optional(),
     hasSeparateFee: z.literal(true).optional(),
     hasAmountsInCents: z.literal(true).optional(),
+    paymentRequestType: z.string().optional(),
   })
   .refine((layout) => 'header' in layout !== 'columnCount' in layout, {
     message: 'Expected either header or columnCount',

@@ -211,3 +211,31 @@ it.each(['"', '"a', ',', ',"', ' ', '1', '1,', '\n"', "'", '\nTotal,,1', '\nDate
     expect(await givesValidRowsOrImportError(lines)).toBe(true);
   },
 );
+
+it('reads a header whose labels are right of their values, on every page', async () => {
+  const header = ',Date,,Description,,Debit,Credit';
+
+  const statement = await parseCsv([
+    header,
+    '16/03/2026,,Card,,4.50,,',
+    ',,Alder,,,,',
+    header,
+    '17/03/2026,,Birch,,,,9.00',
+  ]);
+
+  expect(statement).toMatchObject({
+    amounts: ['-4.50', '9.00'],
+    descriptions: ['Card Alder', 'Birch'],
+    warnings: [],
+  });
+});
+
+it('reads the account summary above rows with no header as a preamble', async () => {
+  const statement = await parseCsv([
+    '2026-03-20,A CUSTOMER,PLN,100.00,104.50',
+    '16-03-2026,Alder,,-4.50,95.50',
+    '17-03-2026,Birch,,9.00,104.50',
+  ]);
+
+  expect(statement).toMatchObject({ amounts: ['-4.50', '9.00'], currency: 'PLN', warnings: [] });
+});

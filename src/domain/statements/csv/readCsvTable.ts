@@ -1,6 +1,7 @@
 import type { Checkpoint } from '@/types/primitives';
 import { digestText } from '@/utils/digestText';
 import { StatementImportError } from '../StatementImportError';
+import { alignHeader } from './table/alignHeader';
 import { joinRows, type CsvRow } from './table/cells';
 import { decodeLines } from './table/decodeLines';
 import { describeColumns, selectSampleRows, type CsvColumn } from './table/describeColumns';
@@ -43,7 +44,7 @@ export async function readCsvTable(bytes: Uint8Array, checkpoint: Checkpoint): P
   const lines = await decodeLines(bytes, checkpoint);
   const delimiter = await detectDelimiter(lines, checkpoint);
   const allRows = await splitRows(lines, delimiter, checkpoint);
-  const parts = locateTable(allRows);
+  const parts = alignHeader(locateTable(allRows));
   const rowCount = parts.rows.length;
   if (rowCount === 0) {
     throw new StatementImportError(allRows.length === 0 ? 'empty-file' : 'no-rows');

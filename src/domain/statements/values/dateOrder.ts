@@ -13,6 +13,8 @@ interface DateOrderSources {
   referenceDate: IsoDate;
   /** Dates outside the date column, such as a printed period. Only their validity is evidence. */
   otherDates?: readonly PrintedDate[];
+  /** True when the rows have too many different counterparties to be one monthly payment. */
+  hasVariedRows?: boolean;
 }
 
 export interface DateOrderDecision {
@@ -64,17 +66,18 @@ function listSteps(epochDays: readonly number[]): number[] {
 
 /**
  * Whether consecutive rows are much closer in time as `epochDays` than as `otherEpochDays`. Evenly
- * spaced dates are no evidence: `01/02`, `01/03`, `01/04` may be three days or three months.
+ * spaced dates count only with `hasVariedRows`: `01/02`, `01/03`, `01/04` may be a monthly payment.
  */
 function isMuchCloser(
   epochDays: number[],
   otherEpochDays: number[],
   minDateCount: number,
+  hasVariedRows: boolean,
 ): boolean {
   const steps = listSteps(epochDays);
   return (
     new Set(epochDays).size >= minDateCount &&
-    new Set(steps).size > 1 &&
+    (hasVariedRows || new Set(steps).size > 1) &&
     sum(steps) * MIN_PATH_LENGTH_RATIO <= sum(listSteps(otherEpochDays))
   );
 }
@@ -82,7 +85,7 @@ function isMuchCloser(
 /** Judges by the separator, then by dates in the future, then by the spacing of the dates. */
 function findLikelyOrder(
   dates: readonly PrintedDate[],
-  { localeOrder, referenceDate }: DateOrderSources,
+  { localeOrder, referenceDate, hasVariedRows = false }: DateOrderSources,
 ): DateOrder | null {
   // No region writes `12.31.2026`.
   if (dates.length > 0 && dates.every(({ text }) => text.includes('.'))) {
@@ -98,10 +101,12 @@ function findLikelyOrder(
   if (localeDays.some(isFuture) !== otherDays.some(isFuture)) {
     return otherDays.some(isFuture) ? localeOrder : otherOrder;
   }
-  if (isMuchCloser(localeDays, otherDays, MIN_DATES_TO_CONFIRM_ORDER)) {
+  if (isMuchCloser(localeDays, otherDays, MIN_DATES_TO_CONFIRM_ORDER, hasVariedRows)) {
     return localeOrder;
   }
-  return isMuchCloser(otherDays, localeDays, MIN_DATES_TO_OVERRULE_ORDER) ? otherOrder : null;
+  return isMuchCloser(otherDays, localeDays, MIN_DATES_TO_OVERRULE_ORDER, hasVariedRows)
+    ? otherOrder
+    : null;
 }
 
 /**

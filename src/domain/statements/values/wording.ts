@@ -61,11 +61,20 @@ export function classifyWording(description: string): keyof typeof rowWords.desc
   return WORDING_PRECEDENCE.find((kind) => kinds.includes(kind)) ?? null;
 }
 
+function hasAnyWord(description: string, words: readonly string[]): boolean {
+  return splitWords(description.slice(0, MAX_DESCRIPTION_LENGTH)).some((word) =>
+    words.includes(word),
+  );
+}
+
 /** A payment is an outflow of a current account, but an inflow of a card. */
 export function hasPaymentWord(description: string): boolean {
-  return splitWords(description.slice(0, MAX_DESCRIPTION_LENGTH)).some((word) =>
-    rowWords.paymentWords.includes(word),
-  );
+  return hasAnyWord(description, rowWords.paymentWords);
+}
+
+/** Words such as `transfer` and `interest` give no direction, but rule out a purchase. */
+export function hasNonPurchaseWord(description: string): boolean {
+  return hasAnyWord(description, rowWords.nonPurchaseWords);
 }
 
 /** Whether an inflow with `description` repays a card. No other account receives a direct debit. */

@@ -25,9 +25,10 @@ export function hasCardHeader({ table, mapping }: MappedTable): boolean {
       hasRole(column, 'cardNumber', 'cardholder') &&
       column.values.length === table.sampleRows.length,
   );
+  const balances = table.columns[mapping.balanceIndex ?? -1]?.values ?? [];
   return (
     findAccountType(table.preambleText) === 'credit_card' ||
-    (hasCardOnEveryRow && mapping.balanceIndex === undefined)
+    (hasCardOnEveryRow && balances.every((balance) => Number(balance) === 0))
   );
 }
 

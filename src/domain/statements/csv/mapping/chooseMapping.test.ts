@@ -234,3 +234,13 @@ describe('user mappings', () => {
     });
   });
 });
+
+it('reads the first of two columns named Balance as the amount', async () => {
+  const statement = await parseCsv([
+    'Date,Description,Balance,Balance',
+    '16/03/2026,Alder,-4.50,95.50',
+    '17/03/2026,Birch,9.00,104.50',
+  ]);
+
+  expect(statement).toMatchObject({ amounts: ['-4.50', '9.00'], closingBalance: '104.50' });
+});

@@ -14,6 +14,13 @@ const MAX_ACCOUNT_COUNT = 10;
 /** Matches a cell that holds one IBAN: `NL00ASNB9999999999`. */
 const IBAN_CELL_PATTERN = /^[A-Z]{2}\d\d[A-Z\d ]{11,38}$/;
 
+export function hasIbanColumn({ columns }: CsvTable): boolean {
+  // The header is required because a reference such as `AT261230001000` has the same shape.
+  return columns.some(
+    ({ baseName, sampleValue }) => baseName.includes('iban') && IBAN_CELL_PATTERN.test(sampleValue),
+  );
+}
+
 /** Prefers the leftmost column, because a later `Dr/Cr` describes the balance. */
 function findIndicatorColumn(columns: readonly CsvColumn[]): CsvColumn | undefined {
   const candidates = columns.filter((column) => {

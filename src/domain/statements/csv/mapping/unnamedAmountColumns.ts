@@ -57,6 +57,16 @@ function isIdentifierColumn(column: CsvColumn): boolean {
   );
 }
 
+/** Of two columns with the same balance header, the first can be a mislabeled amount. */
+function isNamedBalance(columns: readonly CsvColumn[], index: number): boolean {
+  const [column, ...laterColumns] = columns.slice(index);
+  return (
+    column !== undefined &&
+    hasRole(column, 'balance') &&
+    !laterColumns.some(({ header }) => header === column.header)
+  );
+}
+
 function createPair(debit: NumberColumn, credit: NumberColumn): Candidate {
   return {
     mapping: { debitIndex: debit.index, creditIndex: credit.index },
@@ -142,7 +152,7 @@ export function inferUnnamedAmountColumns(table: CsvTable): InferredAmountMappin
     .filter((column) => column.kind === 'number' && !isIdentifierColumn(column))
     .map((column) => readNumberColumn(column, sampleRows));
   const candidates = listCandidates(
-    numberColumns.filter(({ index }) => columns[index]?.roleRanks.balance === undefined),
+    numberColumns.filter(({ index }) => !isNamedBalance(columns, index)),
   );
   const combinations = candidates.flatMap((candidate) =>
     numberColumns

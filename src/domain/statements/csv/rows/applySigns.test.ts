@@ -147,3 +147,63 @@ it('flips the amounts and the balances on request', async () => {
 
   expect(statement).toMatchObject({ amounts: ['4.50', '9.00'], closingBalance: '-86.50' });
 });
+
+it('inverts a short file of positive prices, with a warning', async () => {
+  const statement = await parseRows('Amount', ['Alder,25.99', 'Birch,8.00']);
+
+  expect(statement).toMatchObject({ amounts: ['-25.99', '-8.00'], warnings: ['unverified'] });
+});
+
+it.each([
+  ['round amounts', ['Alder,200.00', 'Birch,50.00'], ['200.00', '50.00']],
+  ['interest', ['Alder,212.40', 'Interest,1.27'], ['212.40', '1.27']],
+])('keeps the signs of a short positive file with %s', async (_, rows, amounts) => {
+  expect(await parseRows('Amount', rows)).toMatchObject({ amounts, warnings: ['unverified'] });
+});
+
+it('reads a file with a cardholder column and a zero balance as a card', async () => {
+  const { amounts } = await parseRows('Cardholder,Amount,Balance', ['Alder,A CUSTOMER,500,0']);
+
+  expect(amounts).toEqual(['-500.00']);
+});
+
+it('confirms inverted signs by the wording of both purchases and payments', async () => {
+  const statement = await parseRows('Amount', [
+    'Alder Cafe,4.50',
+    'Birch,9.00',
+    'PAYMENT RECEIVED,-90.00',
+  ]);
+
+  expect(statement).toMatchObject({ amounts: ['-4.50', '-9.00', '90.00'], warnings: [] });
+});
+
+it('confirms the printed signs of a file with an IBAN column', async () => {
+  const statement = await parseRows('IBAN,Amount', [
+    'Alder,,-4.50',
+    'Birch,NL00BANK0123456789,9.00',
+  ]);
+
+  expect(statement).toMatchObject({ amounts: ['-4.50', '9.00'], warnings: [] });
+});
+
+it('prefers indicators of both directions to the sign convention of a layout', async () => {
+  const { amounts } = await parseCsv(
+    [
+      'Details,Posting Date,Description,Amount,Type,Balance,Check or Slip #',
+      ',03/16/2026,Alder,4.50,Debit,,',
+      ',03/17/2026,Birch,-9.00,Credit,,',
+    ],
+    { bankId: 'chase' },
+  );
+
+  expect(amounts).toEqual(['-4.50', '9.00']);
+});
+
+it('inverts a short file whose only negative row is a refund, with a warning', async () => {
+  const statement = await parseRows('Amount', ['Alder,4.50', 'Birch,9.00', 'Birch refund,-9.00']);
+
+  expect(statement).toMatchObject({
+    amounts: ['-4.50', '-9.00', '9.00'],
+    warnings: ['unverified'],
+  });
+});

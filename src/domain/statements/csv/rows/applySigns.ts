@@ -77,15 +77,8 @@ function findUnmarkedDirection(
   return directions.has('credit') ? 'debit' : 'credit';
 }
 
-function chooseConvention(entries: readonly CsvEntry[], mappedTable: MappedTable): SignConvention {
-  const { layout, mapping } = mappedTable;
-  if (layout) {
-    return { isInverted: layout.hasPositivePurchases ?? false, isAssumed: false };
-  }
-  // A type that only contains a direction, such as `Top-up by debit card`, cannot overrule a sign.
-  const markedEntries = entries
-    .slice(0, SAMPLE_ROW_COUNT)
-    .filter(({ row }) => findExactIndicator(getCell(row, mapping.indicatorIndex)));
+/** Returns the convention that the indicators of `markedEntries` agree on, else null. */
+function findMarkedConvention(markedEntries: readonly CsvEntry[]): SignConvention | null {
   const opposedCount = markedEntries.filter(
     ({ amount, direction }) => isNegativeAmount(amount) !== (direction === 'debit'),
   ).length;
@@ -95,7 +88,26 @@ function chooseConvention(entries: readonly CsvEntry[], mappedTable: MappedTable
       markedEntries.length * MIN_AGREEMENT_RATIO;
   return isUnanimous
     ? { isInverted: opposedCount * 2 > markedEntries.length, isAssumed: false }
-    : inferSignConvention(entries, mappedTable);
+    : null;
+}
+
+function chooseConvention(entries: readonly CsvEntry[], mappedTable: MappedTable): SignConvention {
+  const { layout, mapping } = mappedTable;
+  // A type that only contains a direction, such as `Top-up by debit card`, cannot overrule a sign.
+  const markedEntries = entries
+    .slice(0, SAMPLE_ROW_COUNT)
+    .filter(
+      ({ row, direction }) => direction && findExactIndicator(getCell(row, mapping.indicatorIndex)),
+    );
+  const markedConvention = findMarkedConvention(markedEntries);
+  if (!layout) {
+    return markedConvention ?? inferSignConvention(entries, mappedTable);
+  }
+  // Indicators of one direction can all be on reversals, so they do not overrule a layout.
+  const hasMarkedCredit = markedEntries.some(({ direction }) => direction === 'credit');
+  return markedConvention && hasMarkedCredit
+    ? markedConvention
+    : { isInverted: layout.hasPositivePurchases ?? false, isAssumed: false };
 }
 
 /** Whether all-positive rows include both income and spending, so that no one sign is right. */

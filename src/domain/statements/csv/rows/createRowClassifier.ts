@@ -5,6 +5,7 @@ import { findStatus } from '../../values/wording';
 import { splitWords } from '../../values/words';
 import type { MappedTable } from '../mapping/chooseMapping';
 import {
+  DIGIT_PATTERN,
   getCell,
   hasDateAndAmount,
   isAmountCell,
@@ -18,13 +19,10 @@ import type { DateColumnReading } from './readDateColumn';
 import { findDatedSummaryLine, findSummaryLine, type SummaryLine } from './summaryLines';
 
 type RowClass =
-  /** `date` is null when the date cell is empty. */
-  | { kind: 'transaction'; date: IsoDate | null; rowAmount: RowAmount }
+  /** `date` is null when the date cell is empty. A pending transaction has a balance. */
+  | { kind: 'transaction'; date: IsoDate | null; rowAmount: RowAmount; isPending?: boolean }
   | { kind: 'summary'; line: SummaryLine }
   | { kind: SkippedRow['reason'] | 'continuation' | 'note' };
-
-/** Matches a digit: the `3` of `31/02/2026`. */
-const DIGIT_PATTERN = /\d/;
 
 /** Matches a date, a delimiter and later an amount inside one cell: `31/01/2026;Rent;-950.00`. */
 const UNSPLIT_ROW_PATTERN = /^"?\d{1,4}[-./]\w{1,3}[-./]\d{2,4}"?[,;|\t].{0,300}\d/;
@@ -35,7 +33,8 @@ export function createRowClassifier(
   moneyReader: MoneyReader,
 ): (row: CsvRow) => RowClass {
   const { dateIndex, statusIndex, balanceIndex, descriptionIndexes } = mapping;
-  const isPendingText = memoizeByValue((cell: string) => findStatus(cell) === 'pending');
+  const findCellStatus = memoizeByValue(findStatus);
+  const isPendingText = (cell: string): boolean => findCellStatus(cell) === 'pending';
   const dateColumns = columns.filter(({ kind }) => kind === 'date');
   const bookingDateIndex = dateColumns.find((column) =>
     column.header === null
@@ -43,17 +42,18 @@ export function createRowClassifier(
       : hasRole(column, 'bookingDate'),
   )?.index;
 
-  /** Without a status, a pending row is one that has neither a booking date nor a balance yet. */
+  function lacksBookingDate(row: CsvRow): boolean {
+    return bookingDateIndex !== undefined && !DIGIT_PATTERN.test(getCell(row, bookingDateIndex));
+  }
+
+  /** Without a known status, a pending row is one that has neither a booking date nor a balance. */
   function isPending(row: CsvRow): boolean {
-    const status = getCell(row, statusIndex);
-    if (status !== '') {
-      return isPendingText(status);
+    const statusCell = getCell(row, statusIndex);
+    const status = statusCell && findCellStatus(statusCell);
+    if (status) {
+      return status === 'pending';
     }
-    return (
-      bookingDateIndex !== undefined &&
-      getCell(row, balanceIndex) === '' &&
-      !DIGIT_PATTERN.test(getCell(row, bookingDateIndex))
-    );
+    return getCell(row, balanceIndex) === '' && lacksBookingDate(row);
   }
 
   function readAnyDate(row: CsvRow): IsoDate | null {
@@ -82,7 +82,9 @@ export function createRowClassifier(
   function classifyWithoutAmount(row: CsvRow, date: IsoDate | null): RowClass {
     const hasAmountText = moneyReader.hasAmountText(row);
     if (date && (hasAmountText || listFilledCells(row).some(isTextCell))) {
-      return { kind: isPending(row) ? 'pending' : 'unreadable' };
+      // Some banks print a card hold's amount in a column of its own.
+      const isHold = !hasAmountText && lacksBookingDate(row);
+      return { kind: isHold || isPending(row) ? 'pending' : 'unreadable' };
     }
     if (date) {
       return { kind: 'note' };
@@ -119,6 +121,11 @@ export function createRowClassifier(
     if (!date) {
       return classifyUndatedAmount(row, rowAmount);
     }
-    return isPending(row) ? { kind: 'pending' } : { kind: 'transaction', date, rowAmount };
+    if (!isPending(row)) {
+      return { kind: 'transaction', date, rowAmount };
+    }
+    return getCell(row, balanceIndex) === ''
+      ? { kind: 'pending' }
+      : { kind: 'transaction', date, rowAmount, isPending: true };
   };
 }

@@ -38,7 +38,11 @@ function joinParts(text: string, part: string): string {
   return paddedText.includes(paddedPart) ? text : `${text} ${part}`;
 }
 
-export function createRowDescriber({ table: { columns }, mapping }: MappedTable): DescribeRow {
+export function createRowDescriber({
+  table: { columns },
+  mapping,
+  layout,
+}: MappedTable): DescribeRow {
   const { descriptionIndexes } = mapping;
   const [payeeIndex, payerIndex] = [mapping.payeeIndex, mapping.payerIndex].map((partyIndex) =>
     descriptionIndexes.find((index) => index === partyIndex),
@@ -54,7 +58,9 @@ export function createRowDescriber({ table: { columns }, mapping }: MappedTable)
   ]);
 
   return (row, isInflow, continuationText = '') => {
-    const usesPayer = isInflow && getCell(row, payerIndex) !== '';
+    const typeLabel = getCell(row, typeIndex);
+    const isFromCounterparty = typeLabel === layout?.paymentRequestType ? !isInflow : isInflow;
+    const usesPayer = isFromCounterparty && getCell(row, payerIndex) !== '';
     const ownNameIndex = usesPayer ? payeeIndex : payerIndex;
     const mappedText = descriptionIndexes.reduce(
       (text, index) =>
@@ -72,7 +78,6 @@ export function createRowDescriber({ table: { columns }, mapping }: MappedTable)
       ? joinParts(text, cleanText(continuationText.trim()))
       : text;
     const payee = getCell(row, usesPayer ? payerIndex : payeeIndex);
-    const typeLabel = getCell(row, typeIndex);
     return {
       description,
       payee: payee ? cleanText(payee) : undefined,

@@ -50,3 +50,15 @@ it('recognizes a leading two-digit year', async () => {
 it.each(['46097', '16032026', '160326'])('reads the number %s in a date column', async (text) => {
   expect((await parseDates([text])).dates).toEqual(['2026-03-16']);
 });
+
+it.each([
+  ['different merchants', ['Alder', 'Birch', 'Cedar'], []],
+  ['one payment', ['March rent', 'April rent', 'May rent'], ['ambiguous-date-order']],
+])('judges evenly spaced dates by their descriptions: %s', async (_, descriptions, expected) => {
+  const { warnings } = await parseCsv([
+    'Date,Description,Amount',
+    ...descriptions.map((description, index) => `0${3 + index}/04/2026,${description},-4.50`),
+  ]);
+
+  expect(warnings).toEqual(expected);
+});

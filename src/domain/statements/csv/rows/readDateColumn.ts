@@ -8,10 +8,11 @@ import {
   resolveDateOrder,
   type DateOrderDecision,
 } from '../../values/dateOrder';
-import { resolveDate, type PrintedDate } from '../../values/dateText';
+import { isMonthName, resolveDate, type PrintedDate } from '../../values/dateText';
 import { findPeriod, findPrintedPeriod } from '../../values/period';
+import { splitWords } from '../../values/words';
 import type { MappedTable } from '../mapping/chooseMapping';
-import { getCell, parseDateCell } from '../table/cells';
+import { DIGIT_PATTERN, getCell, parseDateCell } from '../table/cells';
 
 export interface DateColumnReading extends DateOrderDecision {
   readDate: (cell: string) => IsoDate | null;
@@ -21,6 +22,10 @@ export interface DateColumnReading extends DateOrderDecision {
 }
 
 const MAX_STATEMENT_AGE_YEARS = 15;
+const MIN_VARIED_COUNTERPARTY_COUNT = 3;
+
+/** Evenly spaced dates that fit both orders span at most 12 days or months. */
+const COUNTERPARTY_SAMPLE_COUNT = 12;
 
 /** The shortest date that can precede a time, with the hour: `1/2/26 9`. */
 const MIN_DATE_AND_HOUR_LENGTH = 8;
@@ -58,15 +63,27 @@ function hasLeadingShortYear(dates: readonly PrintedDate[], today: IsoDate): boo
   );
 }
 
+/** Counts descriptions by their first word, ignoring the date in `March interest`. */
+function countCounterparties({ table, mapping }: MappedTable): number {
+  const descriptions = table.columns[mapping.descriptionIndexes[0] ?? -1]?.values ?? [];
+  const firstWords = descriptions
+    .slice(0, COUNTERPARTY_SAMPLE_COUNT)
+    .map((text) =>
+      splitWords(text).find((word) => !DIGIT_PATTERN.test(word) && !isMonthName(word)),
+    );
+  return new Set(firstWords).size;
+}
+
 function swapYearAndDay(date: PrintedDate): PrintedDate {
   return { ...date, year: date.day, day: date.year ?? 0, isOrderDependent: false };
 }
 
 /** Decides the file's one date format from every distinct date in its date column. */
 export async function readDateColumn(
-  { table, mapping, layout }: MappedTable,
+  mappedTable: MappedTable,
   { locale, today, overrides, checkpoint }: ParseOptions,
 ): Promise<DateColumnReading> {
+  const { table, mapping, layout } = mappedTable;
   const yieldThread = (): Promise<void> => checkpoint(0);
   const parseDateKey = memoizeByValue(parseDateCell);
   const dateKeys = await mapInChunks(
@@ -88,6 +105,7 @@ export async function readDateColumn(
     localeOrder: getLocaleDateOrder(locale),
     referenceDate: today,
     otherDates: [...otherDates, ...(findPrintedPeriod(table.preambleText) ?? [])],
+    hasVariedRows: countCounterparties(mappedTable) >= MIN_VARIED_COUNTERPARTY_COUNT,
   });
   const printedPeriod = findPeriod(table.preambleText, decision.order, today);
   const resolveDateKey = memoizeByValue((dateKey: string) => {

@@ -238,3 +238,73 @@ it('carries a date that is printed once a day', async () => {
     warnings: [],
   });
 });
+
+describe('pending rows with a balance', () => {
+  const HEADER = 'Date,Description,Status,Amount,Balance';
+  const ROWS = [
+    '16/03/2026,Alder,Completed,-4.50,-4.50',
+    '17/03/2026,Bank deposit,Pending,4.50,0.00',
+    '18/03/2026,Cedar,Pending,-2.00,0.00',
+    '19/03/2026,Birch,Completed,9.00,9.00',
+  ];
+
+  it.each([
+    ['oldest', ROWS],
+    ['newest', [...ROWS].reverse()],
+  ])('imports only those that a booked balance includes, %s first', async (_, rows) => {
+    expect(await parseCsv([HEADER, ...rows])).toMatchObject({
+      amounts: ['-4.50', '4.50', '9.00'],
+      skippedRows: [{ reason: 'pending', text: expect.stringContaining('Cedar') }],
+      warnings: [],
+    });
+  });
+
+  it('skips one that follows the last booked row', async () => {
+    const { amounts } = await parseCsv([HEADER, ...ROWS.slice(0, 2)]);
+
+    expect(amounts).toEqual(['-4.50']);
+  });
+});
+
+it('skips a row with an unknown status, no booking date and no balance', async () => {
+  const { amounts } = await parseCsv([
+    'Started Date,Completed Date,Description,Amount,State,Balance',
+    '2026-03-16,2026-03-16,Alder,-4.50,Completed,95.50',
+    '2026-03-17,,Birch,-9.00,Undone,',
+  ]);
+
+  expect(amounts).toEqual(['-4.50']);
+});
+
+it('counts a row with no amount and no booking date as pending', async () => {
+  const { skippedRows } = await parseCsv([
+    'Transaction Date,Booking Date,Description,Amount,Blocked,Balance',
+    '2026-03-16,2026-03-16,Alder,-4.50,,95.50',
+    '2026-03-17,,Birch,,-9.00,86.50',
+  ]);
+
+  expect(skippedRows).toMatchObject([{ reason: 'pending' }]);
+});
+
+it('names the other party of a payment request', async () => {
+  const { rows } = await parseCsv(
+    [
+      'ID,Datetime,Type,Status,Note,From,To,Amount (total),Amount (fee),Funding Source,Destination',
+      '1,2026-03-16T09:00:00,Charge,Complete,Taxi,A FRIEND,A CUSTOMER,- $4.50,,,',
+      '2,2026-03-17T09:00:00,Charge,Complete,Rent,A CUSTOMER,A TENANT,+ $9.00,,,',
+    ],
+    { bankId: 'venmo' },
+  );
+
+  expect(rows.map(({ payee }) => payee)).toEqual(['A FRIEND', 'A TENANT']);
+});
+
+it('ignores a footer that has more delimiters than the header', async () => {
+  const { skippedRows } = await parseCsv([
+    'Date,Description,Amount',
+    '16/03/2026,Alder,-4.50',
+    'Customer services,,,',
+  ]);
+
+  expect(skippedRows).toEqual([]);
+});

@@ -8,6 +8,7 @@ import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
 import { isHeaderRow } from '../table/locateTable';
 import type { MoneyReader, RowAmount } from './createMoneyReader';
 import { createRowClassifier } from './createRowClassifier';
+import { findUnbookedRows } from './findUnbookedRows';
 import type { DateColumnReading } from './readDateColumn';
 import { removeSurplusCells } from './removeSurplusCells';
 import { applyStatusHeading, getFirstSection, startSection } from './sections';
@@ -69,6 +70,7 @@ export async function readEntries(
     hasInheritedDates: false,
   };
   const unreadableRows: CsvRow[] = [];
+  const pendingRows = new Set<CsvRow>();
   let section = getFirstSection(table);
   let indexAfterLastEntry = 0;
 
@@ -114,6 +116,9 @@ export async function readEntries(
     const rowClass = row ? classifyRow(row) : null;
     if (row && rowClass?.kind === 'transaction') {
       addEntry(row, rowClass.date, rowClass.rowAmount);
+      if (rowClass.isPending && !section.isPending) {
+        pendingRows.add(row);
+      }
       indexAfterLastEntry = rowIndex + 1;
     } else if (row && rowClass?.kind === 'continuation' && rowIndex === indexAfterLastEntry) {
       continueDescription(row);
@@ -134,6 +139,11 @@ export async function readEntries(
   }
 
   await mapInChunks(table.rows, readRow, checkpoint);
+  if (pendingRows.size > 0) {
+    const unbookedRows = findUnbookedRows(result.entries, pendingRows, mapping.accountIndex);
+    result.entries = result.entries.filter(({ row }) => !unbookedRows.has(row));
+    unbookedRows.forEach((row) => skipRow(row, 'pending'));
+  }
   const getBalances = once(() => new Set([null, ...result.entries.map(({ balance }) => balance)]));
   const hasUnreadAmount = unreadableRows.some(
     (row) =>

@@ -1,5 +1,5 @@
 import type { MappedTable } from '../mapping/chooseMapping';
-import { getCell, isAmountCell, isTextCell, type CsvRow } from '../table/cells';
+import { getCell, isAmountCell, isTextCell, parseDateCell, type CsvRow } from '../table/cells';
 import type { CsvColumn } from '../table/describeColumns';
 
 function fitsColumnKinds(row: CsvRow, columns: readonly CsvColumn[]): boolean {
@@ -7,6 +7,12 @@ function fitsColumnKinds(row: CsvRow, columns: readonly CsvColumn[]): boolean {
     const cell = getCell(row, index);
     return cell === '' || kind === 'text' || kind === 'empty' || !isTextCell(cell);
   });
+}
+
+/** A footer has its text where a transaction has its date. */
+function isFooterRow(row: CsvRow, dateIndex: number): boolean {
+  const dateCell = getCell(row, dateIndex);
+  return dateCell !== '' && parseDateCell(dateCell) === null;
 }
 
 /**
@@ -21,7 +27,10 @@ export function removeSurplusCells(
     return row;
   }
   const surplusCells = row.slice(columns.length);
-  if (!surplusCells.some(isAmountCell) && fitsColumnKinds(row, columns)) {
+  if (
+    !surplusCells.some(isAmountCell) &&
+    (fitsColumnKinds(row, columns) || isFooterRow(row, mapping.dateIndex))
+  ) {
     return row;
   }
   const start = mapping.descriptionIndexes[0] ?? columns.length;

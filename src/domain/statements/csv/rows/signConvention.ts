@@ -1,17 +1,25 @@
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import { isNegativeAmount } from '@/utils/money';
-import { classifyWording, getWordingSign, hasPaymentWord } from '../../values/wording';
+import { toThousandths } from '../../balanceChain';
+import { findAccountType } from '../../values/accountDetails';
+import {
+  classifyWording,
+  getWordingSign,
+  hasNonPurchaseWord,
+  hasPaymentWord,
+} from '../../values/wording';
 import { findEntryChain } from '../accounts/entryChain';
 import { hasCardHeader } from '../accounts/identifyAccount';
 import type { MappedTable } from '../mapping/chooseMapping';
+import { hasIbanColumn } from '../mapping/optionalColumns';
 import {
   DECISIVE_WORDING_SCORE,
   MIN_OUTFLOWS_PER_INFLOW,
   MIN_PURCHASE_COUNT,
 } from '../signThresholds';
 import { getCell } from '../table/cells';
-import { SAMPLE_ROW_COUNT } from '../table/describeColumns';
+import { isMostly, SAMPLE_ROW_COUNT } from '../table/describeColumns';
 import { hasRole } from '../table/headerRoles';
 import { ZERO_AMOUNT } from './createMoneyReader';
 import { listSampleTexts, type CsvEntry } from './readEntries';
@@ -33,14 +41,22 @@ interface SignEvidence {
   hasNegativeRepayment: boolean;
   /** True when every negative row mentions a payment, as the repayments of a card do. */
   hasOnlyNegativePayments: boolean;
+  /** True when every negative row is worded as an inflow, such as a refund. */
+  hasOnlyNegativeInflows: boolean;
   /** Null unless a running balance follows the amounts. -1 when it moves against them. */
   balanceSign: 1 | -1 | null;
   /** True when the header is that of a card, or names the amount column as a debit. */
   hasOutflowHeader: boolean;
   hasManyPositiveMerchants: boolean;
+  hasOnlyPositivePurchases: boolean;
+  /** An IBAN column belongs to a bank account, not to a card. */
+  hasIban: boolean;
 }
 
 export const CONFIRMED_AS_PRINTED: SignConvention = { isInverted: false, isAssumed: false };
+
+/** Deposits are often multiples of 5, and prices seldom are. */
+const ROUND_AMOUNT_THOUSANDTHS = 5000;
 
 function hasDebitHeader({ table, mapping }: MappedTable): boolean {
   const column = table.columns[mapping.amountIndex ?? -1];
@@ -56,13 +72,37 @@ function countDescriptions(entries: readonly CsvEntry[], { mapping }: MappedTabl
   return new Set(entries.map(({ row }) => getCell(row, mapping.descriptionIndexes[0]))).size;
 }
 
+/** Whether nothing in the preamble, the wording or the amounts suggests deposits. */
+function resemblePurchases(entries: readonly CsvEntry[], { table }: MappedTable): boolean {
+  return (
+    findAccountType(table.preambleText) === null &&
+    listSampleTexts(entries).every(
+      (text) => getWordingSign(text) <= 0 && !hasNonPurchaseWord(text),
+    ) &&
+    isMostly(
+      entries.slice(0, SAMPLE_ROW_COUNT),
+      ({ amount }) => toThousandths(amount) % ROUND_AMOUNT_THOUSANDTHS !== 0,
+    )
+  );
+}
+
+/** Whether the positive rows are worded as purchases, and the negative ones as received payments. */
+function hasCardWordingOnBothSides(evidence: SignEvidence): boolean {
+  const { wordingScore, positiveWordingScore, hasOnlyNegativePayments } = evidence;
+  return hasOnlyNegativePayments && positiveWordingScore < 0 && wordingScore < positiveWordingScore;
+}
+
 function confirmsInvertedSigns(evidence: SignEvidence): boolean {
   const { wordingScore, hasOutflowHeader } = evidence;
   if (wordingScore < 0 && (hasOutflowHeader || evidence.hasNegativeRepayment)) {
     return true;
   }
   const isMostlyPositive = evidence.positiveCount > evidence.negativeCount;
-  return wordingScore <= 0 && isMostlyPositive && (hasOutflowHeader || evidence.balanceSign === -1);
+  return (
+    wordingScore <= 0 &&
+    isMostlyPositive &&
+    (hasOutflowHeader || evidence.balanceSign === -1 || hasCardWordingOnBothSides(evidence))
+  );
 }
 
 function resemblesCardStatement(evidence: SignEvidence): boolean {
@@ -71,13 +111,17 @@ function resemblesCardStatement(evidence: SignEvidence): boolean {
     evidence.hasManyPositiveMerchants &&
     evidence.positiveWordingScore <= 0 &&
     positiveCount >= negativeCount * MIN_OUTFLOWS_PER_INFLOW;
-  const hasCardWording = evidence.wordingScore < 0 && evidence.hasOnlyNegativePayments;
-  return evidence.balanceSign === null && (hasManyPurchases || hasCardWording);
+  const hasNegativeRefunds = evidence.hasOnlyNegativeInflows && positiveCount > negativeCount;
+  const hasCardWording =
+    evidence.wordingScore < 0 && (evidence.hasOnlyNegativePayments || hasNegativeRefunds);
+  const hasOnlyPurchases = evidence.hasOnlyPositivePurchases && !evidence.hasIban;
+  return evidence.balanceSign === null && (hasManyPurchases || hasOnlyPurchases || hasCardWording);
 }
 
 function confirmsPrintedSigns(evidence: SignEvidence): boolean {
   const { wordingScore, positiveWordingScore } = evidence;
-  if (evidence.balanceSign !== null) {
+  const isSignedBankAccount = evidence.hasIban && !evidence.hasOnlyNegativePayments;
+  if (evidence.balanceSign !== null || isSignedBankAccount) {
     return wordingScore >= 0;
   }
   const score = evidence.hasOnlyNegativePayments
@@ -123,8 +167,11 @@ export function inferSignConvention(
     wordingScore: positiveWordingScore - sumBy(negativeTexts, getWordingSign),
     hasNegativeRepayment: negativeTexts.some((text) => classifyWording(text) === 'cardRepayment'),
     hasOnlyNegativePayments,
+    hasOnlyNegativeInflows: negativeTexts.every((text) => getWordingSign(text) > 0),
     balanceSign: findBalanceSign(entries),
     hasOutflowHeader: hasCardHeader(mappedTable) || hasDebitHeader(mappedTable),
     hasManyPositiveMerchants: countDescriptions(positives, mappedTable) >= MIN_PURCHASE_COUNT,
+    hasOnlyPositivePurchases: negatives.length === 0 && resemblePurchases(positives, mappedTable),
+    hasIban: hasIbanColumn(mappedTable.table),
   });
 }

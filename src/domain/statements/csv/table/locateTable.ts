@@ -1,3 +1,5 @@
+import { isCurrencyText } from '../../values/currencyText';
+import { parseDateText } from '../../values/dateText';
 import {
   hasDateAndAmount,
   isAmountCell,
@@ -86,6 +88,20 @@ function resemblesTransaction(row: CsvRow, typicalRow: CsvRow): boolean {
   return row.length === typicalRow.length ? hasDate || hasAmount : hasDate && hasAmount;
 }
 
+/** Whether `row` alone states a currency, and prints its date in another format than the others. */
+function isAccountSummary(row: CsvRow, transactions: readonly CsvRow[]): boolean {
+  const isOrderDependent = (cells: CsvRow): boolean | undefined =>
+    parseDateText(cells.find(isDateCell) ?? '')?.isOrderDependent;
+  const otherRows = transactions.filter((other) => other !== row);
+  return (
+    row.some(isCurrencyText) &&
+    otherRows.length > 0 &&
+    otherRows.every(
+      (other) => !other.some(isCurrencyText) && isOrderDependent(other) !== isOrderDependent(row),
+    )
+  );
+}
+
 function splitAtHeader(allRows: CsvRow[], headerIndex: number): TableParts {
   return {
     preambleRows: allRows.slice(0, headerIndex),
@@ -111,7 +127,9 @@ export function locateTable(allRows: CsvRow[]): TableParts {
   if (unknownHeaderIndex !== -1) {
     return splitAtHeader(allRows, unknownHeaderIndex);
   }
-  const startIndex = leadingRows.findIndex((row) => resemblesTransaction(row, typicalRow));
+  const startIndex = leadingRows.findIndex(
+    (row) => resemblesTransaction(row, typicalRow) && !isAccountSummary(row, transactions),
+  );
   return {
     preambleRows: allRows.slice(0, startIndex),
     headerRow: null,
