@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { filterTransactions } from '@/domain/transactions/filterTransactions';
 import { createPartitionSearch } from '@/domain/transactions/searchTransactions';
 import { addManualTransaction, type ManualTransactionInput } from '@/services/manualTransactions';
@@ -12,9 +12,12 @@ import {
 } from '@/services/transactions';
 import type { MerchantAlias } from '@/types/categories';
 import type { Transaction, TransactionFilter } from '@/types/transactions';
+import { useDebouncedValue } from './useDebouncedValue';
 import { useDependencies } from './useDependencies';
 import { useServiceMutation, type ServiceMutation } from './useService';
 import { useTable } from './useStore';
+
+const SEARCH_DELAY_MS = 120;
 
 /** `filter` must keep its identity between renders. */
 export function useFilteredTransactions(filter: TransactionFilter, query = ''): Transaction[] {
@@ -22,11 +25,12 @@ export function useFilteredTransactions(filter: TransactionFilter, query = ''): 
   const accounts = useTable('accounts');
   const categories = useTable('categories');
   const transactionsByMonth = useTable('transactionsByMonth');
-  const deferredQuery = useDeferredValue(query);
+  // FlashList changes its layout while it renders, so a deferred, interruptible render is unsafe.
+  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
   return useMemo(() => {
-    const search = createPartitionSearch(deferredQuery, decimalSeparator);
+    const search = createPartitionSearch(debouncedQuery, decimalSeparator);
     return filterTransactions({ accounts, categories, transactionsByMonth }, filter, search);
-  }, [accounts, categories, transactionsByMonth, filter, deferredQuery, decimalSeparator]);
+  }, [accounts, categories, transactionsByMonth, filter, debouncedQuery, decimalSeparator]);
 }
 
 export function useSearchIndex(): void {
