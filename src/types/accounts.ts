@@ -11,6 +11,8 @@ export interface Account {
   currency: CurrencyCode;
   type: AccountType;
   lastFourDigits: string | null;
+  /** The column layout of the file that created the account. It outlives that statement. */
+  layoutKey?: string;
   createdAt: IsoDateTime;
 }
 

@@ -10,6 +10,7 @@ export const accountSchema: z.ZodType<Account> = z.strictObject({
   currency: currencySchema,
   type: z.enum(['current', 'savings', 'credit_card', 'loan']),
   lastFourDigits: z.string().max(4).nullable(),
+  layoutKey: z.string().optional(),
   createdAt: dateTimeSchema,
 });
 

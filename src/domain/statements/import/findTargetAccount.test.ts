@@ -76,6 +76,13 @@ it('picks by column layout for an unknown bank', () => {
   expect(findTargetId(snapshot, { bankProfile: null, layoutKey: 'stored' })).toBe('current');
 });
 
+it("picks an unknown bank's account after its last statement is deleted", () => {
+  const accounts = [buildAccount({ bankId: null, layoutKey: 'stored' })];
+  const snapshot = buildSnapshot({ accounts, statements: [] });
+
+  expect(findTargetId(snapshot, { bankProfile: null, layoutKey: 'stored' })).toBe('current');
+});
+
 it('rejects another column layout for an unknown bank', () => {
   const snapshot = buildAccountSnapshot({ bankId: null });
 

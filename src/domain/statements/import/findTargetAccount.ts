@@ -42,7 +42,7 @@ function findOnlyAccount(accounts: readonly Account[]): Account | undefined {
 
 /** Where the file states no bank, type or currency, an earlier file of the same layout stands in. */
 function hasSameAttributes(tables: Tables, account: Account, section: StatementSection): boolean {
-  const hasSameLayout = listAccountStatements(tables, account.id).some(
+  const hasSameLayout = [account, ...listAccountStatements(tables, account.id)].some(
     ({ layoutKey }) => layoutKey !== null && layoutKey === section.origin.layoutKey,
   );
   return (

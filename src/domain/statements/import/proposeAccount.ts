@@ -14,7 +14,7 @@ export function proposeAccount(
   section: StatementSection,
   identity: Pick<Account, 'id' | 'createdAt'>,
 ): Account {
-  const { bankProfile } = section.origin;
+  const { bankProfile, layoutKey } = section.origin;
   const attributes = {
     bankId: bankProfile?.bankId ?? null,
     bankName: bankProfile?.displayName ?? null,
@@ -25,6 +25,7 @@ export function proposeAccount(
   return {
     ...identity,
     ...attributes,
+    ...(layoutKey !== null && { layoutKey }),
     name: createAccountName(attributes, bankProfile, tables.accounts),
   };
 }
