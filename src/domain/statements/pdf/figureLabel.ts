@@ -1,3 +1,4 @@
+import takeWhile from 'lodash/takeWhile';
 import { isCurrencyText } from '../values/currencyText';
 import { splitWords } from '../values/words';
 import type { FigureKind, Line, Token } from './types';
@@ -60,8 +61,9 @@ export function readFigureLabel(tokens: readonly Token[]): FigureLabel | null {
   };
 }
 
+/** Reads the label before the first amount of a line. */
 export function readLineLabel({ tokens }: Line): FigureLabel | null {
-  return readFigureLabel(tokens.filter(({ amount }) => !amount));
+  return readFigureLabel(takeWhile(tokens, ({ amount }) => !amount));
 }
 
 /** Beside a date, `TOTAL`, `Paid in` and `NEW BALANCE LONDON` describe transactions. */

@@ -70,3 +70,24 @@ Date         Description        Amount
 
   expect(warnings).toEqual(['balance-mismatch']);
 });
+
+it('warns when the dates skip a whole year', async () => {
+  const { warnings } = await parsePages(`
+Date       Description    Amount    Balance
+26-03-02   ALPHA          -10.00      90.00
+26-03-25   BETA           -20.00      70.00`);
+
+  expect(warnings).toEqual(['unverified']);
+});
+
+it('warns when the running balance covers only one of two tables', async () => {
+  const { warnings } = await parsePages(`
+Date         Description    Amount
+14/03/2026   GAMMA           40.00
+
+Date         Description    Amount    Balance
+15/03/2026   ALPHA          -10.00      90.00
+16/03/2026   BETA           -20.00      70.00`);
+
+  expect(warnings).toEqual(['unverified']);
+});

@@ -23,6 +23,21 @@ function includesSummaryLine({ rows }: CheckedReading): boolean {
   );
 }
 
+/** Balances prove no date. A day that is read as a year leaves whole years with no row. */
+function skipsYear({ rows }: CheckedReading): boolean {
+  const years = [...new Set(rows.map(({ date }) => date.slice(0, 4)))].map(Number);
+  return Math.max(...years) - Math.min(...years) >= years.length;
+}
+
+/** A running balance proves nothing about a table that has none, which may be another account's. */
+function mixesAccounts({ rows }: CheckedReading): boolean {
+  const tables = [...new Set(rows.map(({ table }) => table))];
+  const balanceTables = tables.filter(({ columns }) =>
+    columns.some(({ role }) => role === 'balance'),
+  );
+  return balanceTables.length > 0 && balanceTables.length < tables.length;
+}
+
 /** Totals and a running balance cannot show a missing table, so every other amount must be known. */
 function omitsTransaction({ rows }: CheckedReading, part: StatementPart): boolean {
   const knownMagnitudes = new Set([
@@ -53,20 +68,27 @@ function omitsTransaction({ rows }: CheckedReading, part: StatementPart): boolea
 }
 
 /** A card that no text names reconciles as an account with many inflows and one repayment out. */
-export function resemblesCard({ rows, amounts, opening, signSources }: CheckedReading): boolean {
+export function resemblesCard({
+  rows,
+  amounts,
+  opening,
+  evidence,
+  signSources,
+}: CheckedReading): boolean {
   const outflows = rows.filter((_, index) => (amounts[index] ?? 0) < 0);
   return (
     !signSources.has('layout') &&
     rows.every(({ balance }) => !balance) &&
     outflows.length * 2 < rows.length &&
-    outflows.some(({ size, description }) => size === opening || hasPaymentWord(description))
+    (evidence === 'totals' ||
+      outflows.some(({ size, description }) => size === opening || hasPaymentWord(description)))
   );
 }
 
 /** Whether the figures in `part` prove that `reading` has every row, each with the right sign. */
 export function isReadingConfirmed(reading: CheckedReading, part: StatementPart): boolean {
   const { amounts, evidence, signSources, breakCount } = reading;
-  if (evidence === null || includesSummaryLine(reading)) {
+  if (evidence === null || includesSummaryLine(reading) || skipsYear(reading)) {
     return false;
   }
   if (evidence === 'balances') {
@@ -74,5 +96,9 @@ export function isReadingConfirmed(reading: CheckedReading, part: StatementPart)
   }
   // Only an opening balance confirms the first row's sign, and a one-sided total confirms none.
   const hasBothTotals = evidence === 'totals' && new Set(amounts.map(Math.sign)).size > 1;
-  return (hasBothTotals || !signSources.has('guess')) && !omitsTransaction(reading, part);
+  return (
+    (hasBothTotals || !signSources.has('guess')) &&
+    !mixesAccounts(reading) &&
+    !omitsTransaction(reading, part)
+  );
 }

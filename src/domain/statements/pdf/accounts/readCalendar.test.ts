@@ -1,4 +1,4 @@
-import { buildPdfText, listRowValues, parsePdfText } from '@test/support/pdfText';
+import { buildPdfText, listRowValues, parsePages, parsePdfText } from '@test/support/pdfText';
 
 function parseDates(preamble, dateTexts, options) {
   const rows = dateTexts.map((text) => `${text.padEnd(13)}CAFE              -64.50`);
@@ -78,4 +78,14 @@ describe('the order of day and month', () => {
       await readDates('', ['03/04/2026'], { overrides: { dateOrder: 'month-first' } }),
     ).toEqual(['2026-03-04']);
   });
+});
+
+it('reads a period whose ends are on separate lines', async () => {
+  const { accounts } = await parsePages(`
+Statement starts 1 March 2026
+Statement ends 31 March 2026
+
+15/03/2026   ALPHA   -10.00`);
+
+  expect(accounts[0].printedPeriod).toEqual({ start: '2026-03-01', end: '2026-03-31' });
 });

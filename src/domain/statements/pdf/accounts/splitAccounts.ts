@@ -3,6 +3,7 @@ import { groupByKey } from '@/utils/groupByKey';
 import { toThousandths } from '../../balanceChain';
 import type { CandidateRow, Figure, Line, StatementPart } from '../types';
 import { findHeadingNumber, listAccountHeadings, namesOtherAccount } from './accountHeadings';
+import { addSummaryBalances } from './addSummaryBalances';
 import { getRowCurrency } from './identifyAccount';
 import { listPreambleLines } from './preamble';
 
@@ -134,22 +135,6 @@ function findAccountStarts({ rows: allRows, figures, otherLines }: StatementPart
     }
   });
   return starts;
-}
-
-/** An account with no opening balance of its own can have a line in the summary of all accounts. */
-function addSummaryBalances(part: StatementPart, summaryLines: readonly Line[]): StatementPart {
-  if (part.figures.some(({ kind }) => kind === 'opening')) {
-    return part;
-  }
-  const accountNumber = findHeadingNumber(listPreambleLines(part));
-  const balances = summaryLines
-    .filter(({ tokens }) => tokens.some(({ text }) => text === accountNumber))
-    .flatMap(({ tokens, index }) =>
-      tokens.flatMap(({ amount }): Figure | [] =>
-        amount ? { kind: 'balance', amount, lineIndex: index } : [],
-      ),
-    );
-  return { ...part, figures: [...balances, ...part.figures] };
 }
 
 /** Splits at each new opening balance, currency or account heading. Returns at least one part. */

@@ -2,7 +2,7 @@ import { parseAmountText, resolveAmount } from '../../values/amountText';
 import { isCurrencyText } from '../../values/currencyText';
 import { joinTexts } from '../geometry';
 import type { PdfAmount, Word, WordLine } from '../types';
-import type { NumberFormat } from './numberFormat';
+import { removeFootnoteMark, type NumberFormat } from './numberFormat';
 
 interface AmountMatch {
   amount: PdfAmount;
@@ -138,7 +138,7 @@ export function matchAmount(
       words[start - 1]?.text.endsWith(':'));
   const numberEnd = canHaveGroups ? skipGroups(words, numberIndex) : numberIndex + 1;
   const end = skipAffixes(line, numberEnd, isSuffix);
-  const printedAmount = parseAmountText(joinTexts(words.slice(start, end)));
+  const printedAmount = parseAmountText(removeFootnoteMark(joinTexts(words.slice(start, end))));
   if (!printedAmount || NON_MONEY_PATTERN.test(printedAmount.digits)) {
     return null;
   }

@@ -123,7 +123,7 @@ export function createDateMatcher(
     const text = words[start]?.text ?? '';
     if (!DIGIT_PATTERN.test(text)) {
       const precedesNumber =
-        LEADING_NUMBER_PATTERN.test(words[start + 1]?.text.slice(0, 2) ?? '') ||
+        LEADING_NUMBER_PATTERN.test(words[start + 1]?.text.charAt(0) ?? '') ||
         (start === 0 && LEADING_NUMBER_PATTERN.test(words[2]?.text ?? ''));
       return precedesNumber && isMonthOrWeekday(text) ? matchSeveralWords(line, start) : null;
     }

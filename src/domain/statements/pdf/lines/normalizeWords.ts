@@ -16,28 +16,32 @@ const LETTER_PREFIX_PATTERN = /^([-+]?)([A-Z]) ?(\d[\d,]{0,20}\.\d\d)$/;
 
 const MAX_SAMPLE_LINE_COUNT = 200;
 
-function listDistinctNumbers(words: readonly Word[], offset: number): number[] {
-  const numbers = new Set(words.map(({ text }) => Number(text.slice(offset, offset + 2))));
-  return [...numbers].sort((first, second) => first - second);
+function listDistinctNumbers(texts: readonly string[]): number[] {
+  return [...new Set(texts)].map(Number).sort((first, second) => first - second);
 }
 
 function measureRange(sortedNumbers: readonly number[]): number {
   return (sortedNumbers.at(-1) ?? 0) - (sortedNumbers[0] ?? 0);
 }
 
-/** Adds the century to `26-03-31`, in place, when the last number varies and the first does not. */
-export function expandYearFirstDates(lines: readonly WordLine[]): void {
-  const dates = lines.flatMap(({ words }) =>
-    words.filter(({ text }) => text.length === SHORT_DATE_LENGTH && SHORT_DATE_PATTERN.test(text)),
-  );
-  const firstNumbers = listDistinctNumbers(dates, 0);
-  const lastNumbers = listDistinctNumbers(dates, SHORT_DATE_LENGTH - 2);
-  if (
+/** Whether the last two digits of `dateTexts` vary like a day, and the first two like a year. */
+export function areYearFirst(dateTexts: readonly string[]): boolean {
+  const firstNumbers = listDistinctNumbers(dateTexts.map((text) => text.slice(0, 2)));
+  const lastNumbers = listDistinctNumbers(dateTexts.map((text) => text.slice(-2)));
+  return (
     firstNumbers.every((number) => number > MONTHS_PER_YEAR) &&
     measureRange(firstNumbers) <= 1 &&
     lastNumbers.length >= MIN_EXAMPLE_COUNT &&
     measureRange(lastNumbers) >= MIN_DAY_RANGE
-  ) {
+  );
+}
+
+/** Adds the century to dates such as `26-03-31`, in place. */
+export function expandYearFirstDates(lines: readonly WordLine[]): void {
+  const dates = lines.flatMap(({ words }) =>
+    words.filter(({ text }) => text.length === SHORT_DATE_LENGTH && SHORT_DATE_PATTERN.test(text)),
+  );
+  if (areYearFirst(dates.map(({ text }) => text))) {
     dates.forEach((date) => {
       date.text = `20${date.text}`;
     });
@@ -52,7 +56,7 @@ function readLetterPrefix(words: readonly Word[], index: number): string | undef
     nextWord?.startsCell === false &&
     (word.startsCell || words[index - 1]?.text.length === 1);
   const text = isDetached ? `${word.text} ${nextWord.text}` : (word?.text ?? '');
-  return LETTER_PREFIX_PATTERN.exec(text)?.[2];
+  return text[text.length - 3] === '.' ? LETTER_PREFIX_PATTERN.exec(text)?.[2] : undefined;
 }
 
 /**

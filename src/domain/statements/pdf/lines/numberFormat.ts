@@ -26,12 +26,20 @@ const THOUSANDS_PATTERN = /\d[.,'’]?\d{3}[.,]\d\d$/;
 /** A few foreign or misprinted amounts do not decide the grouping style. */
 const MAX_FOREIGN_GROUPING_RATIO = 0.02;
 
+const FOOTNOTE_MARKS = new Set('*†‡^');
+
+/** Turns `7,20*` into `7,20`. A cheque number, such as `204*`, keeps its mark. */
+export function removeFootnoteMark(text: string): string {
+  const hasMark = FOOTNOTE_MARKS.has(text.slice(-1)) && (text.includes('.') || text.includes(','));
+  return hasMark ? text.slice(0, -1) : text;
+}
+
 function sampleAmounts(lines: readonly WordLine[]): PrintedAmount[] {
   const amounts: PrintedAmount[] = [];
   for (const { words } of lines) {
     for (const { text } of words) {
       const isEvidence = SEPARATED_NUMBER_PATTERN.test(text) && !DOTTED_DATE_PATTERN.test(text);
-      const amount = isEvidence ? parseAmountText(text) : null;
+      const amount = isEvidence ? parseAmountText(removeFootnoteMark(text)) : null;
       if (amount) {
         amounts.push(amount);
       }

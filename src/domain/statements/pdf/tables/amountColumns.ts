@@ -1,10 +1,16 @@
 import maxBy from 'lodash/maxBy';
 import pickBy from 'lodash/pickBy';
 import takeRightWhile from 'lodash/takeRightWhile';
-import { isFigure, readLineLabel } from '../figureLabel';
-import { clusterSpans, findLargestOverlap, isWholeCell, measureOverlap } from '../geometry';
+import { memoizeByIdentity } from '@/utils/memoize';
+import { findLargestOverlap, isWholeCell, measureOverlap } from '../geometry';
 import type { AmountRole, Column, Line, Table, Token } from '../types';
 import { isAmountRole } from './columnLabels';
+import {
+  inferColumns,
+  listAmountTokens,
+  listSampleLines,
+  MIN_PAIRED_BALANCE_RATIO,
+} from './inferColumns';
 import { findAdjacentColumn, type LabelSide } from './labelSide';
 
 /** The tokens of one line, by the role of their column. */
@@ -14,17 +20,6 @@ type CellReader = (line: Line) => AmountCells;
 
 /** Columns must explain this share of the dated lines, or their positions mean nothing. */
 const MIN_EXPLAINED_RATIO = 0.6;
-
-/** A balance shares its line with an amount, except on a few opening and closing lines. */
-const MIN_PAIRED_BALANCE_RATIO = 0.6;
-
-/** An amount in the middle of a sentence is part of the description. */
-function listAmountTokens({ tokens }: Line): Token[] {
-  return tokens.filter(
-    ({ amount, startsCell, endsCell }, index) =>
-      amount && (startsCell || endsCell || tokens[index + 1]?.amount || tokens[index + 1]?.date),
-  );
-}
 
 function createPositionReader(columns: readonly Column[], labelSide: LabelSide): CellReader {
   const amountColumns = columns.filter(({ role }) => isAmountRole(role));
@@ -47,25 +42,6 @@ function createPositionReader(columns: readonly Column[], labelSide: LabelSide):
       .forEach((token) => assignToken(token, findAdjacentColumn(columns, token, labelSide)));
     return cells;
   };
-}
-
-/** Names the columns of a table with no usable header from the way its amounts line up. */
-function inferColumns(amountLines: readonly Token[][]): Column[] {
-  const clusters = clusterSpans(amountLines.flat().filter(isWholeCell));
-  const lastTokens = new Set(clusters.at(-1)?.items);
-  const pairedCount = amountLines.filter(
-    (tokens) =>
-      tokens.filter(isWholeCell).length > 1 && tokens.some((token) => lastTokens.has(token)),
-  ).length;
-  const hasBalance = pairedCount > 0 && pairedCount >= lastTokens.size * MIN_PAIRED_BALANCE_RATIO;
-  const hasTwoSides = hasBalance ? clusters.length > 2 : clusters.length > 1 && pairedCount === 0;
-  const roles: AmountRole[] = hasTwoSides ? ['debit', 'credit'] : ['amount'];
-  if (hasBalance) {
-    roles.push('balance');
-  }
-  return clusters
-    .slice(-roles.length)
-    .map(({ left, right }, index) => ({ text: '', left, right, role: roles[index] ?? null }));
 }
 
 /** Returns the last run of amounts in a line, with the dashes of its empty cells. */
@@ -129,21 +105,6 @@ function keepFullestAmountColumn(
   );
 }
 
-/** Returns the lines that can hold a row's amounts: not a summary, a balance or a total. */
-function listSampleLines(lines: readonly Line[], dateTokens: ReadonlySet<Token>): Line[] {
-  const isDated = ({ tokens }: Line): boolean => tokens.some((token) => dateTokens.has(token));
-  const isRow = (line: Line): boolean => {
-    const label = readLineLabel(line);
-    return isDated(line) ? !isFigure(label, true) : !label?.isLeading;
-  };
-  const rowLines = lines
-    .slice(Math.max(0, lines.findIndex(isDated)))
-    .filter((line) => listAmountTokens(line).length > 0 && isRow(line));
-  const lastDatedIndex = lines.findLast(isDated)?.index ?? Infinity;
-  const datesEveryRow = rowLines.every((line) => isDated(line) || line.index > lastDatedIndex);
-  return datesEveryRow && rowLines.some(isDated) ? rowLines.filter(isDated) : rowLines;
-}
-
 /** Returns the first reader that explains the rows: by header, by alignment, then by order. */
 export function createCellReader(
   { columns, lines }: Table,
@@ -158,21 +119,27 @@ export function createCellReader(
   const maxCellCount = columns.some(({ role }) => role === 'balance') ? 2 : 1;
   const explainsLine = (cells: AmountCells, line: Line): boolean =>
     Object.keys(cells).length >= Math.min(maxCellCount, listLastAmounts(line).length);
-  const explainsRows = (readCells: CellReader): boolean =>
-    datedLines.filter((line) => explainsLine(readCells(line), line)).length >=
-    datedLines.length * MIN_EXPLAINED_RATIO;
+  const explainsRows = (readCells: CellReader, rowLines: readonly Line[]): boolean =>
+    rowLines.filter((line) => explainsLine(readCells(line), line)).length >=
+    rowLines.length * MIN_EXPLAINED_RATIO;
 
-  const readByHeader = createPositionReader(
-    keepFullestAmountColumn(columns, datedLines),
-    labelSide,
+  const readByHeader = memoizeByIdentity(
+    createPositionReader(keepFullestAmountColumn(columns, datedLines), labelSide),
   );
   const missesAmount = (line: Line): boolean =>
     line.tokens.some((token) => isUnderUnknownLabel(columns, token)) &&
     Object.keys(readByHeader(line)).every((role) => role === 'balance' || role === 'fee');
-  if (columns.length > 0 && explainsRows(readByHeader) && !datedLines.some(missesAmount)) {
+  const hasUnknownAmountColumn =
+    columns.some(({ role }) => role === null) && datedLines.some(missesAmount);
+  if (columns.length > 0 && !hasUnknownAmountColumn && explainsRows(readByHeader, datedLines)) {
     return readByHeader;
   }
-  const sampleAmounts = listSampleLines(lines, dateTokens).map(listAmountTokens);
-  const readByAlignment = createPositionReader(inferColumns(sampleAmounts), labelSide);
-  return explainsRows(readByAlignment) ? readByAlignment : createOrderReader(columns, datedLines);
+  const sampleLines = listSampleLines(lines, dateTokens);
+  const readByAlignment = createPositionReader(
+    inferColumns(sampleLines.map(listAmountTokens)),
+    labelSide,
+  );
+  return explainsRows(readByAlignment, sampleLines)
+    ? readByAlignment
+    : createOrderReader(columns, datedLines);
 }

@@ -1,8 +1,9 @@
 import { parseDateText, type PrintedDate } from '../../values/dateText';
 import { joinTexts, measureOverlap, splitCells } from '../geometry';
+import { areYearFirst } from '../lines/normalizeWords';
 import type { Column, Line, Token } from '../types';
 
-/** Digits with no separator, which are a date only because of the label above them. */
+/** A number that is a date only because of the label above them. */
 interface BareDate {
   tokens: Token[];
   date: PrintedDate;
@@ -26,12 +27,11 @@ function readDigitPairs(text: string): PrintedDate | null {
   return parseDateText(numbers?.join('/') ?? text);
 }
 
-/** Returns the dates under `dateLabels` that the tokenizer takes for plain numbers. */
-export function listBareDates({ tokens }: Line, dateLabels: readonly Column[]): BareDate[] {
+function listLineDates({ tokens }: Line, dateLabels: readonly Column[]): BareDate[] {
   return dateLabels.flatMap((label) => {
     const labelledTokens = tokens.filter((token) => measureOverlap(label, token) > 0);
     const [firstToken] = labelledTokens;
-    if (!firstToken?.startsCell || firstToken.date || firstToken.amount) {
+    if (!firstToken?.startsCell || firstToken.date) {
       return [];
     }
     // The day and the month can have a cell each, or share a cell that is wider than the label.
@@ -44,4 +44,16 @@ export function listBareDates({ tokens }: Line, dateLabels: readonly Column[]): 
     const isDay = firstToken === tokens[0] && DAY_PATTERN.test(firstToken.text);
     return isDay ? { tokens: [firstToken], date: createDayDate(firstToken) } : [];
   });
+}
+
+/** Returns the dates under `dateLabels` that the tokenizer takes for numbers: `3103`, `3.31`. */
+export function listBareDates(lines: readonly Line[], dateLabels: readonly Column[]): BareDate[] {
+  const bareDates = lines.flatMap((line) => listLineDates(line, dateLabels));
+  if (!areYearFirst(bareDates.flatMap(({ date }) => (date.year === null ? [] : date.text)))) {
+    return bareDates;
+  }
+  return bareDates.map(({ tokens, date }) => ({
+    tokens,
+    date: parseDateText(`20${date.text}`) ?? date,
+  }));
 }

@@ -16,6 +16,9 @@ interface DateColumns {
 /** An unlabelled column needs this share of the dates that the fullest column has. */
 const MIN_FILL_RATIO = 0.6;
 
+/** A column of bare dates can still have a full date on its opening and closing lines. */
+const MAX_FULL_DATE_COUNT = 4;
+
 /** Whether a period starts at `index`: `01/03/2026 to 31/03/2026`. */
 function startsRange(tokens: readonly Token[], index: number): boolean {
   const end = tokens[index + 2];
@@ -51,11 +54,11 @@ export function findDateColumns({ columns, lines }: Table): DateColumns {
   const getRole = (cluster: Cluster<Token>): ColumnRole | null =>
     findLargestOverlap(dateLabels, cluster)?.role ?? null;
   const dateTokens = lines.flatMap((line) => listLeadingDates(line, dateLabels));
-  const bareDates =
-    dateLabels.length > 0 && dateTokens.length * 2 < lines.length
-      ? lines.flatMap((line) => listBareDates(line, dateLabels))
-      : [];
   const labelledCount = dateTokens.filter((token) => findLargestOverlap(dateLabels, token)).length;
+  const bareDates =
+    dateLabels.length > 0 && labelledCount <= MAX_FULL_DATE_COUNT
+      ? listBareDates(lines, dateLabels)
+      : [];
   const usesBareDates = bareDates.length > dateTokens.length + labelledCount;
   const bareDatesByToken = new Map(
     bareDates.flatMap(({ tokens, date }) => tokens.slice(0, 1).map((token) => [token, date])),

@@ -79,6 +79,12 @@ function readColumnFigure({ line, kind, cells, label }: TableLine): Figure | [] 
   return createFigure({ kind: label.kind, isOverdrawn }, amount, line);
 }
 
+/** Reads a sign that has a cell of its own before the amount `token`. */
+function readDetachedSign({ tokens }: Line, token: Token): PdfAmount['sign'] {
+  const text = tokens[tokens.indexOf(token) - 1]?.text;
+  return text === '+' || text === '-' ? text : null;
+}
+
 function isUnreadable({ kind, date, textCells }: TableLine): boolean {
   return (
     kind === 'text' &&
@@ -108,7 +114,13 @@ export function readTable(
     certainEntries.filter(({ text }) => text.indicator).length >=
     certainEntries.length * MIN_INDICATOR_RATIO;
 
-  const rows = entries.map(({ row, token, amount, text }): CandidateRow => {
+  // A dash can also be an empty cell, so a column of signs needs a plus.
+  const signs = entries.map(({ row, token }) => readDetachedSign(row.main.line, token));
+  const hasSignColumn = signs.includes('+') && signs.includes('-');
+
+  const rows = entries.map(({ row, token, amount: printedAmount, text }, index): CandidateRow => {
+    const sign = hasSignColumn && token === row.main.cells.amount ? signs[index] : null;
+    const amount = sign ? { ...printedAmount, sign } : printedAmount;
     const { cells, line } = row.main;
     const marker =
       hasIndicatorColumn || text.isIndicatorBesideAmount
@@ -123,7 +135,7 @@ export function readTable(
       printedDate: row.date,
       hasOwnDate: row.hasOwnDate,
       description: text.description,
-      amount: marker && !amount.marker ? { ...amount, marker } : amount,
+      amount: marker && !sign && !amount.marker ? { ...amount, marker } : amount,
       columnDirection: getColumnDirection(cells, token),
       fee: token !== cells.fee && isNonZero(cells.fee) ? getAmount(cells.fee) : null,
       balance: getAmount(

@@ -5,17 +5,20 @@ async function readValues(field, ...pageTexts) {
 }
 
 describe('dates', () => {
-  it.each(['1503', '03 15', '150326'])('include "%s" under a date label', async (dateText) => {
-    const dates = await readValues(
-      'date',
-      `
+  it.each(['1503', '03 15', '150326', '3.15'])(
+    'include "%s" under a date label',
+    async (dateText) => {
+      const dates = await readValues(
+        'date',
+        `
 Statement from 1 March 2026 to 31 March 2026
 Details     Amount    Date
 ALPHA       -10.00    ${dateText}`,
-    );
+      );
 
-    expect(dates).toEqual(['2026-03-15']);
-  });
+      expect(dates).toEqual(['2026-03-15']);
+    },
+  );
 
   it('do not take the year of the heading below them', async () => {
     const dates = await readValues(
@@ -71,6 +74,19 @@ Date     Ref    Type        Amount
     );
 
     expect(dates).toEqual(['2026-03-15', '2026-03-16']);
+  });
+
+  it('of six digits can start with the year', async () => {
+    const dates = await readValues(
+      'date',
+      `
+Date     Description    Amount
+260302   ALPHA          -10.00
+260311   BETA           -20.00
+260325   GAMMA          -40.00`,
+    );
+
+    expect(dates).toEqual(['2026-03-02', '2026-03-11', '2026-03-25']);
   });
 
   it('exclude one that follows its caption in a summary', async () => {
@@ -150,6 +166,29 @@ Date         Description    Fee     Debit    Credit    Balance
     );
 
     expect(amounts).toEqual(['-10.00', '-20.00']);
+  });
+
+  it('can have a footnote mark', async () => {
+    const amounts = await readValues(
+      'amount',
+      `
+15/03/2026   ALPHA   -7,20*`,
+    );
+
+    expect(amounts).toEqual(['-7.20']);
+  });
+
+  it('take their sign from a column of signs', async () => {
+    const amounts = await readValues(
+      'amount',
+      `
+Credit card statement
+Date         Description        Amount
+15/03/2026   ALPHA         +     10.00
+16/03/2026   BETA          -     20.00`,
+    );
+
+    expect(amounts).toEqual(['-10.00', '20.00']);
   });
 
   it('follow letter-spaced labels', async () => {
@@ -306,6 +345,18 @@ Date         Description        Amount      Total
 15/03/2026   ALPHA              -10.00
 16/03/2026   BETA               -20.00
              TOTAL CARD SPEND              -30.00`,
+    );
+
+    expect(descriptions).toEqual(['ALPHA', 'BETA']);
+  });
+
+  it('leave out a date heading with the balance of the day', async () => {
+    const descriptions = await readValues(
+      'description',
+      `
+Tuesday, 3rd March 2026 Balance: 70.00
+ALPHA                                      -10.00     90.00
+BETA                                       -20.00     70.00`,
     );
 
     expect(descriptions).toEqual(['ALPHA', 'BETA']);

@@ -42,6 +42,10 @@ function listGroupTokens({ tokens }: Line, groups: Groups, index: number): Token
   return tokens.filter((token) => getCenter(token) >= left && getCenter(token) < right);
 }
 
+function hasOnlyPairs(groups: Groups): boolean {
+  return groups.every(({ length }) => length === 2);
+}
+
 function createGroupTables(
   { section, lines }: Table,
   groups: Groups,
@@ -49,7 +53,7 @@ function createGroupTables(
 ): Table[] {
   // Pairs of a date and an amount, under no heading that says otherwise, are daily balances.
   const hasDirection = headers.length > 0 && (section?.kind ?? 'neutral') !== 'neutral';
-  if (groups.every((group) => group.length === 2) && !hasDirection) {
+  if (hasOnlyPairs(groups) && !hasDirection) {
     return [];
   }
   return groups.map((_, index) => ({
@@ -74,8 +78,7 @@ function splitByRows(table: Table): Table[] {
     const canSplit = (other: Line | undefined): boolean =>
       other?.pageIndex === line.pageIndex &&
       !splitsRow(groups.map((_, groupIndex) => listGroupTokens(other, groups, groupIndex))) &&
-      (findRepeatedRows(other) ?? groups).every((row) => row.length > 2) ===
-        groups.every((row) => row.length > 2);
+      hasOnlyPairs(findRepeatedRows(other) ?? groups) === hasOnlyPairs(groups);
     let [start, end] = [index, index + 1];
     while (start > unsplitStart && canSplit(lines[start - 1])) {
       start -= 1;

@@ -1,5 +1,5 @@
 import type { PrintedDate } from '../../values/dateText';
-import { isFigure, readFigureLabel, type FigureLabel } from '../figureLabel';
+import { isFigure, readFigureLabel, readLineLabel, type FigureLabel } from '../figureLabel';
 import type { Line, Table } from '../types';
 import { createCellReader, type AmountCells } from './amountColumns';
 import { isDateRole } from './columnLabels';
@@ -30,9 +30,14 @@ function classifyLine(
 ): TableLine['kind'] {
   if (!(cells.amount ?? cells.debit ?? cells.credit ?? cells.fee)) {
     const isTotal = !isDated && label?.kind === 'total' && label.isLeading;
-    return (cells.balance && label) || isTotal ? 'figure' : 'text';
+    return (cells.balance && label) || isTotal || isFigure(label, isDated) ? 'figure' : 'text';
   }
   return isFigure(label, isDated) ? 'figure' : 'amount';
+}
+
+/** Reads the label of an amount that is in no amount column. */
+function readUnalignedLabel(line: Line): FigureLabel | null {
+  return line.tokens.some(({ amount }) => amount) ? readLineLabel(line) : null;
 }
 
 /** The second line of a date cell holds a weekday or a value date: `Mon`, `(25-03)`. */
@@ -66,10 +71,9 @@ export function readTableLines(table: Table, labelSide: LabelSide): TableLine[] 
     if (!dateToken && !hasAmounts && textCells.length === 0) {
       return [];
     }
-    const label =
-      hasAmounts || line.tokens.some(({ amount, startsCell }) => amount && startsCell)
-        ? readFigureLabel(textCells.flatMap(({ tokens }) => tokens))
-        : null;
+    const label = hasAmounts
+      ? readFigureLabel(textCells.flatMap(({ tokens }) => tokens))
+      : readUnalignedLabel(line);
     return {
       line,
       kind: classifyLine(cells, label, dateToken !== undefined),
