@@ -207,3 +207,9 @@ it('inverts a short file whose only negative row is a refund, with a warning', a
     warnings: ['unverified'],
   });
 });
+
+it('negates an amount with a DR marker among signed amounts', async () => {
+  const { amounts } = await parseRows('Amount', ['Alder,-4.50', 'Birch,-2.00', 'Cedar,9.00 DR']);
+
+  expect(amounts).toEqual(['-4.50', '-2.00', '-9.00']);
+});

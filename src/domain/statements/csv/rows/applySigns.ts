@@ -127,10 +127,9 @@ export function applySigns(
     return CONFIRMED_AS_PRINTED;
   }
   const negativeCount = entries.filter(({ amount }) => isNegativeAmount(amount)).length;
-  const countPositive = (direction: Direction): number =>
-    entries.filter((entry) => entry.direction === direction && !isNegativeAmount(entry.amount))
-      .length;
-  const [debitCount, creditCount] = [countPositive('debit'), countPositive('credit')];
+  const listPositive = (direction: Direction): CsvEntry[] =>
+    entries.filter((entry) => entry.direction === direction && !isNegativeAmount(entry.amount));
+  const [debitCount, creditCount] = [listPositive('debit').length, listPositive('credit').length];
   // A few negative amounts among unsigned debits and credits are reversals.
   const isUnsigned =
     negativeCount === 0
@@ -150,6 +149,9 @@ export function applySigns(
   const { isInverted, isAssumed } = chooseConvention(entries, mappedTable);
   if (isInverted) {
     negateEntries(entries);
+  } else if (indicatorIndex === undefined && debitCount > 0) {
+    // Among signed amounts, a `DR` marker replaces the minus sign.
+    negateEntries(listPositive('debit'));
   }
   return { isInverted, isAssumed: isAssumed || (mayBeUnsigned && hasMixedWording(entries)) };
 }
