@@ -3,12 +3,11 @@ import { Keyboard } from 'react-native';
 import { CurrencyList } from '@/components/currency/CurrencyList';
 import { HomeCurrencyConfirmation } from '@/components/settings/HomeCurrencyConfirmation';
 import {
-  navigateBack,
+  navigateBackWithToast,
   runAfterSheetCloses,
   Screen,
   ScreenHeader,
   Sheet,
-  showSuccessToast,
 } from '@/components/ui';
 import { useTable } from '@/hooks/useStore';
 import type { CurrencyCode } from '@/types/primitives';
@@ -26,8 +25,7 @@ export default function HomeCurrencyScreen(): ReactNode {
 
   function closeScreen(): void {
     setIsConfirming(false);
-    runAfterSheetCloses(navigateBack);
-    showSuccessToast(`Totals are now in ${newCurrency}`);
+    runAfterSheetCloses(() => navigateBackWithToast(`Totals are now in ${newCurrency}`));
   }
 
   return (

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { MessageList } from '@/components/chat/MessageList';
 import {
   DeleteAction,
-  navigateBack,
+  navigateBackWithToast,
   NotFoundScreen,
   Screen,
   ScreenHeader,
-  showSuccessToast,
 } from '@/components/ui';
 import { useDeleteChat, useThreadMessages } from '@/hooks/useChat';
 import { toIsoDate } from '@/utils/dates';
@@ -19,15 +18,8 @@ export default function PastChatScreen(): ReactNode {
   const deleteChat = useDeleteChat();
   const [firstMessage] = messages;
 
-  function confirmDelete(): void {
-    deleteChat.submit(id, () => {
-      navigateBack();
-      showSuccessToast('Chat deleted');
-    });
-  }
-
   if (!firstMessage) {
-    return deleteChat.isIdle ? <NotFoundScreen subject="chat" /> : <Screen>{null}</Screen>;
+    return <NotFoundScreen subject="chat" isClosing={!deleteChat.isIdle} />;
   }
   const title = formatDate(toIsoDate(new Date(firstMessage.createdAt)), 'dayMonthYear');
   return (
@@ -39,7 +31,7 @@ export default function PastChatScreen(): ReactNode {
             subject="chat"
             message="This removes its questions and answers. Your statements stay as they are."
             isLoading={deleteChat.isPending}
-            onConfirm={confirmDelete}
+            onConfirm={() => deleteChat.submit(id, () => navigateBackWithToast('Chat deleted'))}
           />
         </ScreenHeader>
       }

@@ -1,6 +1,6 @@
 import type { MutationStatus } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { CurrencySheet } from '@/components/currency/CurrencySheet';
+import { CurrencyRow } from '@/components/currency/CurrencyRow';
 import {
   Banner,
   Button,
@@ -9,7 +9,6 @@ import {
   SelectRow,
   TextField,
   UnsavedChangesGuard,
-  ValueRow,
 } from '@/components/ui';
 import { ACCOUNT_TYPES } from '@/constants/accountTypes';
 import {
@@ -19,7 +18,6 @@ import {
 } from '@/domain/accounts/accountNames';
 import { useDependencies } from '@/hooks/useDependencies';
 import type { Account, AccountDetails, AccountType } from '@/types/accounts';
-import { getCurrency } from '@/utils/currencies';
 import { removeRecord } from '@/utils/records';
 import { AccountIcon } from './AccountIcon';
 
@@ -53,7 +51,6 @@ export function AccountForm({
   const [name, setName] = useState(account.name);
   const [type, setType] = useState(account.type);
   const [currency, setCurrency] = useState(account.currency);
-  const [isCurrencySheetVisible, setIsCurrencySheetVisible] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const otherAccounts = removeRecord(accounts, account.id);
   const nameError = validateAccountName(name, otherAccounts);
@@ -90,11 +87,7 @@ export function AccountForm({
       />
       <ListCard>
         <SelectRow label="Type" options={TYPE_OPTIONS} value={type} onSelect={changeType} />
-        <ValueRow
-          label="Currency"
-          value={getCurrency(currency).name}
-          onPress={() => setIsCurrencySheetVisible(true)}
-        />
+        <CurrencyRow value={currency} onSelect={setCurrency} />
       </ListCard>
       {currency !== account.currency && (
         <Banner
@@ -103,12 +96,6 @@ export function AccountForm({
           message={`The same figures will be shown in ${currency} instead of ${account.currency}.`}
         />
       )}
-      <CurrencySheet
-        isVisible={isCurrencySheetVisible}
-        onClose={() => setIsCurrencySheetVisible(false)}
-        value={currency}
-        onSelect={setCurrency}
-      />
       <UnsavedChangesGuard
         hasChanges={name !== account.name || type !== account.type || currency !== account.currency}
         isFinished={status === 'success'}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { openTransactions } from '@/components/transactions/openTransactions';
 import { ListCard, Section, SummaryCard, ValueRow } from '@/components/ui';
 import { ACCOUNT_TYPES } from '@/constants/accountTypes';
 import { findLatestBalance } from '@/domain/accounts/accountBalances';
@@ -17,10 +18,6 @@ export function AccountSummary({ account }: { account: Account }): ReactNode {
   const { homeCurrency } = snapshot.settings;
   const balance = findLatestBalance(snapshot, id);
   const transactionCount = useAccountTransactionCount(id);
-
-  function openTransactions(): void {
-    router.navigate({ pathname: '/transactions/filtered', params: { accountId: id, title: name } });
-  }
 
   return (
     <>
@@ -46,7 +43,9 @@ export function AccountSummary({ account }: { account: Account }): ReactNode {
           <ValueRow
             label="Transactions"
             value={groupDigits(String(transactionCount))}
-            onPress={transactionCount > 0 ? openTransactions : undefined}
+            onPress={
+              transactionCount > 0 ? () => openTransactions(name, { accountId: id }) : undefined
+            }
           />
         </ListCard>
       </Section>

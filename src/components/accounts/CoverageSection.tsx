@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Card, Section, Text } from '@/components/ui';
-import { RADIUS, SPACING, type ColorName, type Theme } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SPACING, type ColorName, type Theme } from '@/constants/theme';
 import {
   listMonthCoverage,
   type CoverageLevel,
@@ -60,7 +60,12 @@ function YearStrip({ year, months }: { year: string; months: MonthCoverage[] }):
           const level = levels.get(index + 1) ?? 'outside';
           return (
             <View key={index} style={[styles.cell, getCellStyle(level, theme)]}>
-              <Text variant="badge" color={APPEARANCES[level].text} align="center">
+              <Text
+                variant="badge"
+                color={APPEARANCES[level].text}
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+              >
                 {initial}
               </Text>
             </View>

@@ -1,7 +1,6 @@
 import orderBy from 'lodash/orderBy';
 import { useState, type ReactNode } from 'react';
-import { IconButton, ListCard, ListRow, Section, Text, TextButton } from '@/components/ui';
-import { usePagedItems } from '@/hooks/usePagedItems';
+import { IconButton, ListRow, PagedListCard, Section, Text } from '@/components/ui';
 import { useTable } from '@/hooks/useStore';
 import type { Statement } from '@/types/accounts';
 import { formatDateRange } from '@/utils/formatDate';
@@ -45,24 +44,23 @@ export function StatementList({ accountId }: { accountId?: string }): ReactNode 
     (statement) => accountId === undefined || statement.accountId === accountId,
   );
   const [statementToDelete, setStatementToDelete] = useState<Statement | null>(null);
-  const { visibleItems, hasMore, showMore } = usePagedItems(
-    orderBy(statements, 'periodEnd', 'desc'),
-  );
+
   return (
     <>
       {statements.length > 0 && (
         <Section title="Statements">
-          <ListCard>
-            {visibleItems.map((statement) => (
+          <PagedListCard
+            items={orderBy(statements, 'periodEnd', 'desc')}
+            showMoreLabel="Show older statements"
+            renderRow={(statement) => (
               <StatementRow
                 key={statement.id}
                 statement={statement}
                 accountName={accountId ? undefined : getRecord(accounts, statement.accountId).name}
                 onDelete={() => setStatementToDelete(statement)}
               />
-            ))}
-            {hasMore && <TextButton label="Show older statements" onPress={showMore} />}
-          </ListCard>
+            )}
+          />
         </Section>
       )}
       {statementToDelete && (

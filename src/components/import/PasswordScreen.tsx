@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { IconBadge, ListCard, ListRow, Screen, TextField } from '@/components/ui';
-import { FooterActions } from './FooterActions';
+import { ButtonPair, IconBadge, ListCard, ListRow, Screen, TextField } from '@/components/ui';
 import { IMPORT_ERROR_WORDING } from './importErrorWording';
 import { getDiscardLabel, ImportHeader, type QueuedFileProps } from './ImportHeader';
 
@@ -40,7 +39,7 @@ export function PasswordScreen({
     <Screen
       header={<ImportHeader title={title} position={position} />}
       footer={
-        <FooterActions
+        <ButtonPair
           secondary={{ label: getDiscardLabel(position), onPress: onDiscard }}
           primary={{ label: 'Unlock', onPress: submitPassword }}
         />

@@ -12,9 +12,6 @@ import { groupDigits } from '@/utils/text';
 import { KindIcon } from './KindIcon';
 import { formatValueDate } from './wording';
 
-/** A longer amount goes under the name, because both do not fit across a small phone. */
-const MAX_INLINE_AMOUNT_LENGTH = 12;
-
 function getSubtitle(
   tables: RateTables,
   { item, latestValue }: ValuedItem,
@@ -37,27 +34,18 @@ export function ItemRow({ valuedItem }: { valuedItem: ValuedItem }): ReactNode {
   const tables = useNetWorthTables();
   const today = useToday();
   const { item, latestValue, contribution } = valuedItem;
-  const amountText = contribution ? formatMoney(contribution, tables.settings.homeCurrency) : '';
-  const isStacked = amountText.length > MAX_INLINE_AMOUNT_LENGTH;
   const amount = contribution ? (
-    <Text variant="amount">{amountText}</Text>
+    <Text variant="amount">{formatMoney(contribution, tables.settings.homeCurrency)}</Text>
   ) : (
     latestValue && <Badge label="No rate" tone="warning" />
   );
   return (
     <ListRow
       title={item.name}
-      subtitle={
-        <>
-          {isStacked && amount}
-          <Text variant="caption" color="onSurfaceVariant">
-            {getSubtitle(tables, valuedItem, today)}
-          </Text>
-        </>
-      }
+      subtitle={getSubtitle(tables, valuedItem, today)}
       leading={<KindIcon kind={item.kind} />}
-      trailing={!isStacked && amount}
-      hasChevron={isStacked || !latestValue}
+      trailing={amount}
+      hasChevron={!latestValue}
       onPress={() => router.navigate({ pathname: '/items/[id]', params: { id: item.id } })}
     />
   );

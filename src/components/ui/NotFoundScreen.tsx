@@ -5,8 +5,17 @@ import { navigateBack } from './navigation';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
-/** `subject` names what the link pointed to, in lower case: `transaction`. */
-export function NotFoundScreen({ subject }: { subject: string }): ReactNode {
+interface NotFoundScreenProps {
+  /** What the link pointed to, in lower case: `transaction`. */
+  subject: string;
+  /** The user has just deleted the record on this screen, which stays blank while it closes. */
+  isClosing?: boolean;
+}
+
+export function NotFoundScreen({ subject, isClosing }: NotFoundScreenProps): ReactNode {
+  if (isClosing) {
+    return <Screen>{null}</Screen>;
+  }
   return (
     <Screen header={<ScreenHeader overline="Pocketfold" title="Not found" navigation="back" />}>
       <EmptyState

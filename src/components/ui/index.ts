@@ -20,7 +20,7 @@ export { IconButton } from './IconButton';
 export { ListCard } from './ListCard';
 export { ListCardSegment } from './ListCardSegment';
 export { ListRow } from './ListRow';
-export { navigateBack, openTab } from './navigation';
+export { navigateBack, navigateBackWithToast, openTab } from './navigation';
 export { NotFoundScreen } from './NotFoundScreen';
 export { OptionRow } from './OptionRow';
 export { OptionSheet, type Option } from './OptionSheet';

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { showSuccessToast } from './feedback';
 
 /** Opens Home when there is no history, as after a deep link. */
 export function navigateBack(): void {
@@ -7,6 +8,11 @@ export function navigateBack(): void {
   } else {
     router.replace('/');
   }
+}
+
+export function navigateBackWithToast(message: string): void {
+  navigateBack();
+  showSuccessToast(message);
 }
 
 /** From a screen above the tabs, `router.navigate` would push a second set of tabs. */

@@ -5,21 +5,10 @@ import { CoverageSection } from '@/components/accounts/CoverageSection';
 import { DeleteAccountAction } from '@/components/accounts/DeleteAccountAction';
 import { StatementList } from '@/components/accounts/StatementList';
 import { ImportButton } from '@/components/import/ImportButton';
-import {
-  navigateBack,
-  NotFoundScreen,
-  Screen,
-  ScreenHeader,
-  showSuccessToast,
-} from '@/components/ui';
+import { navigateBackWithToast, NotFoundScreen, Screen, ScreenHeader } from '@/components/ui';
 import { useDeleteAccount } from '@/hooks/useAccounts';
 import { useTable } from '@/hooks/useStore';
 import { findRecord } from '@/utils/records';
-
-function finishDeletion(): void {
-  navigateBack();
-  showSuccessToast('Account deleted');
-}
 
 export default function AccountScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -27,7 +16,7 @@ export default function AccountScreen(): ReactNode {
   const deletion = useDeleteAccount();
 
   if (!account) {
-    return deletion.isIdle ? <NotFoundScreen subject="account" /> : null;
+    return <NotFoundScreen subject="account" isClosing={!deletion.isIdle} />;
   }
   return (
     <Screen
@@ -36,7 +25,7 @@ export default function AccountScreen(): ReactNode {
           <DeleteAccountAction
             account={account}
             isLoading={deletion.isPending}
-            onConfirm={() => deletion.submit(id, finishDeletion)}
+            onConfirm={() => deletion.submit(id, () => navigateBackWithToast('Account deleted'))}
           />
         </ScreenHeader>
       }

@@ -5,11 +5,10 @@ import { ValueHistory } from '@/components/net-worth/ValueHistory';
 import {
   ButtonPair,
   DeleteAction,
-  navigateBack,
+  navigateBackWithToast,
   NotFoundScreen,
   Screen,
   ScreenHeader,
-  showSuccessToast,
 } from '@/components/ui';
 import { ASSET_KIND_DETAILS } from '@/constants/assetKinds';
 import { listItemValues } from '@/domain/net-worth/itemValues';
@@ -21,15 +20,8 @@ export default function ItemScreen(): ReactNode {
   const tables = useNetWorthTables();
   const deleteItem = useDeleteItem();
 
-  function confirmDelete(): void {
-    deleteItem.submit(id, () => {
-      navigateBack();
-      showSuccessToast('Item deleted');
-    });
-  }
-
   if (!item) {
-    return deleteItem.isIdle ? <NotFoundScreen subject="item" /> : <Screen>{null}</Screen>;
+    return <NotFoundScreen subject="item" isClosing={!deleteItem.isIdle} />;
   }
   const values = listItemValues(tables, item);
   const header = (
@@ -42,7 +34,7 @@ export default function ItemScreen(): ReactNode {
         subject="item"
         message={`${item.name} leaves your net worth, with all its past values. Your statements and transactions stay.`}
         isLoading={deleteItem.isPending}
-        onConfirm={confirmDelete}
+        onConfirm={() => deleteItem.submit(id, () => navigateBackWithToast('Item deleted'))}
       />
     </ScreenHeader>
   );

@@ -1,9 +1,8 @@
 import truncate from 'lodash/truncate';
 import { useState, type ReactNode } from 'react';
-import { OptionSheet, type Option } from '@/components/ui';
+import { OptionSheet, ValueRow, type Option } from '@/components/ui';
 import type { ColumnPreview } from '@/types/columnMapping';
 import { ChecklistSheet } from '../ChecklistSheet';
-import { ChoiceRow } from '../ChoiceRow';
 
 const MAX_SAMPLE_LENGTH = 80;
 const PROMPT = 'Choose';
@@ -46,11 +45,11 @@ export function ColumnRow({
   const selectedOption = options.find((option) => option.value === value);
   return (
     <>
-      <ChoiceRow
+      <ValueRow
         label={label}
         value={selectedOption?.label ?? (isOptional ? NO_COLUMN_OPTION.label : PROMPT)}
         detail={selectedOption?.description}
-        isPrompt={!selectedOption && !isOptional}
+        valueColor={selectedOption || isOptional ? 'onSurface' : 'primary'}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet<number | null>
@@ -76,11 +75,11 @@ export function DescriptionColumnsRow({
   const selectedOptions = values.flatMap((index) => options[index] ?? []);
   return (
     <>
-      <ChoiceRow
+      <ValueRow
         label="Description"
         value={selectedOptions.map(({ label }) => label).join(' + ') || PROMPT}
         detail={selectedOptions[0]?.description}
-        isPrompt={selectedOptions.length === 0}
+        valueColor={selectedOptions.length > 0 ? 'onSurface' : 'primary'}
         onPress={() => setIsSheetVisible(true)}
       />
       <ChecklistSheet

@@ -1,11 +1,10 @@
 import isEmpty from 'lodash/isEmpty';
 import { useState, type ReactNode } from 'react';
-import { Banner, Button, Screen, Section } from '@/components/ui';
+import { Banner, Button, ButtonPair, Screen, Section } from '@/components/ui';
 import { toParseOverrides, type Corrections } from '@/domain/statements/import/corrections';
 import { useDraftPreview } from '@/hooks/useImportReview';
 import type { ImportDraft } from '@/services/import/importReview';
 import type { ParseOverrides } from '@/types/parsedStatement';
-import { FooterActions } from '../FooterActions';
 import { ColumnCard } from './ColumnCard';
 import { MappingPreview } from './MappingPreview';
 import { DateOrderChoice, SignChoice } from './ReadingChoices';
@@ -50,7 +49,7 @@ export function MappingScreen({
     onPress: () => overrides && onSubmit(overrides),
   };
   const footer = secondaryAction ? (
-    <FooterActions primary={submitAction} secondary={secondaryAction} />
+    <ButtonPair primary={submitAction} secondary={secondaryAction} />
   ) : (
     <Button {...submitAction} />
   );

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ListCard, Screen } from '@/components/ui';
+import { Button, ButtonPair, ListCard, Screen } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { PreparationStatus } from '@/hooks/useImportPreparation';
 import { useTheme } from '@/hooks/useTheme';
 import type { PickedFile } from '@/types/files';
-import { FooterActions } from '../FooterActions';
 import { getDiscardLabel, ImportHeader, type QueuedFileProps } from '../ImportHeader';
 import { calculatePercentDone, describeSteps } from './describeSteps';
 import { FileHero } from './FileHero';
@@ -44,7 +43,7 @@ export function ProgressScreen({
   const discardAction = { label: getDiscardLabel(position), onPress: onDiscard };
   const footer =
     status.progress.step === 'asking-model' ? (
-      <FooterActions
+      <ButtonPair
         secondary={discardAction}
         primary={{ label: 'Skip to review', onPress: onSkipModelStep }}
       />

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Screen, showSuccessToast, Text } from '@/components/ui';
+import { Banner, Button, ButtonPair, ErrorText, Screen, showSuccessToast } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { RowCounts } from '@/domain/statements/import/summarizePlans';
 import { useConfirmImport } from '@/hooks/useImportReview';
 import type { ImportReview } from '@/services/import/importReview';
 import { formatCount } from '@/utils/text';
-import { FooterActions } from '../FooterActions';
 import { getDiscardLabel, ImportHeader, type QueuedFileProps } from '../ImportHeader';
 import { useRevision } from '../useRevision';
 import { FirstRows } from './FirstRows';
@@ -40,12 +39,8 @@ export function ReviewScreen({
     <Button label={isLastFile ? 'Done' : 'Next file'} onPress={onDiscard} />
   ) : (
     <>
-      {confirmation.isError && (
-        <Text role="alert" variant="caption" color="error" align="center">
-          Nothing was saved. Tap Confirm to try again.
-        </Text>
-      )}
-      <FooterActions
+      {confirmation.isError && <ErrorText message="Nothing was saved. Tap Confirm to try again." />}
+      <ButtonPair
         secondary={{ label: getDiscardLabel(position), onPress: onDiscard }}
         primary={{
           label: 'Confirm',

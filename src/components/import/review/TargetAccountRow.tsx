@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { AccountIcon } from '@/components/accounts/AccountIcon';
 import { describeAccount } from '@/components/accounts/describeAccount';
-import { Button, OptionSheet } from '@/components/ui';
+import { Button, OptionSheet, runAfterSheetCloses, ValueRow } from '@/components/ui';
 import { useTable } from '@/hooks/useStore';
 import type { Account } from '@/types/accounts';
 import type { SectionPlan } from '@/types/statementImport';
 import { getRecord } from '@/utils/records';
-import { ChoiceRow } from '../ChoiceRow';
 import { openNewAccountForm } from './openNewAccountForm';
 
 interface TargetAccountRowProps {
@@ -25,12 +24,12 @@ export function TargetAccountRow({ plan, plans, onChange }: TargetAccountRowProp
 
   function editNewAccount(): void {
     setIsSheetVisible(false);
-    openNewAccountForm(plans.indexOf(plan));
+    runAfterSheetCloses(() => openNewAccountForm(plans.indexOf(plan)));
   }
 
   return (
     <>
-      <ChoiceRow
+      <ValueRow
         label="Account"
         value={account.name}
         detail={isNewAccount ? `New account in ${account.currency}` : undefined}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { OptionSheet, type Option, type SheetVisibilityProps } from '@/components/ui';
+import { SelectRow, type Option } from '@/components/ui';
 import type { CurrencyCode } from '@/types/primitives';
 import { CURRENCIES } from '@/utils/currencies';
 import { CurrencySymbol } from './CurrencySymbol';
 
-interface CurrencySheetProps extends SheetVisibilityProps {
+interface CurrencyRowProps {
   value: CurrencyCode;
   onSelect: (currency: CurrencyCode) => void;
 }
@@ -16,11 +16,12 @@ const OPTIONS: Option<CurrencyCode>[] = CURRENCIES.map(({ code, name }) => ({
   leading: <CurrencySymbol code={code} />,
 }));
 
-export function CurrencySheet(props: CurrencySheetProps): ReactNode {
+/** A form row that opens the searchable currency list. */
+export function CurrencyRow(props: CurrencyRowProps): ReactNode {
   return (
-    <OptionSheet
+    <SelectRow
       {...props}
-      title="Currency"
+      label="Currency"
       searchPlaceholder="Search currencies"
       options={OPTIONS}
     />
