@@ -35,6 +35,9 @@ const MARKER_PATTERN = /^\(?(?:[CD][Rr]|cr|dr|DB|OD|[CDSH])\.?\)?$/;
 /** Matches a rate or a reference, not money: `1.2276`, `004512`, `9203732095`. */
 const NON_MONEY_PATTERN = /[.,]\d{4,}$|^0\d+$|^\d{10,}$/;
 
+/** Matches a number with no separator, which is an amount only in a cell of its own: `1200`. */
+const DIGITS_PATTERN = /^\d+$/;
+
 /** Matches a decimal or grouping separator: `,`. */
 const SEPARATOR_PATTERN = /[.,'’]/;
 
@@ -138,6 +141,10 @@ export function matchAmount(
       words[start - 1]?.text.endsWith(':'));
   const numberEnd = canHaveGroups ? skipGroups(words, numberIndex) : numberIndex + 1;
   const end = skipAffixes(line, numberEnd, isSuffix);
+  const isInsideText = !words[start]?.startsCell || !endsCell(words, start);
+  if (end === start + 1 && isInsideText && DIGITS_PATTERN.test(words[start]?.text ?? '')) {
+    return null;
+  }
   const printedAmount = parseAmountText(removeFootnoteMark(joinTexts(words.slice(start, end))));
   if (!printedAmount || NON_MONEY_PATTERN.test(printedAmount.digits)) {
     return null;

@@ -24,8 +24,8 @@ const NON_DATE_WORD_PATTERN = /:|\d[.,]\d\d\D*$|^[-–—+]/;
 /** Matches a two-digit number: `26`. */
 const TWO_DIGITS_PATTERN = /^\d\d$/;
 
-/** Matches digits that are a date only by coincidence: `20260105`, `1.5`, `12.05`. */
-const PLAIN_NUMBER_PATTERN = /^\d+(?:\.\d+)?$/;
+/** Matches a number, which is a date only by coincidence: `20260105`, `12.05`, `-£1,234.50`. */
+const PLAIN_NUMBER_PATTERN = /^[-+]?[$£€]?\d+(?:,\d+)*(?:\.\d+)?$/;
 
 /** Matches a day and month that is also an amount: `12.05`. */
 const DOTTED_DAY_PATTERN = /^\d\d\.\d\d$/;

@@ -58,7 +58,7 @@ function hasTextBetweenAmounts({ tokens }: Line): boolean {
 
 /** An unlabelled amount in the balance column is a balance, and one in the debit column is owed. */
 function readColumnFigure({ line, kind, cells, label }: TableLine): Figure | [] {
-  if (kind === 'amount' || hasTextBetweenAmounts(line)) {
+  if (kind === 'amount' || !(label ?? cells.balance) || hasTextBetweenAmounts(line)) {
     return [];
   }
   const balance = getAmount(cells.balance);

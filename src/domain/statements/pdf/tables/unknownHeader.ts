@@ -28,7 +28,8 @@ function canHaveRole(
  */
 export function readUnknownHeader(lines: readonly Line[], index: number): Column[] | null {
   const line = lines[index];
-  const cells = line && !DIGIT_PATTERN.test(line.text) ? splitCells(line.tokens) : [];
+  const cells =
+    line && !line.tokens[0]?.date && !DIGIT_PATTERN.test(line.text) ? splitCells(line.tokens) : [];
   if (cells.length < MIN_LABEL_COUNT || cells.some(({ length }) => length > MAX_LABEL_WORD_COUNT)) {
     return null;
   }
