@@ -14,6 +14,7 @@ it.each([
 it.each([
   ['Online Savings Account', 'savings'],
   ['Umsätze Girokonto', 'current'],
+  ['Relevé de compte chèque', 'current'],
   ['Your current account. Ask about our credit card.', 'current'],
   ['Pay from a checking account. Credit limit. Minimum payment. Payment due date.', 'credit_card'],
   ['Statement', null],
