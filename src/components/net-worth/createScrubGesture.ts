@@ -1,26 +1,32 @@
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 
 /** Less than a scroll view's own threshold of 8 to 10 points, so the drag is claimed first. */
 const ACTIVATION_OFFSET_X = 5;
 const FAILURE_OFFSET_Y = 8;
+const LONG_PRESS_DURATION_MS = 200;
 
-/** Reports the position of a tap or a horizontal drag. A vertical drag still scrolls the screen. */
+/** Reports the position of a tap, a long press or a horizontal drag. A vertical drag still scrolls. */
 export function createScrubGesture(
   onScrub: (x: number) => void,
   onRelease: () => void,
 ): ComposedGesture {
-  const drag = Gesture.Pan()
+  function createPan(): PanGesture {
+    return Gesture.Pan()
+      .runOnJS(true)
+      .onStart(({ x }) => onScrub(x))
+      .onUpdate(({ x }) => onScrub(x))
+      .onEnd(() => onRelease());
+  }
+
+  const drag = createPan()
     .withTestId('scrub')
-    .runOnJS(true)
     .activeOffsetX([-ACTIVATION_OFFSET_X, ACTIVATION_OFFSET_X])
-    .failOffsetY([-FAILURE_OFFSET_Y, FAILURE_OFFSET_Y])
-    .onStart(({ x }) => onScrub(x))
-    .onUpdate(({ x }) => onScrub(x))
-    .onEnd(() => onRelease());
+    .failOffsetY([-FAILURE_OFFSET_Y, FAILURE_OFFSET_Y]);
+  const longPress = createPan().activateAfterLongPress(LONG_PRESS_DURATION_MS);
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(FAILURE_OFFSET_Y)
     .onStart(({ x }) => onScrub(x))
     .onEnd(() => onRelease());
-  return Gesture.Race(drag, tap);
+  return Gesture.Race(drag, longPress, tap);
 }

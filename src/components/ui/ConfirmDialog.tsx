@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SPACING } from '@/constants/theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -39,10 +39,12 @@ export function ConfirmDialog({
     <Portal>
       <Dialog visible={isVisible} onDismiss={onCancel} style={styles.dialog}>
         <Dialog.Content style={styles.content}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
             {title}
           </Text>
-          <Text color="onSurfaceVariant">{message}</Text>
+          <Text color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
+            {message}
+          </Text>
           <View style={styles.actions}>
             <Button
               label={confirmLabel}
