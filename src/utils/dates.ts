@@ -5,7 +5,13 @@ import { parseISO } from 'date-fns/parseISO';
 import type { DateRange, IsoDate, IsoMonth } from '@/types/primitives';
 import { memoizeByValue } from './memoize';
 
+export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
+
 const DAY_MS = 86_400_000;
+
+/** 1970-01-01 was a Thursday. */
+const EPOCH_WEEKDAY_INDEX = 3;
 
 /** Returns the calendar date of `date` in the device's time zone. */
 export function toIsoDate(date: Date): IsoDate {
@@ -33,6 +39,12 @@ export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
   return fromEpochDay(toEpochDay(date) + dayCount);
 }
 
+/** Returns 0 for Monday and 6 for Sunday. Unlike date-fns, it is fast enough to call for each row. */
+export function getWeekdayIndex(date: IsoDate): number {
+  const remainder = (toEpochDay(date) + EPOCH_WEEKDAY_INDEX) % DAYS_PER_WEEK;
+  return (remainder + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
 /** Clamps to the last day of a shorter month. */
 export function addMonthsToDate(date: IsoDate, monthCount: number): IsoDate {
   const month = addMonthsToMonth(getMonthOfDate(date), monthCount);
@@ -47,8 +59,10 @@ export function getMonthOfDate(date: IsoDate): IsoMonth {
 
 /** Uses integer arithmetic, because date-fns takes 150 µs a call on Hermes. */
 export function addMonthsToMonth(month: IsoMonth, monthCount: number): IsoMonth {
-  const monthIndex = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + monthCount;
-  return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
+  const monthIndex =
+    Number(month.slice(0, 4)) * MONTHS_PER_YEAR + Number(month.slice(5)) - 1 + monthCount;
+  const year = Math.floor(monthIndex / MONTHS_PER_YEAR);
+  return `${year}-${String((monthIndex % MONTHS_PER_YEAR) + 1).padStart(2, '0')}`;
 }
 
 export const getMonthRange = memoizeByValue((month: IsoMonth): Readonly<DateRange> => {

@@ -37,6 +37,11 @@ export function sumAmounts(amounts: readonly Amount[]): Decimal {
   return decimalTotal.plus(`${hundredthsTotal}e-2`);
 }
 
+/** Adds the `amount` of each item. */
+export function sumByAmount(items: readonly { amount: Amount }[]): Decimal {
+  return sumAmounts(items.map(({ amount }) => amount));
+}
+
 export function isNegativeAmount(amount: DecimalString): boolean {
   return amount[0] === '-';
 }

@@ -1,10 +1,8 @@
+import { hasDigit } from '@/utils/text';
 import type { Word } from './words';
 
 /** Matches a separator between two fields of a description: `*`, ` - `, two spaces. */
 const FIELD_SEPARATOR_PATTERN = /[*/\\,;:|#@()[\]<>=_"\t\n•·]|\s\s|\s[-–—]|[-–—]\s/;
-
-/** Matches a digit: `7`. */
-const DIGIT_PATTERN = /\d/;
 
 /** Matches text that has only digits: `0421`. */
 const NUMERIC_PATTERN = /^\d+$/;
@@ -26,5 +24,5 @@ export function isNumeric(text: string): boolean {
 
 /** A word with a digit is a reference, a date, a store number or a card number. */
 export function isReference(word: Word | undefined): boolean {
-  return word !== undefined && (DIGIT_PATTERN.test(word.key) || word.key.startsWith('xxx'));
+  return word !== undefined && (hasDigit(word.key) || word.key.startsWith('xxx'));
 }

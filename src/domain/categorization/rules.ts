@@ -3,10 +3,8 @@ import sortBy from 'lodash/sortBy';
 import type { MerchantAlias, Rule } from '@/types/categories';
 import { appendToGroup } from '@/utils/appendToGroup';
 import { memoizeByValue } from '@/utils/memoize';
+import { collapseWhitespace } from '@/utils/text';
 import { splitWords } from './words';
-
-/** Matches a run of whitespace: the gap in `corner   cafe`. */
-const WHITESPACE_PATTERN = /\s+/g;
 
 interface IndexedRule {
   rule: Rule;
@@ -17,7 +15,7 @@ interface IndexedRule {
 
 /** Returns the `merchantPattern` of a rule for `merchant`. */
 export function toMerchantPattern(merchant: string): string {
-  return merchant.trim().replace(WHITESPACE_PATTERN, ' ').toLowerCase();
+  return collapseWhitespace(merchant.trim()).toLowerCase();
 }
 
 /** Text that has only punctuation counts as one word, so that a rule can match it. */

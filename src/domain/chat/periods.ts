@@ -9,7 +9,7 @@ import {
   countDaysBetween,
   getMonthOfDate,
   getMonthRange,
-  toEpochDay,
+  getWeekdayIndex,
   toLocalDate,
 } from '@/utils/dates';
 import { formatDate, formatDateRange, formatMonth } from '@/utils/formatDate';
@@ -20,9 +20,6 @@ export interface PeriodWording {
   /** Ends a sentence: `in November 2026`. */
   phrase: string;
 }
-
-/** 1 January 1970 was a Thursday. */
-const EPOCH_WEEKDAY_INDEX = 3;
 
 /** From the start of the first month with transactions to the last date with data. */
 export function getDataRange(snapshot: Snapshot): DateRange | null {
@@ -42,11 +39,6 @@ export function intersectRanges(left: DateRange, right: DateRange): DateRange | 
   const start = left.start > right.start ? left.start : right.start;
   const end = left.end < right.end ? left.end : right.end;
   return start <= end ? { start, end } : null;
-}
-
-/** Returns 0 for Monday and 6 for Sunday. Unlike date-fns, it is fast enough to call for each row. */
-export function getWeekdayIndex(date: IsoDate): number {
-  return (((toEpochDay(date) + EPOCH_WEEKDAY_INDEX) % 7) + 7) % 7;
 }
 
 export function getMonday(date: IsoDate): IsoDate {

@@ -9,7 +9,7 @@ import { CATEGORY_IDS } from '@/constants/categories';
 import type { IconName } from '@/types/icons';
 import type { IsoDate, IsoMonth } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
-import { addMonthsToMonth, getMonthOfDate } from '@/utils/dates';
+import { addMonthsToMonth, getMonthOfDate, MONTHS_PER_YEAR } from '@/utils/dates';
 import { formatMonth } from '@/utils/formatDate';
 import { formatCompactMoney } from '@/utils/formatMoney';
 import { groupByKey } from '@/utils/groupByKey';
@@ -29,7 +29,9 @@ const SUGGESTED_SHARE_OF_SAFE_TO_SPEND = 0.25;
 function formatAskedMonth(month: IsoMonth, today: IsoDate): string {
   return formatMonth(
     month,
-    addMonthsToMonth(month, 12) > getMonthOfDate(today) ? 'longMonth' : 'longMonthYear',
+    addMonthsToMonth(month, MONTHS_PER_YEAR) > getMonthOfDate(today)
+      ? 'longMonth'
+      : 'longMonthYear',
   );
 }
 

@@ -1,4 +1,5 @@
 import type { CurrencyCode } from '@/types/primitives';
+import { memoizeByValue } from '@/utils/memoize';
 import { Decimal, type Amount } from '@/utils/money';
 import { getHomeRates, type RateTables } from './homeRates';
 
@@ -10,6 +11,11 @@ export function getHomeRate(tables: RateTables, currency: CurrencyCode): Decimal
     return IDENTITY_RATE;
   }
   return getHomeRates(tables).get(currency)?.perHome ?? null;
+}
+
+/** Returns a cached lookup of home rates as floats, for comparisons only. A missing rate is 0. */
+export function createFloatRateLookup(tables: RateTables): (currency: CurrencyCode) => number {
+  return memoizeByValue((currency: CurrencyCode) => getHomeRate(tables, currency)?.toNumber() ?? 0);
 }
 
 /** The result is not rounded. Returns null when `currency` has no rate. */

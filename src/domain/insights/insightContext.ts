@@ -1,21 +1,19 @@
 import { listCompleteMonths } from '@/domain/cash-flow/coverage';
 import { createFlowClassifier } from '@/domain/cash-flow/flow';
-import { convertToHome, getHomeRate } from '@/domain/currency/convertToHome';
+import { convertToHome, createFloatRateLookup } from '@/domain/currency/convertToHome';
 import { isBillCategory, isMerchantCategory } from '@/domain/subscriptions/categoryGroups';
 import { toMagnitude } from '@/domain/subscriptions/charges';
 import { getOriginalMerchant } from '@/domain/subscriptions/getOriginalMerchant';
-import { MONTHS_PER_YEAR } from '@/domain/subscriptions/schedule';
 import { listTransactionsInRange } from '@/domain/transactions/partitions';
 import type { InsightLink } from '@/types/insights';
 import type { CurrencyCode, DateRange, IsoDate, IsoMonth } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
-import { addDaysToDate, addMonthsToDate, getMonthOfDate } from '@/utils/dates';
+import { addDaysToDate, addMonthsToDate, getMonthOfDate, MONTHS_PER_YEAR } from '@/utils/dates';
 import { formatMonth } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatNearbyDate } from '@/utils/formatNearbyDate';
 import { groupByKey } from '@/utils/groupByKey';
-import { memoizeByValue } from '@/utils/memoize';
 import { isNegativeAmount, ZERO, type Amount, type Decimal } from '@/utils/money';
 import { getRecord } from '@/utils/records';
 
@@ -78,9 +76,7 @@ export function createInsightContext(
   const spendRows = listTransactionsInRange(snapshot.transactionsByMonth, range).filter(
     (row) => classifyFlow(row) === 'spend',
   );
-  const getRate = memoizeByValue(
-    (currency: CurrencyCode) => getHomeRate(snapshot, currency)?.toNumber() ?? 0,
-  );
+  const getRate = createFloatRateLookup(snapshot);
   const getHomeMagnitude = (row: Transaction): number =>
     toMagnitude(row.amount) * getRate(row.currency);
   const purchaseMagnitudes = spendRows.filter(isPurchase).map(getHomeMagnitude);

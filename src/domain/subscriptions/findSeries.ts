@@ -1,11 +1,10 @@
 import type { DateRange } from '@/types/primitives';
 import type { Transaction } from '@/types/transactions';
-import { countDaysBetween } from '@/utils/dates';
+import { countDaysBetween, DAYS_PER_WEEK } from '@/utils/dates';
 import { isDigitalCategory } from './categoryGroups';
 import { toCharges, type Series } from './charges';
 import { appendLaterCharges, prependEarlierCharges } from './extendSeries';
 import { findRuns, MIN_CHARGE_COUNT } from './findRuns';
-import { DAYS_PER_WEEK } from './schedule';
 import { selectRecurringSeries } from './selectRecurringSeries';
 
 /** No realistic number of plans makes up half of the charges of a busier merchant. */

@@ -1,15 +1,14 @@
 import type { DateRange, IsoDate } from '@/types/primitives';
 import type { SubscriptionCadence } from '@/types/subscriptions';
-import { addDaysToDate, addMonthsToDate } from '@/utils/dates';
+import { addDaysToDate, addMonthsToDate, DAYS_PER_WEEK, MONTHS_PER_YEAR } from '@/utils/dates';
+
+export { MONTHS_PER_YEAR };
 
 /** A charge this many days before or after its expected date is on schedule. */
 export const SCHEDULE_TOLERANCE_DAYS = 4;
 
 /** A series lapses after this many missed dates. */
 export const MAX_MISSED_DATES = 2;
-
-export const DAYS_PER_WEEK = 7;
-export const MONTHS_PER_YEAR = 12;
 
 /** Adds calendar weeks, months or years. `periodCount` can be negative. */
 export function addPeriods(

@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import { DAYS_PER_WEEK } from '@/utils/dates';
 import { isDigitalCategory } from './categoryGroups';
 import {
   countPriceChanges,
@@ -9,7 +10,6 @@ import {
   type Charge,
   type Series,
 } from './charges';
-import { DAYS_PER_WEEK } from './schedule';
 
 /** Below this share of a merchant's charges, its series are fares or coffees that happen to repeat. */
 const MIN_RECURRING_CHARGE_RATIO = 0.5;

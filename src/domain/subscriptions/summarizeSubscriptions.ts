@@ -5,8 +5,8 @@ import { convertToHome, getHomeRate } from '@/domain/currency/convertToHome';
 import type { CurrencyCode } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
 import type { Subscription, SubscriptionCadence } from '@/types/subscriptions';
+import { MONTHS_PER_YEAR } from '@/utils/dates';
 import { Decimal, sumAmounts, ZERO, type Amount } from '@/utils/money';
-import { MONTHS_PER_YEAR } from './schedule';
 import { isActive, needsUsageAnswer } from './status';
 
 type SummaryTables = Pick<Snapshot, 'subscriptions' | 'settings' | 'fxRates'>;

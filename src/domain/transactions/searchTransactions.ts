@@ -3,15 +3,12 @@ import type { Transaction } from '@/types/transactions';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { getAbsoluteAmount } from '@/utils/money';
 import { parseAmountInput } from '@/utils/parseAmountInput';
-import { foldText } from '@/utils/text';
+import { collapseWhitespace, foldText } from '@/utils/text';
 
 export type PartitionSearch = (partition: readonly Transaction[]) => readonly Transaction[];
 
 /** Matches a straight or typographic apostrophe, so that `sainsburys` finds `Sainsbury’s`. */
 const APOSTROPHE_PATTERN = /['’]/g;
-
-/** Matches the whitespace between search terms. */
-const WHITESPACE_PATTERN = /\s+/;
 
 function normalizeSearchText(text: string): string {
   return foldText(text.replace(APOSTROPHE_PATTERN, ''));
@@ -29,9 +26,9 @@ export function createPartitionSearch(
   query: string,
   decimalSeparator: DeviceLocale['decimalSeparator'],
 ): PartitionSearch {
-  const [firstTerm = '', ...otherTerms] = normalizeSearchText(query)
+  const [firstTerm = '', ...otherTerms] = collapseWhitespace(normalizeSearchText(query))
     .trim()
-    .split(WHITESPACE_PATTERN);
+    .split(' ');
   if (firstTerm === '') {
     return (partition) => partition;
   }

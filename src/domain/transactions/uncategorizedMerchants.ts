@@ -2,7 +2,7 @@ import { convertToHome } from '@/domain/currency/convertToHome';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
 import { groupByKey } from '@/utils/groupByKey';
-import { sumAmounts, type Decimal } from '@/utils/money';
+import { sumByAmount, type Decimal } from '@/utils/money';
 
 export interface UncategorizedMerchant {
   /** The group's first row, which gives its merchant and currency. */
@@ -26,7 +26,7 @@ export function listUncategorizedMerchants(
   );
   return [...groups.values()]
     .map((rows) => {
-      const total = sumAmounts(rows.map(({ amount }) => amount));
+      const total = sumByAmount(rows);
       const magnitude = (convertToHome(tables, total, rows[0].currency) ?? total).abs();
       return { transaction: rows[0], transactionCount: rows.length, total, magnitude };
     })

@@ -4,7 +4,7 @@ import type { Salary } from '@/types/cashFlow';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
 import { countDaysBetween } from '@/utils/dates';
-import { sumAmounts } from '@/utils/money';
+import { sumAmounts, sumByAmount } from '@/utils/money';
 import { getBaseKind } from '../baseCategory';
 import { getLatestImportedDate } from '../coverage';
 import { getCurrentPay } from './payLevel';
@@ -43,7 +43,7 @@ function selectLargestPayers(payerInflows: readonly PayerInflows[]): PayerInflow
     .map((inflows) => ({
       inflows,
       isLabeled: inflows.some(hasSalaryCategory),
-      total: sumAmounts(inflows.map(({ amount }) => amount)),
+      total: sumByAmount(inflows),
     }))
     .sort(
       (a, b) =>
@@ -104,7 +104,7 @@ function isNegligible(series: PaySeries, inflows: readonly Transaction[]): boole
       .filter((row) => row.currency === currency && row.date >= firstDate)
       .map(({ amount }) => amount),
   );
-  const total = sumAmounts(transactions.map(({ amount }) => amount));
+  const total = sumByAmount(transactions);
   return (
     !transactions.some(hasSalaryCategory) && total.lessThan(inflowTotal.times(MIN_INFLOW_SHARE))
   );

@@ -3,14 +3,9 @@ import maxBy from 'lodash/maxBy';
 import sum from 'lodash/sum';
 import type { PayCadence } from '@/types/cashFlow';
 import type { IsoDate } from '@/types/primitives';
-import { addDaysToDate, countDaysBetween } from '@/utils/dates';
+import { addDaysToDate, countDaysBetween, getWeekdayIndex } from '@/utils/dates';
 import type { Payment } from './payments';
-import {
-  getWeekday,
-  listCandidateSchedules,
-  PAY_INTERVAL_DAYS,
-  type PaySchedule,
-} from './paySchedules';
+import { listCandidateSchedules, PAY_INTERVAL_DAYS, type PaySchedule } from './paySchedules';
 
 export interface ScheduleFit {
   cadence: PayCadence;
@@ -37,14 +32,14 @@ const MAX_WEEKEND_OFFSET_DAYS = 2;
 
 const MATCH_SCORES = { onPayday: 10, nearPayday: 4, farFromPayday: 2, afterMissedPayday: -10 };
 
-/** Days from a Saturday (6) or a Sunday (0) to the adjacent working days. */
+/** Days from a Saturday (5) or a Sunday (6) to the adjacent working days. */
 const WEEKEND_OFFSET_DAYS = new Map([
-  [6, { earlier: -1, later: 2 }],
-  [0, { earlier: -2, later: 1 }],
+  [5, { earlier: -1, later: 2 }],
+  [6, { earlier: -2, later: 1 }],
 ]);
 
 function isWeekend(date: IsoDate): boolean {
-  return WEEKEND_OFFSET_DAYS.has(getWeekday(date));
+  return WEEKEND_OFFSET_DAYS.has(getWeekdayIndex(date));
 }
 
 function isBetterMatch(match: PaydayMatch, other: PaydayMatch): boolean {
@@ -107,7 +102,7 @@ function scoreSchedule(schedule: PaySchedule, payments: readonly Payment[]): num
 
 /** Moves `payday` off a weekend in the direction that the payer last moved one. */
 function adjustForWeekend(payday: IsoDate, matches: readonly PaydayMatch[]): IsoDate {
-  const offsets = WEEKEND_OFFSET_DAYS.get(getWeekday(payday));
+  const offsets = WEEKEND_OFFSET_DAYS.get(getWeekdayIndex(payday));
   const lastOffsetDays = findLast(matches, (match) => isWeekend(match.payday))?.offsetDays ?? 0;
   if (!offsets || lastOffsetDays === 0) {
     return payday;

@@ -7,7 +7,7 @@ import type { Transaction } from '@/types/transactions';
 import { addMonthsToMonth } from '@/utils/dates';
 import { groupByKey } from '@/utils/groupByKey';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/memoize';
-import { Decimal, isNegativeAmount, sumAmounts } from '@/utils/money';
+import { Decimal, isNegativeAmount, sumAmounts, sumByAmount } from '@/utils/money';
 import { getBaseCategory, getBaseKind } from '../baseCategory';
 import { listPartitionPatternRows } from '../patternRows';
 import { getUsualAmount, listPayments } from './payments';
@@ -44,10 +44,6 @@ const LARGE_INFLOW_CATEGORY_IDS: readonly string[] = [
   CATEGORY_IDS.travel,
 ];
 
-function sumRows(rows: readonly Transaction[]): Decimal {
-  return sumAmounts(rows.map(({ amount }) => amount));
-}
-
 function isUnpairedInflow({ amount, transferCounterpart }: Transaction): boolean {
   return !isNegativeAmount(amount) && !transferCounterpart;
 }
@@ -56,9 +52,9 @@ function isUnpairedInflow({ amount, transferCounterpart }: Transaction): boolean
 const listLargePayers = memoizeByIdentity((partition: readonly Transaction[]): PayerTotal[] => {
   const inflows = listPartitionPatternRows(partition).filter(isUnpairedInflow);
   return [...groupByKey(inflows, ({ currency }) => currency).values()].flatMap((currencyRows) => {
-    const minTotal = sumRows(currencyRows).times(MIN_REPEATED_PAY_SHARE);
+    const minTotal = sumByAmount(currencyRows).times(MIN_REPEATED_PAY_SHARE);
     return [...groupByKey(currencyRows, ({ merchant }) => merchant).values()]
-      .map((rows) => ({ rows, total: sumRows(rows) }))
+      .map((rows) => ({ rows, total: sumByAmount(rows) }))
       .filter(({ total }) => total.gte(minTotal));
   });
 });
@@ -67,13 +63,13 @@ const getTurnoverLookup = memoizeByIdentity((partition: readonly Transaction[]) 
   memoizeByValue((currency: CurrencyCode) => {
     const rows = partition.filter((row) => row.currency === currency && !row.transferCounterpart);
     const outflows = rows.filter(({ amount }) => isNegativeAmount(amount));
-    return Decimal.max(sumRows(rows.filter(isUnpairedInflow)), sumRows(outflows).negated());
+    return Decimal.max(sumByAmount(rows.filter(isUnpairedInflow)), sumByAmount(outflows).negated());
   }),
 );
 
 const getPurchaseTotalLookup = memoizeByIdentity((partition: readonly Transaction[]) =>
   memoizeByValue((merchant: string) =>
-    sumRows(
+    sumByAmount(
       partition.filter((row) => row.merchant === merchant && isNegativeAmount(row.amount)),
     ).negated(),
   ),

@@ -6,8 +6,10 @@ import {
   addDaysToDate,
   addMonthsToMonth,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getMonthOfDate,
   getMonthRange,
+  getWeekdayIndex,
   toEpochDay,
 } from '@/utils/dates';
 
@@ -26,21 +28,12 @@ export const PAY_INTERVAL_DAYS: Record<PayCadence, number> = {
   monthly: 30,
 };
 
-const DAYS_PER_WEEK = 7;
 const LAST_DAY_OF_MONTH = 31;
 const MAX_LATE_PAY_DAYS = 5;
 const SEMIMONTHLY_TOLERANCE_DAYS = 2;
 
-/** 1970-01-01 was a Thursday. */
-const EPOCH_WEEKDAY = 4;
-
 function getPositiveRemainder(dividend: number, divisor: number): number {
   return ((dividend % divisor) + divisor) % divisor;
-}
-
-/** Sunday is 0 and Saturday is 6. */
-export function getWeekday(date: IsoDate): number {
-  return getPositiveRemainder(toEpochDay(date) + EPOCH_WEEKDAY, DAYS_PER_WEEK);
 }
 
 function getDayOfMonth(date: IsoDate): number {
@@ -84,10 +77,13 @@ function createMonthlySchedule(day: number): PaySchedule {
 }
 
 /** Pays on the last `weekday` of each month, such as its last Friday. */
-function createLastWeekdaySchedule(weekday: number): PaySchedule {
+function createLastWeekdaySchedule(weekdayIndex: number): PaySchedule {
   function getPayday(month: IsoMonth): IsoDate {
     const { end } = getMonthRange(month);
-    return addDaysToDate(end, -getPositiveRemainder(getWeekday(end) - weekday, DAYS_PER_WEEK));
+    return addDaysToDate(
+      end,
+      -getPositiveRemainder(getWeekdayIndex(end) - weekdayIndex, DAYS_PER_WEEK),
+    );
   }
   return { cadence: 'monthly', getNextPayday: (date) => getNextDate(date, getPayday) };
 }
@@ -135,6 +131,6 @@ export function listCandidateSchedules(paymentDates: readonly IsoDate[]): PaySch
     ...listIntervalSchedules('weekly', dates),
     ...listSemimonthlySchedules(days),
     ...listIntervalSchedules('four_weekly', dates),
-    ...uniq(dates.map(getWeekday)).map(createLastWeekdaySchedule),
+    ...uniq(dates.map(getWeekdayIndex)).map(createLastWeekdaySchedule),
   ];
 }

@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/types/primitives';
 import type { Transaction } from '@/types/transactions';
 import { groupByKey } from '@/utils/groupByKey';
-import { Decimal, sumAmounts, ZERO } from '@/utils/money';
+import { Decimal, sumByAmount, ZERO } from '@/utils/money';
 
 /** What one payer paid on one date. Pay can be split between accounts. */
 export interface Payment {
@@ -34,7 +34,7 @@ export function getUsualAmount(payments: readonly Pick<Payment, 'amount'>[]): De
 export function listPayments(inflows: readonly Transaction[]): Payment[] {
   const dailyTotals = [...groupByKey(inflows, ({ date }) => date).values()].map((transactions) => ({
     transactions,
-    amount: sumAmounts(transactions.map(({ amount }) => amount)),
+    amount: sumByAmount(transactions),
   }));
   const usualAmount = getUsualAmount(dailyTotals);
   const minUsualAmount = usualAmount.times(1 - USUAL_AMOUNT_TOLERANCE);

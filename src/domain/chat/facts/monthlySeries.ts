@@ -2,7 +2,7 @@ import type { AnswerChart, Figure } from '@/types/chat';
 import type { IsoMonth } from '@/types/primitives';
 import { getMonthRange } from '@/utils/dates';
 import { formatMonth } from '@/utils/formatDate';
-import { sumAmounts, type Decimal } from '@/utils/money';
+import { sumByAmount, type Decimal } from '@/utils/money';
 import type { FactContext } from './factContext';
 import { buildChart, linkToSelection } from './figures';
 import { calculateAmountInRange, type Selection } from './selection';
@@ -31,7 +31,7 @@ export function calculateMonthlySeries(
 
 /** `series` must not be empty. */
 export function calculateSeriesAverage(series: readonly MonthAmount[]): Decimal {
-  return sumAmounts(series.map(({ amount }) => amount)).dividedBy(series.length);
+  return sumByAmount(series).dividedBy(series.length);
 }
 
 export function buildMonthChart(

@@ -1,10 +1,9 @@
-import { getHomeRate } from '@/domain/currency/convertToHome';
+import { createFloatRateLookup } from '@/domain/currency/convertToHome';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
+import { getWeekdayIndex } from '@/utils/dates';
 import { groupByKey } from '@/utils/groupByKey';
-import { memoizeByValue } from '@/utils/memoize';
 import { foldText } from '@/utils/text';
-import { getWeekdayIndex } from '../periods';
 import { getSubjectDimension, type Query, type Subject } from '../question/query';
 import { stemWord } from '../text/words';
 
@@ -12,9 +11,7 @@ type RowPredicate = (transaction: Transaction) => boolean;
 
 /** Returns a row's unsigned value in the home currency, for ordering only and never for a sum. */
 export function createMagnitudeReader(snapshot: Snapshot): (transaction: Transaction) => number {
-  const getRate = memoizeByValue(
-    (currency: string) => getHomeRate(snapshot, currency)?.toNumber() ?? 0,
-  );
+  const getRate = createFloatRateLookup(snapshot);
   const { homeCurrency } = snapshot.settings;
   return ({ amount, currency }) =>
     Math.abs(parseFloat(amount)) * (currency === homeCurrency ? 1 : getRate(currency));

@@ -1,6 +1,12 @@
 import type { DateRange, IsoDate } from '@/types/primitives';
-import { addDaysToDate, addMonthsToMonth, getMonthRange } from '@/utils/dates';
-import { getMonday, getWeekdayIndex } from '../periods';
+import {
+  addDaysToDate,
+  addMonthsToMonth,
+  DAYS_PER_WEEK,
+  getMonthRange,
+  getWeekdayIndex,
+} from '@/utils/dates';
+import { getMonday } from '../periods';
 import type { CalendarUnit } from './periodTemplates';
 
 const UNIT_LENGTHS: Record<CalendarUnit, { dayCount: number } | { monthCount: number }> = {
@@ -65,7 +71,7 @@ export function getRecentUnits(unit: CalendarUnit, count: number, today: IsoDate
 
 export function getPreviousWeekday(weekdayIndex: number, today: IsoDate): IsoDate {
   const offset = weekdayIndex - getWeekdayIndex(today);
-  return addDaysToDate(today, offset < 0 ? offset : offset - 7);
+  return addDaysToDate(today, offset < 0 ? offset : offset - DAYS_PER_WEEK);
 }
 
 /** Returns the latest date with the day number `day` that is not after `today`. */

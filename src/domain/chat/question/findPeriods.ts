@@ -1,6 +1,6 @@
 import calendar from '@/data/chat/calendar.json';
 import type { DateRange, IsoDate } from '@/types/primitives';
-import { addDaysToDate, addMonthsToDate } from '@/utils/dates';
+import { addDaysToDate, addMonthsToDate, MONTHS_PER_YEAR } from '@/utils/dates';
 import { listStems, scanTokens, type Token, type TokenSpan } from '../text/tokenize';
 import { includesStem } from '../text/words';
 import { getLatestDay } from './calendarRanges';
@@ -75,7 +75,7 @@ function extendDayRange(tokens: readonly Token[], match: PeriodMatch): PeriodMat
 function joinPeriods(first: PeriodMatch, second: PeriodMatch): PeriodMatch {
   const range = { start: first.range.start, end: second.range.end };
   while (range.start > range.end) {
-    range.start = addMonthsToDate(range.start, -12);
+    range.start = addMonthsToDate(range.start, -MONTHS_PER_YEAR);
   }
   return { start: first.start, length: second.start + second.length - first.start, range };
 }

@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
+import { MONTHS_PER_YEAR } from '@/utils/dates';
 import { listStems, type Token } from '../text/tokenize';
 import { includesStem } from '../text/words';
 import { getMonthSpan, getSingleDay, getYear } from './calendarRanges';
@@ -117,13 +118,14 @@ function splitNumericDate(text: string, dateOrder: DateOrder): number[] {
   const [, first = NaN, second = NaN, year = NaN] = (SLASHED_DATE_PATTERN.exec(text) ?? []).map(
     Number,
   );
-  const isMonthFirst = second > 12 || (dateOrder === 'month-first' && first <= 12);
+  const isMonthFirst =
+    second > MONTHS_PER_YEAR || (dateOrder === 'month-first' && first <= MONTHS_PER_YEAR);
   return isMonthFirst ? [2000 + year, first, second] : [2000 + year, second, first];
 }
 
 function readNumericDate(text: string, { today, dateOrder }: PeriodOptions): DateRange | null {
   const [year, month, day] = splitNumericDate(text, dateOrder);
-  if (!month || month > 12 || (year && (year < MIN_YEAR || year > MAX_YEAR))) {
+  if (!month || month > MONTHS_PER_YEAR || (year && (year < MIN_YEAR || year > MAX_YEAR))) {
     return null;
   }
   const resolve = (resolvedYear: number): DateRange =>
@@ -142,7 +144,7 @@ function readWholeYear(
   if (!year || (isAmount && !hasPreposition)) {
     return null;
   }
-  const range = getMonthSpan(year, 1, 12);
+  const range = getMonthSpan(year, 1, MONTHS_PER_YEAR);
   return year === getYear(today) ? { ...range, end: today } : range;
 }
 

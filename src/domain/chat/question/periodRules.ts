@@ -1,5 +1,5 @@
 import type { DateRange, IsoDate } from '@/types/primitives';
-import { addDaysToDate } from '@/utils/dates';
+import { addDaysToDate, DAYS_PER_WEEK } from '@/utils/dates';
 import { getMonday } from '../periods';
 import {
   getCalendarUnit,
@@ -138,7 +138,8 @@ export const CALENDAR_PERIOD_RULES: PeriodRule<number>[] = [
   },
   {
     templates: listDateTemplates('week of|commencing|beginning|starting'),
-    resolve: ({ month, day }, year) => getDaySpan(getSingleDay(year, month, day).start, 7),
+    resolve: ({ month, day }, year) =>
+      getDaySpan(getSingleDay(year, month, day).start, DAYS_PER_WEEK),
   },
   {
     templates: listDateTemplates('week ending|to'),
@@ -170,7 +171,10 @@ export const CALENDAR_PERIOD_RULES: PeriodRule<number>[] = [
   {
     templates: ['{ordinal} week of|in {month}', 'first {count} week of|in {month}'],
     resolve: ({ month, ordinal, count }, year) =>
-      getDaySpan(getSingleDay(year, month, ordinal * 7 - 6).start, count * 7),
+      getDaySpan(
+        getSingleDay(year, month, (ordinal - 1) * DAYS_PER_WEEK + 1).start,
+        count * DAYS_PER_WEEK,
+      ),
   },
   {
     templates: ['first {count} day of|in {month}'],

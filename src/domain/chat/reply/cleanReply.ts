@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '@/utils/text';
+
 /** About twice the length of the 150 tokens that the model may write. */
 const MAX_REPLY_LENGTH = 1200;
 
@@ -23,8 +25,6 @@ const WHOLE_SENTENCES_PATTERN = /^.*(?:[.!?](?= |$)|(?:[\u2600-\u27bf\udc00-\udf
 const PREAMBLE_PATTERN =
   /^(?:(?:sure|okay|ok|certainly|of course)(?:[.!] |, (?=here)))?(?:here[^.!?:\d]*: )?/i;
 
-const WHITESPACE_PATTERN = /\s+/g;
-
 function cleanLine(line: string, isLastLine: boolean): string {
   const text = line
     .replace(LINE_MARKER_PATTERN, '')
@@ -38,15 +38,13 @@ function cleanLine(line: string, isLastLine: boolean): string {
 
 /** Returns `reply` as one paragraph, without Markdown or a sentence that the token limit cut off. */
 export function cleanReply(reply: string): string {
-  const paragraph = reply
+  const text = reply
     .slice(0, MAX_REPLY_LENGTH)
     .split('\n')
     .map((line) => line.trim())
     .filter((line) => line !== '' && !DECORATION_LINE_PATTERN.test(line))
     .map((line, index, lines) => cleanLine(line, index === lines.length - 1))
-    .join(' ')
-    .replace(WHITESPACE_PATTERN, ' ')
-    .trim()
-    .replace(PREAMBLE_PATTERN, '');
+    .join(' ');
+  const paragraph = collapseWhitespace(text).trim().replace(PREAMBLE_PATTERN, '');
   return WHOLE_SENTENCES_PATTERN.exec(paragraph)?.[0] ?? '';
 }

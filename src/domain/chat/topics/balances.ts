@@ -3,7 +3,7 @@ import { convertToHome } from '@/domain/currency/convertToHome';
 import { listItemValues } from '@/domain/net-worth/itemValues';
 import { getLinkedItemFields, listUnlinkedAccounts } from '@/domain/net-worth/linkedAccounts';
 import type { ItemFields } from '@/types/netWorth';
-import { sumAmounts } from '@/utils/money';
+import { sumByAmount } from '@/utils/money';
 import { listRateCaveats } from '../facts/caveats';
 import type { ComputedAnswer } from '../facts/computedAnswer';
 import type { FactContext } from '../facts/factContext';
@@ -71,7 +71,7 @@ export function buildBalanceAnswer(context: FactContext): ComputedAnswer {
       ? buildMissingRateAnswer(missingCurrencies)
       : { ...notice, action: 'add-net-worth' };
   }
-  const totalText = formatAmount(sumAmounts(balances.map(({ amount }) => amount)));
+  const totalText = formatAmount(sumByAmount(balances));
   const detail =
     balances.length === 1
       ? `${isOwed ? 'on' : 'in'} ${largest.label}, as of ${formatDay(largest.date)}`

@@ -2,7 +2,7 @@ import upperFirst from 'lodash/upperFirst';
 import calendar from '@/data/chat/calendar.json';
 import type { IsoDate } from '@/types/primitives';
 import type { Transaction } from '@/types/transactions';
-import { toEpochDay } from '@/utils/dates';
+import { getWeekdayIndex, toEpochDay } from '@/utils/dates';
 import { groupByKey } from '@/utils/groupByKey';
 import { listSelectionCaveats } from '../facts/caveats';
 import type { ComputedAnswer } from '../facts/computedAnswer';
@@ -19,7 +19,7 @@ import {
 import { listSelectedRows, type Selection } from '../facts/selection';
 import { mergeRows, type GroupKey } from '../facts/subtotals';
 import { describeSubjects, MEASURE_WORDING } from '../facts/wording';
-import { getMonday, getWeekdayIndex } from '../periods';
+import { getMonday } from '../periods';
 import { hasConcept } from '../question/query';
 
 interface DateGrouping {

@@ -1,4 +1,4 @@
-import { sumAmounts } from '@/utils/money';
+import { sumByAmount } from '@/utils/money';
 import { formatList } from '@/utils/text';
 import { listSelectionCaveats } from '../facts/caveats';
 import type { ComputedAnswer } from '../facts/computedAnswer';
@@ -26,7 +26,7 @@ export function buildPeriodSumAnswer(context: FactContext): ComputedAnswer {
     amount: calculateSelection(context, periodSelection).amount,
     link: linkToSelection(context, periodSelection),
   }));
-  const totalText = formatAmount(sumAmounts(items.map(({ amount }) => amount)));
+  const totalText = formatAmount(sumByAmount(items));
   const partsText = formatList(
     items.map(({ amount, phrase }) => `${formatAmount(amount)} ${phrase}`),
   );

@@ -2,13 +2,13 @@ import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { CADENCE_WORDING } from '@/constants/cadenceWording';
-import { MONTHS_PER_YEAR } from '@/domain/subscriptions/schedule';
 import {
   calculateHomeYearlyCost,
   summarizeSubscriptions,
 } from '@/domain/subscriptions/summarizeSubscriptions';
 import type { AnswerChart, Figure } from '@/types/chat';
 import type { Subscription } from '@/types/subscriptions';
+import { MONTHS_PER_YEAR } from '@/utils/dates';
 import { sumAmounts } from '@/utils/money';
 import { formatCount, formatList } from '@/utils/text';
 import { listRateCaveats } from '../facts/caveats';

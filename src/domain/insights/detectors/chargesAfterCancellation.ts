@@ -3,7 +3,7 @@ import type { Insight } from '@/types/insights';
 import type { IsoDate } from '@/types/primitives';
 import type { Subscription } from '@/types/subscriptions';
 import type { Transaction } from '@/types/transactions';
-import { negateAmount, sumAmounts } from '@/utils/money';
+import { negateAmount, sumByAmount } from '@/utils/money';
 import { createTransactionsLink, type InsightContext } from '../insightContext';
 import { isRefunded } from '../isRefunded';
 
@@ -35,7 +35,7 @@ export function detectChargesAfterCancellation(context: InsightContext): Insight
     if (!latest) {
       return [];
     }
-    const total = sumAmounts(charges.map(({ amount }) => amount)).negated();
+    const total = sumByAmount(charges).negated();
     const yearlyCost = context.toHomeAmount(calculateYearlyCost(subscription), currency);
     const timing =
       charges.length === 1 ? `on ${formatDay(latest.date)}` : `in ${charges.length} charges`;

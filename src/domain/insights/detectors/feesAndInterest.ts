@@ -2,14 +2,13 @@ import uniq from 'lodash/uniq';
 import { CATEGORY_IDS } from '@/constants/categories';
 import interestWords from '@/data/insights/interestWords.json';
 import { hasPhrase } from '@/domain/cash-flow/descriptionPhrases';
-import { MONTHS_PER_YEAR } from '@/domain/subscriptions/schedule';
 import type { Account } from '@/types/accounts';
 import type { Insight } from '@/types/insights';
 import type { IsoDate } from '@/types/primitives';
 import type { Transaction } from '@/types/transactions';
-import { getMonthOfDate, listMonthsBetween } from '@/utils/dates';
+import { getMonthOfDate, listMonthsBetween, MONTHS_PER_YEAR } from '@/utils/dates';
 import { groupByKey } from '@/utils/groupByKey';
-import { Decimal, isNegativeAmount, sumAmounts, ZERO } from '@/utils/money';
+import { Decimal, isNegativeAmount, sumAmounts, sumByAmount, ZERO } from '@/utils/money';
 import { getRecord } from '@/utils/records';
 import { calculateBalance } from '../calculateBalance';
 import { createTransactionsLink, getTrailingRange, type InsightContext } from '../insightContext';
@@ -22,7 +21,7 @@ function isInterest(row: Transaction): boolean {
 }
 
 function sumCost(rows: readonly Transaction[]): Decimal {
-  return sumAmounts(rows.map(({ amount }) => amount)).negated();
+  return sumByAmount(rows).negated();
 }
 
 function getSubject(account: Account, charges: readonly Transaction[]): string {

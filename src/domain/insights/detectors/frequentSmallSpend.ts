@@ -6,7 +6,7 @@ import type { IsoMonth } from '@/types/primitives';
 import type { Transaction } from '@/types/transactions';
 import { addMonthsToMonth, getMonthOfDate, listMonthsBetween } from '@/utils/dates';
 import { groupByKey } from '@/utils/groupByKey';
-import { sumAmounts } from '@/utils/money';
+import { sumByAmount } from '@/utils/money';
 import {
   createTransactionsLink,
   getMedian,
@@ -53,7 +53,7 @@ function describeHabit(
 ): Insight {
   const [{ merchant, date }] = purchases;
   const shares = listAccountShares(context, purchases);
-  const total = sumAmounts(shares.map(({ amount }) => amount));
+  const total = sumByAmount(shares);
   const monthName = context.formatMonthName(getMonthOfDate(date));
   const isSplit = shares.length > 1;
   return {

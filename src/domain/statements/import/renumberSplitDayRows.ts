@@ -1,7 +1,7 @@
 import { listAccountStatements } from '@/domain/accounts/accountStatements';
 import type { Statement } from '@/types/accounts';
 import type { StatementSection } from '@/types/statementImport';
-import { sumAmounts } from '@/utils/money';
+import { sumByAmount } from '@/utils/money';
 import { filterAccountRows, getAccountRows, indexByHash, type RowTables } from './accountRows';
 import { incrementOccurrenceIndex } from './rowHash';
 
@@ -34,7 +34,7 @@ export function renumberSplitDayRows(
   const neighborRows = indexByHash(filterAccountRows(accountRows, isNeighbor));
   const collidingRows = section.rows.filter(({ hash }) => neighborRows.has(hash));
   // Shared rows that add up to zero leave the balances equal too.
-  if (sumAmounts(collidingRows.map(({ amount }) => amount)).isZero()) {
+  if (sumByAmount(collidingRows).isZero()) {
     return section;
   }
   const usedHashes = new Set([...neighborRows.keys(), ...section.rows.map(({ hash }) => hash)]);

@@ -3,7 +3,7 @@ import minBy from 'lodash/minBy';
 import once from 'lodash/once';
 import accountWords from '@/data/statements/accountWords.json';
 import type { AccountType } from '@/types/accounts';
-import { foldText } from '@/utils/text';
+import { foldText, removeNonDigits } from '@/utils/text';
 import { findPhrase, normalizePhrase } from './words';
 
 const ACCOUNT_TYPES: readonly AccountType[] = ['credit_card', 'savings', 'current', 'loan'];
@@ -23,12 +23,9 @@ const getLabeledNumberPattern = once(() => {
 /** Captures the visible end of a masked number: `1234` in `**** 1234`. */
 const MASKED_NUMBER_PATTERN = /[x*•]{3}[ -]?(\d{4,6})\b/;
 
-/** Matches everything except digits: the letters and spaces of an IBAN. */
-const NON_DIGIT_PATTERN = /\D/g;
-
 /** Returns null when `accountNumber` has fewer than four digits. */
 export function getLastFourDigits(accountNumber: string): string | null {
-  const digits = accountNumber.replace(NON_DIGIT_PATTERN, '');
+  const digits = removeNonDigits(accountNumber);
   return digits.length >= 4 ? digits.slice(-4) : null;
 }
 

@@ -1,6 +1,7 @@
 import type { DeviceLocale } from '@/types/locale';
 import type { DecimalString } from '@/types/primitives';
 import { Decimal } from '@/utils/money';
+import { removeNonDigits } from '@/utils/text';
 import { isCurrencyText } from './currencyText';
 
 export type DecimalSeparator = DeviceLocale['decimalSeparator'];
@@ -53,9 +54,6 @@ const DIGITS_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^(?:0*(\d*)|([1-9]\d{0,2}(?:[,'’\s]\d{2,3})*[,'’\s]\d{3}))(?:\.(\d+))?$/,
   ',': /^(?:0*(\d*)|([1-9]\d{0,2}(?:[.'’\s]\d{3})+))(?:,(\d+))?$/,
 };
-
-/** Matches each grouping separator: the commas of `1,234,567`. */
-const NON_DIGIT_PATTERN = /\D/g;
 
 /** Matches the insignificant end of a fraction: `00` in `1200`. */
 const TRAILING_ZEROS_PATTERN = /0+$/;
@@ -135,7 +133,7 @@ export function resolveAmount(
   if (!match) {
     return null;
   }
-  const integer = match[2]?.replace(NON_DIGIT_PATTERN, '') || match[1] || '0';
+  const integer = (match[2] && removeNonDigits(match[2])) || match[1] || '0';
   if (integer.length > MAX_INTEGER_DIGITS) {
     return null;
   }

@@ -2,6 +2,7 @@ import once from 'lodash/once';
 import dateWords from '@/data/statements/dateWords.json';
 import type { DateOrder, IsoDate } from '@/types/primitives';
 import { addDaysToDate } from '@/utils/dates';
+import { hasDigit } from '@/utils/text';
 import { splitWords } from './words';
 
 /** A date as printed, before the file's day and month order is known. */
@@ -37,9 +38,6 @@ const COMPACT_DATE_PATTERN = /^((?:19|20)\d\d)([01]\d)(\d\d)(?:T?\d{6}(?:\.\d+)?
 
 /** Matches a character that no date with a month name contains: the `£` of `May £12`. */
 const NON_DATE_CHARACTER_PATTERN = /[£$€%#*+()&@:]/;
-
-/** Matches a number: `31`. */
-const NUMBER_PATTERN = /\d/;
 
 const getMonthsByName = once(
   () =>
@@ -96,8 +94,8 @@ function parseNumericDate(text: string): PrintedDate | null {
 
 function parseDateWithWords(text: string): PrintedDate | null {
   const tokens = splitWords(text);
-  const numbers = tokens.filter((token) => NUMBER_PATTERN.test(token));
-  const words = tokens.filter((token) => !NUMBER_PATTERN.test(token));
+  const numbers = tokens.filter((token) => hasDigit(token));
+  const words = tokens.filter((token) => !hasDigit(token));
   const [monthName, ...otherWords] = words.filter((word) => !getIgnoredWords().has(word));
   if (monthName === undefined) {
     return words.length > 0 && numbers.length === 3 ? parseNumericDate(numbers.join('/')) : null;
@@ -121,7 +119,7 @@ function parseDateWithWords(text: string): PrintedDate | null {
  * a date with no year as well as an amount, so the caller decides by position.
  */
 export function parseDateText(text: string): PrintedDate | null {
-  if (text.length > MAX_TEXT_LENGTH || !NUMBER_PATTERN.test(text)) {
+  if (text.length > MAX_TEXT_LENGTH || !hasDigit(text)) {
     return null;
   }
   const dateText = text.replace(TIME_PATTERN, ' ').trim();

@@ -2,7 +2,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import once from 'lodash/once';
 import accountWords from '@/data/statements/accountWords.json';
 import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
-import { addMonthsToDate } from '@/utils/dates';
+import { addMonthsToDate, MONTHS_PER_YEAR } from '@/utils/dates';
 import { foldText } from '@/utils/text';
 import { findOrderByValidity } from './dateOrder';
 import { parseDateText, resolveDate, type PrintedDate } from './dateText';
@@ -67,5 +67,7 @@ export function findPeriod(
   if (start <= end) {
     return { start, end };
   }
-  return printedStart.year === null ? { start: addMonthsToDate(start, -12), end } : null;
+  return printedStart.year === null
+    ? { start: addMonthsToDate(start, -MONTHS_PER_YEAR), end }
+    : null;
 }

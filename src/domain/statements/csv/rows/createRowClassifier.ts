@@ -1,11 +1,11 @@
 import type { SkippedRow } from '@/types/parsedStatement';
 import type { IsoDate } from '@/types/primitives';
 import { memoizeByValue } from '@/utils/memoize';
+import { hasDigit } from '@/utils/text';
 import { findStatus } from '../../values/wording';
 import { splitWords } from '../../values/words';
 import type { MappedTable } from '../mapping/chooseMapping';
 import {
-  DIGIT_PATTERN,
   getCell,
   hasDateAndAmount,
   isAmountCell,
@@ -43,7 +43,7 @@ export function createRowClassifier(
   )?.index;
 
   function lacksBookingDate(row: CsvRow): boolean {
-    return bookingDateIndex !== undefined && !DIGIT_PATTERN.test(getCell(row, bookingDateIndex));
+    return bookingDateIndex !== undefined && !hasDigit(getCell(row, bookingDateIndex));
   }
 
   /** Without a known status, a pending row is one that has neither a booking date nor a balance. */
@@ -69,9 +69,7 @@ export function createRowClassifier(
     if (dateCell !== '') {
       // A footer such as `Number of rows,,12` has only a label and a number.
       const isFooter =
-        !DIGIT_PATTERN.test(dateCell) &&
-        listFilledCells(row).length === 2 &&
-        descriptionIndexes.length > 0;
+        !hasDigit(dateCell) && listFilledCells(row).length === 2 && descriptionIndexes.length > 0;
       return { kind: isFooter ? 'note' : 'unreadable' };
     }
     return listFilledCells(row).every(isAmountCell)
@@ -95,7 +93,7 @@ export function createRowClassifier(
       return { kind: 'continuation' };
     }
     const resemblesTransaction =
-      (hasAmountText && DIGIT_PATTERN.test(dateCell) && row.length >= columns.length) ||
+      (hasAmountText && hasDigit(dateCell) && row.length >= columns.length) ||
       hasDateAndAmount(row) ||
       UNSPLIT_ROW_PATTERN.test(row.join(','));
     return { kind: resemblesTransaction ? 'unreadable' : 'note' };

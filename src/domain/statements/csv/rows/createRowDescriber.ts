@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import type { StatementRow } from '@/types/parsedStatement';
+import { collapseWhitespace } from '@/utils/text';
 import type { MappedTable } from '../mapping/chooseMapping';
 import { rankTextColumns } from '../mapping/descriptionColumns';
 import { rankColumns } from '../mapping/rankColumns';
@@ -14,15 +15,12 @@ type DescribeRow = (
 const MAX_DESCRIPTION_LENGTH = 500;
 const MAX_TYPE_LABEL_LENGTH = 60;
 
-/** Matches a run of whitespace: a tab, a line break, padding. */
-const WHITESPACE_PATTERN = /\s+/g;
-
 function cleanText(cell: string): string {
   const text = cell.slice(0, MAX_DESCRIPTION_LENGTH);
   // On Hermes, these searches take a fraction of the time of one replacement.
   const isIrregular =
     text.includes('  ') || text.includes('\n') || text.includes('\t') || text.includes('\u00a0');
-  return isIrregular ? text.replace(WHITESPACE_PATTERN, ' ') : text;
+  return isIrregular ? collapseWhitespace(text) : text;
 }
 
 /** Joins two parts, unless one of them repeats the other as whole words. */

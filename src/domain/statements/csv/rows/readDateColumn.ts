@@ -1,8 +1,9 @@
 import type { ParseOptions } from '@/types/parsedStatement';
 import type { DateRange, IsoDate } from '@/types/primitives';
 import { mapInChunks } from '@/utils/chunks';
-import { addMonthsToDate } from '@/utils/dates';
+import { addMonthsToDate, MONTHS_PER_YEAR } from '@/utils/dates';
 import { memoizeByValue } from '@/utils/memoize';
+import { hasDigit } from '@/utils/text';
 import {
   getLocaleDateOrder,
   resolveDateOrder,
@@ -12,7 +13,7 @@ import { isMonthName, resolveDate, type PrintedDate } from '../../values/dateTex
 import { findPeriod, findPrintedPeriod } from '../../values/period';
 import { splitWords } from '../../values/words';
 import type { MappedTable } from '../mapping/chooseMapping';
-import { DIGIT_PATTERN, getCell, parseDateCell } from '../table/cells';
+import { getCell, parseDateCell } from '../table/cells';
 
 export interface DateColumnReading extends DateOrderDecision {
   readDate: (cell: string) => IsoDate | null;
@@ -68,9 +69,7 @@ function countCounterparties({ table, mapping }: MappedTable): number {
   const descriptions = table.columns[mapping.descriptionIndexes[0] ?? -1]?.values ?? [];
   const firstWords = descriptions
     .slice(0, COUNTERPARTY_SAMPLE_COUNT)
-    .map((text) =>
-      splitWords(text).find((word) => !DIGIT_PATTERN.test(word) && !isMonthName(word)),
-    );
+    .map((text) => splitWords(text).find((word) => !hasDigit(word) && !isMonthName(word)));
   return new Set(firstWords).size;
 }
 
@@ -112,7 +111,7 @@ export async function readDateColumn(
     const printedDate = parseDateKey(dateKey);
     if (printedDate?.year === null) {
       const date = resolveDate(printedDate, decision.order, printedPeriod?.end ?? today);
-      return date && date > today ? addMonthsToDate(date, -12) : date;
+      return date && date > today ? addMonthsToDate(date, -MONTHS_PER_YEAR) : date;
     }
     return (
       printedDate &&

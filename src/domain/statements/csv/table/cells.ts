@@ -13,9 +13,6 @@ const PLACEHOLDERS = new Set([
 const MAX_JOINED_ROW_LENGTH = 300;
 const SPREADSHEET_EPOCH = '1899-12-30';
 
-/** Matches a digit: the `3` of `31/02/2026`. */
-export const DIGIT_PATTERN = /\d/;
-
 /** Matches a spreadsheet's day number, with an optional time fraction: `46023`, `46023.5`. */
 const SERIAL_DATE_PATTERN = /^[3-5]\d{4}(?:[.,]\d+)?$/;
 

@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import type { ParseOptions } from '@/types/parsedStatement';
 import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
-import { addMonthsToDate } from '@/utils/dates';
+import { addMonthsToDate, MONTHS_PER_YEAR } from '@/utils/dates';
 import { memoizeByIdentity } from '@/utils/memoize';
 import {
   getLocaleDateOrder,
@@ -113,7 +113,8 @@ export function readCalendar(
     ),
   );
   const lacksMonths = period === null && dates.some(({ month }) => month === UNKNOWN_MONTH);
-  const exceedsYear = period !== null && addMonthsToDate(period.start, 12) < period.end;
+  const exceedsYear =
+    period !== null && addMonthsToDate(period.start, MONTHS_PER_YEAR) < period.end;
   return {
     period,
     readDate: ({ printedDate, hasOwnDate, confidence }) => {

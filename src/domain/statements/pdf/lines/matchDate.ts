@@ -1,4 +1,5 @@
 import { memoizeByValue } from '@/utils/memoize';
+import { hasDigit } from '@/utils/text';
 import type { DecimalSeparator } from '../../values/amountText';
 import { parseDateText, type PrintedDate } from '../../values/dateText';
 import { joinTexts } from '../geometry';
@@ -36,9 +37,6 @@ const UNPUNCTUATED_YEAR_PATTERN = /^\D+\d\d? \d\d$/;
 /** Matches a footnote mark or a joined value date: the end of `10/05/26*` and `03.02./02.02.`. */
 const DATE_SUFFIX_PATTERN = /[*^†]$|^(\d\d\.\d\d\.)\/?\d\d\.\d\d\.$/;
 
-/** Matches a digit: `5`. */
-const DIGIT_PATTERN = /\d/;
-
 function isUpperCase({ text }: Word): boolean {
   return text === text.toUpperCase();
 }
@@ -59,9 +57,7 @@ function countAdjacentWords({ words, height }: WordLine, start: number): number 
 /** Where the point is the decimal separator, `12.05` is a date only at the start of a row. */
 function startsRow(words: readonly Word[], index: number): boolean {
   const isLeading = index === 0 || (index === 1 && DOTTED_DAY_PATTERN.test(words[0]?.text ?? ''));
-  return (
-    isLeading && words.slice(1, 3).some(({ text }) => text.length > 3 && !DIGIT_PATTERN.test(text))
-  );
+  return isLeading && words.slice(1, 3).some(({ text }) => text.length > 3 && !hasDigit(text));
 }
 
 /** The returned function finds the longest date that starts at a word. Its cache is per file. */
@@ -121,7 +117,7 @@ export function createDateMatcher(
   return (line, start) => {
     const { words } = line;
     const text = words[start]?.text ?? '';
-    if (!DIGIT_PATTERN.test(text)) {
+    if (!hasDigit(text)) {
       const precedesNumber =
         LEADING_NUMBER_PATTERN.test(words[start + 1]?.text.charAt(0) ?? '') ||
         (start === 0 && LEADING_NUMBER_PATTERN.test(words[2]?.text ?? ''));

@@ -1,8 +1,8 @@
+import { MONTHS_PER_YEAR } from '@/utils/dates';
 import { isCurrencyText } from '../../values/currencyText';
 import type { Word, WordLine } from '../types';
 
 const SHORT_DATE_LENGTH = 8;
-const MONTHS_PER_YEAR = 12;
 const MIN_EXAMPLE_COUNT = 3;
 
 /** The years of a statement's dates are closer together than this. */

@@ -1,11 +1,9 @@
+import { hasDigit } from '@/utils/text';
 import { joinTexts } from '../geometry';
 import type { PdfAmount, Token, Word, WordLine } from '../types';
 import { matchAmount } from './matchAmount';
 import { createDateMatcher } from './matchDate';
 import type { NumberFormat } from './numberFormat';
-
-/** Matches a digit: `5`. */
-const DIGIT_PATTERN = /\d/;
 
 /** Australian statements print a zero balance as `Nil`. */
 function readZeroWord({ text, startsCell }: Word, endsCell: boolean): PdfAmount | null {
@@ -19,7 +17,7 @@ export function createTokenizer(format: NumberFormat): (line: WordLine) => Token
   const matchDate = createDateMatcher(format.separator);
   return (line) => {
     const { words } = line;
-    const hasDigits = words.map(({ text }) => DIGIT_PATTERN.test(text));
+    const hasDigits = words.map(({ text }) => hasDigit(text));
     const tokens: Token[] = [];
     let start = 0;
     for (let word = words[0]; word; word = words[start]) {

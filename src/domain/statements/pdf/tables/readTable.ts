@@ -1,3 +1,4 @@
+import { hasDigit } from '@/utils/text';
 import type { Direction } from '../../values/amountText';
 import { findCurrency } from '../../values/currencyText';
 import type { PrintedDate } from '../../values/dateText';
@@ -30,9 +31,6 @@ export interface TableContent {
 
 /** A type column says `CR` on some rows, whereas an indicator column has a value on nearly all. */
 const MIN_INDICATOR_RATIO = 0.8;
-
-/** Matches a digit: `5`. */
-const DIGIT_PATTERN = /\d/;
 
 function getAmount(token: Token | undefined): PdfAmount | null {
   return token?.amount ?? token?.integer ?? null;
@@ -89,7 +87,7 @@ function isUnreadable({ kind, date, textCells }: TableLine): boolean {
   return (
     kind === 'text' &&
     date !== null &&
-    textCells.some(({ role, text }) => isAmountRole(role) && DIGIT_PATTERN.test(text))
+    textCells.some(({ role, text }) => isAmountRole(role) && hasDigit(text))
   );
 }
 

@@ -1,3 +1,4 @@
+import { hasDigit } from '@/utils/text';
 import { findLargestOverlap, isWholeCell, mergeSpans, splitCells } from '../geometry';
 import type { Column, Line, TextSpan } from '../types';
 import { findColumnRole, isAmountRole, isDateRole } from './columnLabels';
@@ -10,9 +11,6 @@ const MIN_AMOUNT_LABEL_LENGTH = 4;
 
 /** An opening balance or a caption can separate a header from its first row. */
 const MAX_ROW_LINE_DISTANCE = 3;
-
-/** Matches a digit: `5`. */
-const DIGIT_PATTERN = /\d/;
 
 function canHaveRole(
   label: TextSpan | undefined,
@@ -29,7 +27,7 @@ function canHaveRole(
 export function readUnknownHeader(lines: readonly Line[], index: number): Column[] | null {
   const line = lines[index];
   const cells =
-    line && !line.tokens[0]?.date && !DIGIT_PATTERN.test(line.text) ? splitCells(line.tokens) : [];
+    line && !line.tokens[0]?.date && !hasDigit(line.text) ? splitCells(line.tokens) : [];
   if (cells.length < MIN_LABEL_COUNT || cells.some(({ length }) => length > MAX_LABEL_WORD_COUNT)) {
     return null;
   }
