@@ -11,7 +11,7 @@ export class ModelTimeoutError extends Error {}
 
 const getQueue = memoizeByIdentity<LanguageModel, EnqueueTask>(createSerialQueue);
 
-function withTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
+function applyTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new ModelTimeoutError(`The language model did not reply in ${timeoutMs} ms`)),
@@ -33,10 +33,10 @@ export async function generateText(
   let isAwaited = true;
   const enqueueTask = getQueue(languageModel);
   const reply = enqueueTask(async () =>
-    isAwaited ? withTimeout(languageModel.generate(prompt), QUEUE_RELEASE_TIMEOUT_MS) : '',
+    isAwaited ? applyTimeout(languageModel.generate(prompt), QUEUE_RELEASE_TIMEOUT_MS) : '',
   );
   try {
-    return await withTimeout(reply, timeoutMs);
+    return await applyTimeout(reply, timeoutMs);
   } finally {
     isAwaited = false;
   }

@@ -16,7 +16,7 @@ interface ModelCategorizationOptions {
 }
 
 /** Resolves with null when `promise` rejects or `signal` aborts first. */
-function settleOrNull<Result>(
+function awaitResultOrNull<Result>(
   promise: Promise<Result>,
   signal: AbortSignal,
 ): Promise<Result | null> {
@@ -47,13 +47,13 @@ async function categorizeBatches(
   const results: ModelCategory[] = [];
   for (const batch of chunk(newMerchants, BATCH_SIZE)) {
     if (results.length > 0) {
-      await settleOrNull(waitForBatchInterval(), signal);
+      await awaitResultOrNull(waitForBatchInterval(), signal);
     }
     if (signal.aborted) {
       break;
     }
     const prompt = buildCategoryPrompt(batch, choices);
-    const reply = await settleOrNull(generateText(languageModel, prompt), signal);
+    const reply = await awaitResultOrNull(generateText(languageModel, prompt), signal);
     if (reply === null) {
       break;
     }
@@ -81,7 +81,10 @@ export async function categorizeWithModel(
   const timer = setTimeout(abortStep, MODEL_TIMEOUT_MS);
   signal.addEventListener('abort', abortStep);
   try {
-    const isAvailable = await settleOrNull(context.languageModel.isAvailable(), controller.signal);
+    const isAvailable = await awaitResultOrNull(
+      context.languageModel.isAvailable(),
+      controller.signal,
+    );
     return isAvailable
       ? await categorizeBatches(context, merchants, { signal: controller.signal, onProgress })
       : [];

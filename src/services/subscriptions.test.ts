@@ -120,7 +120,7 @@ describe('a decision', () => {
     ]);
   });
 
-  it('survives a rename followed by a fresh import', async () => {
+  it('persists after a rename followed by a fresh import', async () => {
     const charges = buildCharges();
     const context = await createContext(charges);
     const merchantAliases = [{ merchant: 'Netflix', alias: 'Films' }];
@@ -132,7 +132,7 @@ describe('a decision', () => {
     ).toMatchObject([{ status: 'dismissed' }]);
   });
 
-  it('leaves another plan at the same price alone', async () => {
+  it('leaves another plan at the same price unchanged', async () => {
     const charges = [...buildCharges(), ...buildCharges({ start: '2026-08-17' })];
     const context = await createContext(charges);
 

@@ -90,7 +90,7 @@ describe('restoreTransaction', () => {
     expect(context.listRows()).toHaveLength(1);
   });
 
-  it('does not restore a row whose account is gone', async () => {
+  it('does not restore a row whose account was deleted', async () => {
     const context = await createLedgerContext([]);
 
     await restoreTransaction(context, buildTransaction());

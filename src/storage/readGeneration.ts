@@ -43,7 +43,7 @@ async function readManifest(fileSystem: FileSystem, generation: number): Promise
   return manifestSchema.parse(json);
 }
 
-async function readEntries(
+async function readTableFiles(
   fileSystem: FileSystem,
   entries: Record<string, FileEntry>,
 ): Promise<Record<string, unknown>> {
@@ -69,9 +69,9 @@ async function readGeneration(
   if (missingName) {
     throw new DamagedFileError(`File "${missingName}" does not exist`);
   }
-  const tables = tablesSchema.parse(await readEntries(fileSystem, manifest.tables));
+  const tables = tablesSchema.parse(await readTableFiles(fileSystem, manifest.tables));
   // Schema validation of every transaction would add seconds to each launch.
-  const partitions = (await readEntries(fileSystem, manifest.partitions)) as TransactionsByMonth;
+  const partitions = (await readTableFiles(fileSystem, manifest.partitions)) as TransactionsByMonth;
   return { manifest, snapshot: { ...tables, transactionsByMonth: partitions } };
 }
 

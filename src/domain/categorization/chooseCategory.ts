@@ -24,7 +24,10 @@ function isPurchaseCategory(categoryId: string | undefined): boolean {
 }
 
 /** Whether the description names goods, services or their seller. */
-function isPurchase({ merchantCategoryId, keywordCategoryId }: DescriptionAnalysis): boolean {
+function hasPurchaseCategory({
+  merchantCategoryId,
+  keywordCategoryId,
+}: DescriptionAnalysis): boolean {
   return isPurchaseCategory(merchantCategoryId ?? keywordCategoryId);
 }
 
@@ -46,7 +49,9 @@ function isBankCharge(analysis: DescriptionAnalysis): boolean {
   const { roles } = analysis;
   return (
     roles.includes('bankFee') ||
-    (roles.includes('interest') && !roles.includes('loanPayment') && !isPurchase(analysis)) ||
+    (roles.includes('interest') &&
+      !roles.includes('loanPayment') &&
+      !hasPurchaseCategory(analysis)) ||
     (roles.includes('fee') && !isPurchaseCategory(getListedCategory(analysis)))
   );
 }
@@ -59,7 +64,7 @@ export function chooseOutflowCategory(analysis: DescriptionAnalysis): string | u
   if (roles.includes('cash')) {
     return CATEGORY_IDS.cash;
   }
-  if (roles.includes('cardRepayment') && !isPurchase(analysis)) {
+  if (roles.includes('cardRepayment') && !hasPurchaseCategory(analysis)) {
     return CATEGORY_IDS.debtRepayments;
   }
   const categoryId = getListedCategory(analysis);
@@ -73,7 +78,7 @@ export function chooseOutflowCategory(analysis: DescriptionAnalysis): string | u
 
 function isRepaymentReceived(analysis: DescriptionAnalysis, accountType: AccountType): boolean {
   const { roles } = analysis;
-  if (roles.includes('refund') || isPurchase(analysis)) {
+  if (roles.includes('refund') || hasPurchaseCategory(analysis)) {
     return false;
   }
   // Card issuers print redeemed cashback as a payment.
@@ -133,7 +138,7 @@ export function chooseInflowCategory(
   ) {
     return CATEGORY_IDS.transfers;
   }
-  const isShopRefund = isPurchase(analysis) && isEvidentRefund(analysis, accountType);
+  const isShopRefund = hasPurchaseCategory(analysis) && isEvidentRefund(analysis, accountType);
   return roles.includes('income') && !isShopRefund
     ? CATEGORY_IDS.otherIncome
     : chooseRefundCategory(analysis, accountType);

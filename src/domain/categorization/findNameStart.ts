@@ -102,7 +102,7 @@ function isLegalFormOfProcessor(scan: ScannedDescription, index: number): boolea
   );
 }
 
-/** Only a purpose that is also a keyword is dropped: `RENT`, but not `BILL` in `BILL SMITH`. */
+/** Only a purpose that is also a keyword is dropped: `RENT`, but not `BILL` in `BILL CUSTOMER`. */
 function isLeadingPurpose(scan: ScannedDescription, index: number): boolean {
   const nextIndex = index + 1;
   const longestKeyword = scan.keywords.filter(({ start }) => start === index).pop();

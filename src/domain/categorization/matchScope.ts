@@ -48,7 +48,7 @@ function allowsNextWord(
   );
 }
 
-/** `CA DEPT` is not C&A, and `B P SMITH` is not BP. */
+/** `CA DEPT` is not C&A, and `B P CUSTOMER` is not BP. */
 function isSpelledDifferently({ key, start, end, value: merchant }: MerchantMatch): boolean {
   return key.length <= MAX_INITIALS_LENGTH && splitWords(merchant.spelling).length !== end - start;
 }

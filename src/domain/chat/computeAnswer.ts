@@ -55,7 +55,7 @@ const TOPICS_WITHOUT_TRANSACTIONS: readonly Topic[] = [
 ];
 
 /** Calls `build` only when the question's selection has data. */
-function withSelection(
+function createSelectionBuilder(
   build: (context: FactContext, selection: Selection) => ComputedAnswer,
   { defaultsToAllData = false } = {},
 ): AnswerBuilder {
@@ -66,7 +66,7 @@ function withSelection(
 }
 
 /** Calls `build` only when safe to spend is current. */
-function withSafeToSpend(
+function createSafeToSpendBuilder(
   build: (context: FactContext, safeToSpend: SafeToSpend) => ComputedAnswer,
 ): AnswerBuilder {
   return (context) => {
@@ -82,39 +82,41 @@ function withSafeToSpend(
 
 const ANSWER_BUILDERS: Record<Topic, AnswerBuilder> = {
   advice: () => ADVICE_ANSWER,
-  affordability: withSafeToSpend(buildAffordabilityAnswer),
-  average: withSelection(buildAverageAnswer, { defaultsToAllData: true }),
+  affordability: createSafeToSpendBuilder(buildAffordabilityAnswer),
+  average: createSelectionBuilder(buildAverageAnswer, { defaultsToAllData: true }),
   balance: buildBalanceAnswer,
   bills: buildBillsAnswer,
   cancelledSubscriptions: buildCancelledSubscriptionsAnswer,
   comparison: buildComparisonAnswer,
   duplicates: buildDuplicatesAnswer,
   emergencyFund: buildEmergencyFundAnswer,
-  extremeDay: withSelection(buildExtremeDayAnswer, { defaultsToAllData: true }),
-  extremeMonth: withSelection(buildExtremeMonthAnswer, { defaultsToAllData: true }),
-  frequentMerchant: withSelection(buildFrequentMerchantAnswer),
+  extremeDay: createSelectionBuilder(buildExtremeDayAnswer, { defaultsToAllData: true }),
+  extremeMonth: createSelectionBuilder(buildExtremeMonthAnswer, { defaultsToAllData: true }),
+  frequentMerchant: createSelectionBuilder(buildFrequentMerchantAnswer),
   greeting: () => GREETING_ANSWER,
-  largestPayment: withSelection(buildLargestPaymentAnswer, { defaultsToAllData: true }),
+  largestPayment: createSelectionBuilder(buildLargestPaymentAnswer, { defaultsToAllData: true }),
   leaks: buildLeaksAnswer,
   netWorth: buildNetWorthAnswer,
   overview: buildOverviewAnswer,
-  paymentDate: withSelection(buildPaymentDateAnswer, { defaultsToAllData: true }),
-  paymentFrequency: withSelection(buildPaymentFrequencyAnswer, { defaultsToAllData: true }),
+  paymentDate: createSelectionBuilder(buildPaymentDateAnswer, { defaultsToAllData: true }),
+  paymentFrequency: createSelectionBuilder(buildPaymentFrequencyAnswer, {
+    defaultsToAllData: true,
+  }),
   periodSum: buildPeriodSumAnswer,
   priceIncreases: buildPriceIncreasesAnswer,
-  ranking: withSelection(buildRankingAnswer),
-  refunds: withSelection(buildRefundAnswer, { defaultsToAllData: true }),
+  ranking: createSelectionBuilder(buildRankingAnswer),
+  refunds: createSelectionBuilder(buildRefundAnswer, { defaultsToAllData: true }),
   roast: buildRoastAnswer,
-  safeToSpend: withSafeToSpend(buildSafeToSpendAnswer),
+  safeToSpend: createSafeToSpendBuilder(buildSafeToSpendAnswer),
   salary: buildSalaryAnswer,
-  savings: withSelection(buildSavingsAnswer),
+  savings: createSelectionBuilder(buildSavingsAnswer),
   subscriptionPrice: buildSubscriptionPriceAnswer,
   subscriptions: buildSubscriptionsAnswer,
-  total: withSelection(buildTotalAnswer),
+  total: createSelectionBuilder(buildTotalAnswer),
   transfers: buildTransferAnswer,
-  trend: withSelection(buildTrendAnswer, { defaultsToAllData: true }),
+  trend: createSelectionBuilder(buildTrendAnswer, { defaultsToAllData: true }),
   unusedSubscriptions: buildUnusedSubscriptionsAnswer,
-  upcomingCharges: withSafeToSpend(buildUpcomingChargesAnswer),
+  upcomingCharges: createSafeToSpendBuilder(buildUpcomingChargesAnswer),
 };
 
 /** `earlierQuestions` are those of the same thread, oldest first. */

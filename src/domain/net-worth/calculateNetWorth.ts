@@ -23,7 +23,7 @@ export interface NetWorth {
   missingCurrencies: CurrencyCode[];
 }
 
-function valueItem(tables: NetWorthTables, item: AssetItem): ValuedItem {
+function toValuedItem(tables: NetWorthTables, item: AssetItem): ValuedItem {
   const latestValue = listItemValues(tables, item).at(-1) ?? null;
   const contribution = latestValue && calculateContribution(tables, item, latestValue.value);
   return { item, latestValue, contribution };
@@ -34,7 +34,7 @@ export function sumContributions(items: readonly ValuedItem[]): Decimal {
 }
 
 export function calculateNetWorth(tables: NetWorthTables): NetWorth {
-  const items = tables.assetItems.map((item) => valueItem(tables, item));
+  const items = tables.assetItems.map((item) => toValuedItem(tables, item));
   const total = sumContributions(items);
   const assets = sumContributions(items.filter(({ item }) => !item.isDebt));
   const unconvertedItems = items

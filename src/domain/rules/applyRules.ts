@@ -30,7 +30,7 @@ export function listRowsChangedByRule(snapshot: Snapshot, rule: Omit<Rule, 'hits
 
 /**
  * Makes every row that the user did not categorise agree with `snapshot.rules`. A row whose rule
- * is gone is categorised again. A rule gains a hit for each row that no rule had set before.
+ * was deleted is categorised again. A rule gains a hit for each row that no rule had set before.
  */
 export function applyRules(snapshot: Snapshot, regionCode: string | null): Snapshot {
   const findRule = createRuleMatcher(snapshot.rules, snapshot.merchantAliases);

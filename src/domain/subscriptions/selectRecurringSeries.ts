@@ -40,7 +40,7 @@ function hasDriftingWeekday({ cadence, charges }: Series): boolean {
   );
 }
 
-function hasErraticPrice(series: Series): boolean {
+function hasIrregularPrice(series: Series): boolean {
   const maxChangeCount = BASE_PRICE_CHANGE_COUNT + series.charges.length / CHARGES_PER_PRICE_CHANGE;
   return (
     !isMonthlyBill(series) &&
@@ -77,7 +77,7 @@ export function selectRecurringSeries(
 ): Series[] {
   const regularSeries = candidates.filter(
     (series) =>
-      hasFixedBillingDay(series) || !(hasDriftingWeekday(series) || hasErraticPrice(series)),
+      hasFixedBillingDay(series) || !(hasDriftingWeekday(series) || hasIrregularPrice(series)),
   );
   if (regularSeries.length === 0) {
     return [];

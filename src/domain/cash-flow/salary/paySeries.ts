@@ -34,7 +34,7 @@ export interface PaySeries extends ScheduleFit {
   transactions: readonly Transaction[];
 }
 
-const isInterest = memoizeByIdentity((inflow: Transaction): boolean =>
+const isInterestIncome = memoizeByIdentity((inflow: Transaction): boolean =>
   interestPhrases.some((phrase) => hasPhrase(inflow, phrase)),
 );
 
@@ -75,7 +75,7 @@ export function isRecurringPay(inflows: PayerInflows): boolean {
   return (
     inflows.length > 1 &&
     hasConsecutiveMonths(inflows) &&
-    inflows.some((inflow) => hasSalaryCategory(inflow) || !isInterest(inflow))
+    inflows.some((inflow) => hasSalaryCategory(inflow) || !isInterestIncome(inflow))
   );
 }
 

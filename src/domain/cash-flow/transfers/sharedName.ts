@@ -30,7 +30,7 @@ function includesName(description: string, name: string): boolean {
 }
 
 /**
- * Whether both rows name the same counterparty, in any word order: `A CUSTOMER`, `CUSTOMER ALEX`.
+ * Whether both rows name the same counterparty, in any word order: `A CUSTOMER`, `CUSTOMER ANON`.
  * In a transfer between two banks, each bank prints the user's own name.
  */
 export function hasSharedName(row: Transaction, otherRow: Transaction): boolean {

@@ -30,11 +30,11 @@ it.each([
   ['wording and 4 days between them', WORDING, { date: '2026-11-19' }],
   ['wording and an inflow that is dated first', WORDING, { date: '2026-11-11' }],
   ['wording across a month boundary', { ...WORDING, date: '2026-10-30' }, { date: '2026-11-02' }],
-  ["the holder's name on both", { merchant: 'Mr A Customer' }, { merchant: 'Customer Alex' }],
+  ["the holder's name on both", { merchant: 'Mr A Customer' }, { merchant: 'Customer Anon' }],
   [
     "the holder's name and a recognised purpose",
-    { ...SHOP, merchant: 'Alex Customer Shoes' },
-    { merchant: 'Alex Customer' },
+    { ...SHOP, merchant: 'Anon Customer Shoes' },
+    { merchant: 'Anon Customer' },
   ],
   ['a repayment received on a shop-branded card', SHOP, { ...OWN_ACCOUNT, accountId: 'card' }],
 ])('pairs rows with %s', async (_name, outflow, inflow) => {
@@ -43,7 +43,7 @@ it.each([
 
 it.each([
   ['only amount and date agree', {}, {}],
-  ['only a surname agrees', { merchant: 'Alex Customer' }, { merchant: 'B Customer' }],
+  ['only a surname agrees', { merchant: 'Anon Customer' }, { merchant: 'B Customer' }],
   [
     'a card purchase has the same name',
     { merchant: 'Oak House', accountId: 'card' },

@@ -10,13 +10,13 @@ import { quoteText } from '../text/quoting';
 import type { FactContext } from './factContext';
 import { DEFAULT_LIST_LENGTH, linkToSelection, type LabeledAmount } from './figures';
 import {
+  calculateMeasureTotal,
   isPayment,
   listSelectedSubtotals,
-  sumRows,
   type Measure,
   type Selection,
 } from './selection';
-import { createMagnitudeReader } from './subjectFilter';
+import { createHomeMagnitudeReader } from './subjectFilter';
 import type { Subtotal } from './subtotals';
 
 const RANKING_FIELDS = {
@@ -70,7 +70,7 @@ export function rankGroups(
   groups: readonly SubtotalGroup[],
   { measure, isAscending }: { measure: Measure; isAscending: boolean },
 ): RankedGroup[] {
-  const getMagnitude = createMagnitudeReader(context.snapshot);
+  const getMagnitude = createHomeMagnitudeReader(context.snapshot);
   const estimateAmount = (subtotal: Subtotal): number =>
     getMagnitude(subtotal) * (isPayment(subtotal, measure) ? 1 : -1);
   return groups
@@ -78,7 +78,10 @@ export function rankGroups(
     .filter(({ estimate }) => estimate > 0)
     .sort((left, right) => (left.estimate - right.estimate) * (isAscending ? 1 : -1))
     .slice(0, getListLength(context.query))
-    .map(({ subtotals }) => ({ subtotals, amount: sumRows(context, subtotals, measure) }));
+    .map(({ subtotals }) => ({
+      subtotals,
+      amount: calculateMeasureTotal(context, subtotals, measure),
+    }));
 }
 
 function toSubject({ snapshot }: FactContext, kind: RankingKind, key: string): Subject {

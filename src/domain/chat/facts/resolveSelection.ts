@@ -3,12 +3,12 @@ import { getPayCycle } from '@/domain/cash-flow/payCycle';
 import type { DateRange } from '@/types/primitives';
 import { findRecord, getRecord } from '@/utils/records';
 import { toCategorySubject } from '../question/findCategories';
-import { getMerchantIndex } from '../question/merchantIndex';
+import { getLedgerMerchantIndex } from '../question/merchantIndex';
 import { hasConcept, isPurpose, listAccountIds, type Subject } from '../question/query';
 import { getLatestMonthRange, type FactContext } from './factContext';
 import type { Measure, Selection } from './selection';
 
-function listSubjects({ query, snapshot }: FactContext): Subject[] {
+function resolveSubjects({ query, snapshot }: FactContext): Subject[] {
   if (query.subjects.some(isPurpose)) {
     return query.subjects;
   }
@@ -28,7 +28,7 @@ function listCategoryIds({ snapshot }: FactContext, subject: Subject): string[] 
   if (subject.kind === 'category') {
     return subject.categoryIds;
   }
-  const { latestByMerchant } = getMerchantIndex(snapshot.transactionsByMonth);
+  const { latestByMerchant } = getLedgerMerchantIndex(snapshot.transactionsByMonth);
   return 'merchants' in subject
     ? subject.merchants.flatMap((name) => latestByMerchant.get(name)?.categoryId ?? [])
     : [];
@@ -84,7 +84,7 @@ export function getRequestedRange({ query, snapshot, dataRange }: FactContext): 
  */
 export function resolveSelection(context: FactContext, defaultRange?: DateRange): Selection {
   const { query, dataRange } = context;
-  const subjects = listSubjects(context);
+  const subjects = resolveSubjects(context);
   const coversAllData = subjects.length > 0 || hasConcept(query, 'total');
   return {
     measure: resolveMeasure(context, subjects),

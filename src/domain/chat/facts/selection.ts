@@ -81,7 +81,7 @@ function getMeasureAmount(totals: Totals, measure: Measure): Decimal {
   return measure === 'savings' ? totals.income.minus(totals.spend) : totals[measure];
 }
 
-export function sumRows(
+export function calculateMeasureTotal(
   { snapshot }: FactContext,
   rows: readonly Transaction[],
   measure: Measure,
@@ -125,7 +125,7 @@ export function calculateAmountInRange(
   const rows = listSubjectRowsInRange(context, selection, range).filter(
     createMeasurePredicate(context, measure),
   );
-  return sumRows(
+  return calculateMeasureTotal(
     context,
     mergeRows(rows, (row) => row.currency),
     measure,

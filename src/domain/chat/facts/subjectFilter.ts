@@ -10,7 +10,9 @@ import { stemWord } from '../text/words';
 type RowPredicate = (transaction: Transaction) => boolean;
 
 /** Returns a row's unsigned value in the home currency, for ordering only and never for a sum. */
-export function createMagnitudeReader(snapshot: Snapshot): (transaction: Transaction) => number {
+export function createHomeMagnitudeReader(
+  snapshot: Snapshot,
+): (transaction: Transaction) => number {
   const getRate = createFloatRateLookup(snapshot);
   const { homeCurrency } = snapshot.settings;
   return ({ amount, currency }) =>
@@ -48,7 +50,7 @@ function createSubjectPredicate(snapshot: Snapshot, subject: Subject): RowPredic
     case 'text':
       return createTextPredicate(subject.name);
     case 'size': {
-      const getMagnitude = createMagnitudeReader(snapshot);
+      const getMagnitude = createHomeMagnitudeReader(snapshot);
       return (row) => subject.isMatch(getMagnitude(row));
     }
     case 'weekday':

@@ -2,7 +2,7 @@ import once from 'lodash/once';
 import subjectWords from '@/data/chat/subjects.json';
 import type { Token } from '../text/tokenize';
 import { getVocabularyStems } from '../text/vocabulary';
-import { splitWords } from '../text/words';
+import { splitIntoStems } from '../text/words';
 
 const MIN_CORRECTED_LENGTH = 3;
 
@@ -14,7 +14,7 @@ const MIN_SUBSTITUTION_LENGTH = 6;
 
 const MIN_TWO_EDIT_LENGTH = 8;
 
-const getNicknameStems = once(() => new Set(subjectWords.nicknames.flat().flatMap(splitWords)));
+const getNicknameStems = once(() => new Set(subjectWords.nicknames.flat().flatMap(splitIntoStems)));
 
 /** Whether at most `editCount` insertions, deletions, substitutions or swaps make the texts equal. */
 function isWithinEdits(left: string, right: string, editCount: number): boolean {

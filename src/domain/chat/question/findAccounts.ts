@@ -1,17 +1,17 @@
 import subjectWords from '@/data/chat/subjects.json';
 import type { Account } from '@/types/accounts';
 import { formatList } from '@/utils/text';
-import { createPhraseIndex, indexPhraseLists, matchPhraseAt } from '../text/phraseIndex';
+import { createStemIndex, indexPhraseLists, matchPhraseAt } from '../text/stemIndex';
 import { listStems, scanTokens, type Token } from '../text/tokenize';
 import { getVocabularyStems } from '../text/vocabulary';
-import { splitWords } from '../text/words';
+import { splitIntoStems } from '../text/words';
 import { listNicknames } from './findMerchants';
-import type { MerchantIndex } from './merchantIndex';
+import type { LedgerMerchantIndex } from './merchantIndex';
 import type { Subject, SubjectMatch } from './query';
 
 /** `Tesco` is the shop and `savings` is a figure; `Tesco card` and `savings account` are accounts. */
-function listNamePhrases(name: string, merchantIndex: MerchantIndex): string[] {
-  const stems = splitWords(name);
+function listNamePhrases(name: string, merchantIndex: LedgerMerchantIndex): string[] {
+  const stems = splitIntoStems(name);
   const [firstStem = ''] = stems;
   const isDistinctive = (stem: string): boolean => !getVocabularyStems().has(stem);
   const fullName = stems.join(' ');
@@ -24,9 +24,12 @@ function listNamePhrases(name: string, merchantIndex: MerchantIndex): string[] {
   ];
 }
 
-function listAccountPhrases({ name, bankName }: Account, merchantIndex: MerchantIndex): string[] {
+function listAccountPhrases(
+  { name, bankName }: Account,
+  merchantIndex: LedgerMerchantIndex,
+): string[] {
   return [name, bankName ?? '']
-    .filter((text) => splitWords(text).length > 0)
+    .filter((text) => splitIntoStems(text).length > 0)
     .flatMap((text) => listNamePhrases(text, merchantIndex));
 }
 
@@ -42,11 +45,11 @@ export function toAccountSubject(accounts: readonly Account[], fallbackName = ''
 export function findAccounts(
   tokens: readonly Token[],
   accounts: readonly Account[],
-  merchantIndex: MerchantIndex,
+  merchantIndex: LedgerMerchantIndex,
 ): SubjectMatch[] {
   const stems = listStems(tokens);
   const typeIndex = indexPhraseLists(subjectWords.accountTypes);
-  const nameIndex = createPhraseIndex(
+  const nameIndex = createStemIndex(
     accounts.map((account) => [account, listAccountPhrases(account, merchantIndex)] as const),
   );
   return scanTokens(tokens, (start) => {

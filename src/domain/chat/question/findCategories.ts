@@ -4,10 +4,10 @@ import type { Category } from '@/types/categories';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { findRecord } from '@/utils/records';
 import { formatList } from '@/utils/text';
-import { createPhraseIndex, matchPhraseAt } from '../text/phraseIndex';
+import { createStemIndex, matchPhraseAt } from '../text/stemIndex';
 import { listStems, scanTokens, tokenize, type Token } from '../text/tokenize';
-import { splitWords } from '../text/words';
-import type { MerchantIndex } from './merchantIndex';
+import { splitIntoStems } from '../text/words';
+import type { LedgerMerchantIndex } from './merchantIndex';
 import type { Subject, SubjectMatch } from './query';
 
 type MerchantGroup = (typeof subjectWords.merchantGroups)[number];
@@ -32,7 +32,7 @@ function listNamePhrases({ id, name }: Category): string[] {
 }
 
 const getPhraseIndex = memoizeByIdentity((categories: readonly Category[]) =>
-  createPhraseIndex<PhraseTarget>([
+  createStemIndex<PhraseTarget>([
     ...categories.map(
       (category) => [{ kind: 'name', category }, listNamePhrases(category)] as const,
     ),
@@ -56,14 +56,14 @@ export function toCategorySubject(categories: readonly Category[]): Subject {
 
 function listGroupMerchants(
   { keywords, categoryIds }: MerchantGroup,
-  index: MerchantIndex,
+  index: LedgerMerchantIndex,
 ): string[] {
-  const paddedKeywords = keywords.map((keyword) => ` ${splitWords(keyword).join(' ')} `);
+  const paddedKeywords = keywords.map((keyword) => ` ${splitIntoStems(keyword).join(' ')} `);
   const eligibleCategoryIds = new Set([...categoryIds, CATEGORY_IDS.uncategorized]);
   return index.merchants
     .filter(({ latestTransaction }) => eligibleCategoryIds.has(latestTransaction.categoryId))
     .filter(({ stems, latestTransaction }) => {
-      const paddedText = ` ${stems.concat(splitWords(latestTransaction.description)).join(' ')} `;
+      const paddedText = ` ${stems.concat(splitIntoStems(latestTransaction.description)).join(' ')} `;
       return paddedKeywords.some((keyword) => paddedText.includes(keyword));
     })
     .map(({ name }) => name);
@@ -73,7 +73,7 @@ function listGroupMerchants(
 function resolveGroups(
   groups: readonly MerchantGroup[],
   categories: readonly Category[],
-  index: MerchantIndex,
+  index: LedgerMerchantIndex,
 ): Subject {
   for (const group of groups) {
     const merchants = listGroupMerchants(group, index);
@@ -93,7 +93,7 @@ function resolveGroups(
 export function findCategories(
   tokens: readonly Token[],
   categories: readonly Category[],
-  merchantIndex: MerchantIndex,
+  merchantIndex: LedgerMerchantIndex,
 ): SubjectMatch[] {
   const stems = listStems(tokens);
   return scanTokens(tokens, (start) => {

@@ -4,8 +4,12 @@ import subjectWords from '@/data/chat/subjects.json';
 import { formatList } from '@/utils/text';
 import { listStems, scanTokens, type Token } from '../text/tokenize';
 import { getVocabularyStems } from '../text/vocabulary';
-import { includesStem, splitWords } from '../text/words';
-import { isOptionalNameWord, type IndexedMerchant, type MerchantIndex } from './merchantIndex';
+import { includesStem, splitIntoStems } from '../text/words';
+import {
+  isOptionalNameWord,
+  type IndexedMerchant,
+  type LedgerMerchantIndex,
+} from './merchantIndex';
 import type { SubjectMatch } from './query';
 
 const MAX_NAME_WORD_COUNT = 6;
@@ -30,18 +34,18 @@ const getNicknamesByKey = once(
   () =>
     new Map(
       subjectWords.nicknames.flatMap((names) =>
-        names.map((name) => [joinNameStems(splitWords(name)), names] as const),
+        names.map((name) => [joinNameStems(splitIntoStems(name)), names] as const),
       ),
     ),
 );
 
 /** A whole name wins over the names that it begins: `Uber` does not include `Uber Eats`. */
 function lookUpMerchants(
-  index: MerchantIndex,
+  index: LedgerMerchantIndex,
   stems: readonly string[],
   requiresWholeName: boolean,
 ): IndexedMerchant[] {
-  const keys = [stems, ...listNicknames(stems).map(splitWords)].map(joinNameStems);
+  const keys = [stems, ...listNicknames(stems).map(splitIntoStems)].map(joinNameStems);
   const merchants = [...new Set(keys.flatMap((key) => index.byPrefix.get(key) ?? []))];
   const wholeMatches = merchants.filter((merchant) => keys.includes(merchant.stems.join('')));
   return wholeMatches.length > 0 || requiresWholeName ? wholeMatches : merchants;
@@ -52,7 +56,7 @@ function isCommonWord({ stem, number }: Token): boolean {
 }
 
 function matchSpan(
-  index: MerchantIndex,
+  index: LedgerMerchantIndex,
   span: readonly Token[],
   previousStem: string,
 ): IndexedMerchant[] {
@@ -86,7 +90,7 @@ function formatMerchantNames(names: readonly string[]): string {
 }
 
 function matchMerchantAt(
-  index: MerchantIndex,
+  index: LedgerMerchantIndex,
   tokens: readonly Token[],
   start: number,
 ): SubjectMatch | null {
@@ -105,6 +109,9 @@ function matchMerchantAt(
 }
 
 /** Finds the user's own merchants by whole name, leading words, nickname or distinctive word. */
-export function findMerchants(tokens: readonly Token[], index: MerchantIndex): SubjectMatch[] {
+export function findMerchants(
+  tokens: readonly Token[],
+  index: LedgerMerchantIndex,
+): SubjectMatch[] {
   return scanTokens(tokens, (start) => matchMerchantAt(index, tokens, start));
 }

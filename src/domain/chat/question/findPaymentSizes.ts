@@ -2,7 +2,7 @@ import once from 'lodash/once';
 import grammar from '@/data/chat/grammar.json';
 import type { CurrencyCode } from '@/types/primitives';
 import { formatMoney } from '@/utils/formatMoney';
-import { indexPhraseLists, matchPhraseAt } from '../text/phraseIndex';
+import { indexPhraseLists, matchPhraseAt } from '../text/stemIndex';
 import { listStems, scanTokens, type Token } from '../text/tokenize';
 import type { SubjectMatch } from './query';
 

@@ -3,7 +3,7 @@ import { listTransactionMonths } from '@/domain/transactions/partitions';
 import type { Transaction, TransactionsByMonth } from '@/types/transactions';
 import { appendToGroup } from '@/utils/appendToGroup';
 import { memoizeByIdentity } from '@/utils/memoize';
-import { splitWords } from '../text/words';
+import { splitIntoStems } from '../text/words';
 
 export interface IndexedMerchant {
   name: string;
@@ -11,7 +11,7 @@ export interface IndexedMerchant {
   latestTransaction: Transaction;
 }
 
-export interface MerchantIndex {
+export interface LedgerMerchantIndex {
   merchants: IndexedMerchant[];
   latestByMerchant: ReadonlyMap<string, Transaction>;
   /** Keyed by each run of leading words with no spaces: `john`, `johnlewi`. */
@@ -38,14 +38,14 @@ function mapLatestTransactions(partitions: TransactionsByMonth): Map<string, Tra
 }
 
 /** Leaves out transfers, whose merchant is usually the name of one of the user's accounts. */
-export const getMerchantIndex = memoizeByIdentity(
-  (partitions: TransactionsByMonth): MerchantIndex => {
+export const getLedgerMerchantIndex = memoizeByIdentity(
+  (partitions: TransactionsByMonth): LedgerMerchantIndex => {
     const merchants: IndexedMerchant[] = [];
     const byPrefix = new Map<string, IndexedMerchant[]>();
     const allStems = new Set<string>();
     const latestByMerchant = mapLatestTransactions(partitions);
     latestByMerchant.forEach((latestTransaction, name) => {
-      const stems = splitWords(name).filter((stem) => !isOptionalNameWord(stem));
+      const stems = splitIntoStems(name).filter((stem) => !isOptionalNameWord(stem));
       const merchant = { name, stems, latestTransaction };
       merchants.push(merchant);
       let prefix = '';

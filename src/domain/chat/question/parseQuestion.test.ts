@@ -133,7 +133,7 @@ describe('subjects', () => {
     ).toMatchObject([{ merchants: [merchant] }]);
   });
 
-  it('keeps Uber apart from Uber Eats', () => {
+  it('distinguishes Uber from Uber Eats', () => {
     expect(parseWith('uber in May', { merchants: ['Uber', 'Uber Eats'] }).subjects).toMatchObject([
       { merchants: ['Uber'] },
     ]);

@@ -4,9 +4,9 @@ import uniqBy from 'lodash/uniqBy';
 import conceptPhrases from '@/data/chat/concepts.json';
 import { getLocaleDateOrder } from '@/domain/statements/values/dateOrder';
 import { getDataRange } from '../periods';
-import { findPhrases, indexPhraseLists, type PhraseMatch } from '../text/phraseIndex';
+import { findPhrases, indexPhraseLists, type PhraseMatch } from '../text/stemIndex';
 import { listStems, maskTokens, tokenize, type Token, type TokenSpan } from '../text/tokenize';
-import { splitWords } from '../text/words';
+import { splitIntoStems } from '../text/words';
 import { correctSpelling } from './correctSpelling';
 import { findAccounts } from './findAccounts';
 import { findAmount } from './findAmounts';
@@ -16,7 +16,7 @@ import { findPaymentSizes } from './findPaymentSizes';
 import { findPeriods, hasUnreadPeriod } from './findPeriods';
 import { findCommonWordNames, findUnknownWords } from './findUnknownWords';
 import { findWeekdays } from './findWeekdays';
-import { getMerchantIndex } from './merchantIndex';
+import { getLedgerMerchantIndex } from './merchantIndex';
 import { partitionExclusions } from './partitionExclusions';
 import type { ChatInputs, Concept, Query, Subject, SubjectMatch } from './query';
 import { resolveFollowUp } from './resolveFollowUp';
@@ -50,8 +50,8 @@ function readTokens(question: string, { snapshot, locale }: ChatInputs): Token[]
   ];
   const text = question.slice(0, MAX_QUESTION_LENGTH).replace(SHORT_YEAR_PATTERN, ' 20$1');
   return correctSpelling(tokenize(text, locale.decimalSeparator), [
-    new Set(names.flatMap(splitWords)),
-    getMerchantIndex(transactionsByMonth).stems,
+    new Set(names.flatMap(splitIntoStems)),
+    getLedgerMerchantIndex(transactionsByMonth).stems,
   ]);
 }
 
@@ -71,7 +71,7 @@ function listSubjects(matches: readonly SubjectMatch[], isList: boolean): Subjec
 function parseStandaloneQuestion(question: string, inputs: ChatInputs): Query {
   const { snapshot, today, locale } = inputs;
   const { homeCurrency } = snapshot.settings;
-  const merchantIndex = getMerchantIndex(snapshot.transactionsByMonth);
+  const merchantIndex = getLedgerMerchantIndex(snapshot.transactionsByMonth);
   const tokens = readTokens(question, inputs);
   const unmaskedConcepts = findConcepts(tokens);
   let remainingTokens = tokens;

@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import grammar from '@/data/chat/grammar.json';
-import { indexPhraseLists, matchPhraseAt, matchPhraseBefore } from '../text/phraseIndex';
+import { indexPhraseLists, matchPhraseAt, matchPhraseBefore } from '../text/stemIndex';
 import { listStems, type Token } from '../text/tokenize';
 import { includesStem } from '../text/words';
 import type { SubjectMatch } from './query';

@@ -1,8 +1,8 @@
 import grammar from '@/data/chat/grammar.json';
 import type { DateRange } from '@/types/primitives';
 import { getPrecedingPeriod } from '../periods';
-import { indexPhraseLists, matchPhraseAt } from '../text/phraseIndex';
-import { splitWords } from '../text/words';
+import { indexPhraseLists, matchPhraseAt } from '../text/stemIndex';
+import { splitIntoStems } from '../text/words';
 import { findFrequency } from './frequency';
 import { getSubjectDimension, hasConcept, type Concept, type Query, type Subject } from './query';
 
@@ -62,7 +62,7 @@ function isFragment({ concepts }: Query): boolean {
 
 function isFollowUp(question: string, query: Query): boolean {
   const openers = indexPhraseLists({ opener: grammar.followUpOpeners });
-  const stems = splitWords(question);
+  const stems = splitIntoStems(question);
   if (matchPhraseAt(openers, stems, 0)) {
     return true;
   }
@@ -93,7 +93,7 @@ function mergeConcepts(query: Query, previous: Query): ReadonlySet<Concept> {
   return new Set([...inheritedConcepts, ...query.concepts]);
 }
 
-function mergePeriods(query: Query, previous: Query): DateRange[] {
+function resolveFollowUpPeriods(query: Query, previous: Query): DateRange[] {
   const [previousPeriod] = previous.periods;
   if (!previousPeriod || hasConcept(query, 'average', 'trend', 'allTime', 'payCycle')) {
     return query.periods;
@@ -134,7 +134,7 @@ export function resolveFollowUp(
       ...listInheritedSubjects(query, previous.excludedSubjects),
       ...query.excludedSubjects,
     ],
-    periods: mergePeriods(query, previous),
+    periods: resolveFollowUpPeriods(query, previous),
     amount: query.amount ?? (hasConcept(query, 'afford') ? previous.amount : null),
   };
 }

@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 import replyChecks from '@/data/chat/replyChecks.json';
 import subjectWords from '@/data/chat/subjects.json';
-import { createPhraseIndex, findPhrases, type PhraseMatch } from '../text/phraseIndex';
+import { createStemIndex, findPhrases, type PhraseMatch } from '../text/stemIndex';
 import { listStems, type Token } from '../text/tokenize';
 import { findMonthNumber, getVocabularyStems } from '../text/vocabulary';
 import { includesStem } from '../text/words';
@@ -17,7 +17,7 @@ const CAPITALIZED_PATTERN = /^[A-Z]/;
 
 /** A neutral phrase has no attribute, and hides those inside it: `not` in `not right now`. */
 const getAttributeIndex = once(() =>
-  createPhraseIndex<Attribute | null>([
+  createStemIndex<Attribute | null>([
     ...Object.entries(replyChecks.attributes).flatMap(([dimension, lists]) =>
       Object.entries<string[]>(lists).map(
         ([value, phrases]) => [{ dimension, value }, phrases] as const,

@@ -1,9 +1,9 @@
 import once from 'lodash/once';
 import replyChecks from '@/data/chat/replyChecks.json';
 import type { Verdict } from '../facts/computedAnswer';
-import { findPhrases, indexPhraseLists } from '../text/phraseIndex';
+import { findPhrases, indexPhraseLists } from '../text/stemIndex';
 import { tokenize } from '../text/tokenize';
-import { includesStem, splitWords } from '../text/words';
+import { includesStem, splitIntoStems } from '../text/words';
 import { filterDimensions, includesAttribute, readAttributes, type Attribute } from './attributes';
 import { readClaims, readSegments, type ComparedTexts } from './readClaims';
 import { splitClauses, splitSentences } from './splitText';
@@ -21,7 +21,7 @@ function listClauses(text: string): string[] {
 
 /** Lists what `clause` asserts about affordability and about the direction of a change. */
 function readStances(clause: string): Verdict[] {
-  const stems = splitWords(clause);
+  const stems = splitIntoStems(clause);
   return findPhrases(getStanceIndex(), stems).flatMap(({ start, values }) => {
     const isNegated = stems
       .slice(0, start)
@@ -32,7 +32,7 @@ function readStances(clause: string): Verdict[] {
 
 /** Reads a clause that is only a yes or a no. */
 function readInterjections(clause: string): Verdict[] {
-  const [firstStem, secondStem] = splitWords(clause);
+  const [firstStem, secondStem] = splitIntoStems(clause);
   const stances = (['yes', 'no'] as const).filter((stance) =>
     includesStem(replyChecks.interjections[stance], firstStem),
   );

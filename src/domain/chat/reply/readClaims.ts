@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 import replyChecks from '@/data/chat/replyChecks.json';
-import { indexPhraseLists, matchPhraseBefore } from '../text/phraseIndex';
 import type { ParsedNumber } from '../text/readNumber';
+import { indexPhraseLists, matchPhraseBefore } from '../text/stemIndex';
 import { listStems, type Token } from '../text/tokenize';
 import { includesStem } from '../text/words';
 import { filterDimensions, readAttributes, type Attribute } from './attributes';

@@ -1,11 +1,11 @@
 import once from 'lodash/once';
 import replyChecks from '@/data/chat/replyChecks.json';
 import type { Verdict } from '../facts/computedAnswer';
-import { createPhraseIndex, findPhrases, indexPhraseLists } from '../text/phraseIndex';
 import { QUOTED_NAME_PATTERN, removeQuotes } from '../text/quoting';
+import { createStemIndex, findPhrases, indexPhraseLists } from '../text/stemIndex';
 import { listStems, maskTokens, tokenize } from '../text/tokenize';
 import { findMonthNumber } from '../text/vocabulary';
-import { splitWords } from '../text/words';
+import { splitIntoStems } from '../text/words';
 import { findAttributePhrases, isCapitalizedName } from './attributes';
 import { findClaimDefect } from './findClaimDefect';
 import { isContradiction } from './isContradiction';
@@ -39,15 +39,15 @@ const getQualifierIndex = once(() => {
   return indexPhraseLists({ qualifier: [...lists.flat(), ...differenceSuffixes] });
 });
 
-function listPhrases(phrases: readonly string[], text: string): string[] {
-  const index = createPhraseIndex(phrases.map((phrase) => [phrase, [phrase]] as const));
+function listMatchedPhrases(phrases: readonly string[], text: string): string[] {
+  const index = createStemIndex(phrases.map((phrase) => [phrase, [phrase]] as const));
   return findPhrases(index, listStems(tokenize(text))).flatMap(({ values }) => values);
 }
 
 /** Whether `reply` uses one of `phrases` that `factText` does not. */
 function addsPhrase(phrases: readonly string[], reply: string, factText: string): boolean {
-  const factPhrases = listPhrases(phrases, factText);
-  return listPhrases(phrases, reply).some((phrase) => !factPhrases.includes(phrase));
+  const factPhrases = listMatchedPhrases(phrases, factText);
+  return listMatchedPhrases(phrases, reply).some((phrase) => !factPhrases.includes(phrase));
 }
 
 /** Replaces each name that contains a number with one word, so a name cannot supply a figure. */
@@ -90,13 +90,13 @@ export function findReplyDefect(
 ): ReplyDefect | null {
   const quotedFactText = facts.join(' ');
   const names = (quotedFactText.match(QUOTED_NAME_PATTERN) ?? []).map(removeQuotes);
-  const nameStems = new Set(names.flatMap(splitWords));
+  const nameStems = new Set(names.flatMap(splitIntoStems));
   const factText = maskNames(quotedFactText, names);
   const replyText = maskNames(reply, names);
   const texts = { reply: replyText, factText, question, nameStems };
   const { refusals, instructionEchoes, advice, insults, quantities } = replyChecks;
 
-  if (splitWords(replyText).length === 0) {
+  if (splitIntoStems(replyText).length === 0) {
     return 'empty';
   }
   if (addsPhrase(refusals, replyText, factText)) {
@@ -115,7 +115,7 @@ export function findReplyDefect(
   if (claimDefect) {
     return claimDefect;
   }
-  const knownStems = new Set(splitWords(`${factText} ${question}`));
+  const knownStems = new Set(splitIntoStems(`${factText} ${question}`));
   if (isRoast) {
     return addsName(replyText, knownStems) ? 'invented-name' : null;
   }

@@ -24,7 +24,7 @@ const DIGITS_PATTERN = /^\d[\d.,]*$/;
 /** Matches the minor units that mark a number as money: `12.50`. */
 const MINOR_UNITS_PATTERN = /[.,]\d\d$/;
 
-function findCurrency(stem = ''): ParsedNumber['currency'] {
+function findCurrencyByStem(stem = ''): ParsedNumber['currency'] {
   return numberWords.currencies.find(
     ({ symbol, words }) => symbol === stem || words.includes(stem),
   );
@@ -81,7 +81,7 @@ export function readNumberAt(
   start: number,
   decimalSeparator: DecimalSeparator,
 ): { number: ParsedNumber; end: number } | null {
-  const leadingCurrency = findCurrency(stems[start]);
+  const leadingCurrency = findCurrencyByStem(stems[start]);
   const match = readValueAt(stems, leadingCurrency ? start + 1 : start, decimalSeparator);
   if (!match) {
     return null;
@@ -91,8 +91,8 @@ export function readNumberAt(
   if (leadingCurrency) {
     return { number: { value, kind: 'money', currency: leadingCurrency }, end };
   }
-  if (findCurrency(suffix) && !DIGITS_PATTERN.test(stems[end + 1] ?? '')) {
-    return { number: { value, kind: 'money', currency: findCurrency(suffix) }, end: end + 1 };
+  if (findCurrencyByStem(suffix) && !DIGITS_PATTERN.test(stems[end + 1] ?? '')) {
+    return { number: { value, kind: 'money', currency: findCurrencyByStem(suffix) }, end: end + 1 };
   }
   if (PERCENT_SUFFIXES.includes(suffix)) {
     return { number: { value, kind: 'percent' }, end: end + 1 };

@@ -15,7 +15,7 @@ export function stemWord(word: string): string {
 }
 
 /** Returns the folded stems of `text`: `Sainsbury's Café` becomes `sainsbury`, `cafe`. */
-export function splitWords(text: string): string[] {
+export function splitIntoStems(text: string): string[] {
   return (foldText(text).replace(APOSTROPHE_PATTERN, '').match(WORD_PATTERN) ?? []).map(stemWord);
 }
 

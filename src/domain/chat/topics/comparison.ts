@@ -48,7 +48,7 @@ function findLargestChange(
   return maxBy(changes, ({ difference }) => difference.abs().toNumber());
 }
 
-/** Narrows to the category in `which category went up`, and leads with the winner of `A or B?`. */
+/** Narrows to the category in `which category went up`, and leads with the answer to `A or B?`. */
 function resolveRequestedSides(context: FactContext): Sides {
   const { query } = context;
   const selection = resolveSelection(context);
@@ -66,8 +66,11 @@ function resolveRequestedSides(context: FactContext): Sides {
     hasConcept(query, 'choice') &&
     !hasConcept(query, 'than') &&
     (query.periods.length > 1 || query.subjects.length > 1);
-  const isBaselineWinner = getDirection(baseline.amount.minus(primary.amount)) === direction;
-  return isChoice && isBaselineWinner ? { ...sides, primary: baseline, baseline: primary } : sides;
+  const baselineMatchesDirection =
+    getDirection(baseline.amount.minus(primary.amount)) === direction;
+  return isChoice && baselineMatchesDirection
+    ? { ...sides, primary: baseline, baseline: primary }
+    : sides;
 }
 
 /** Compares two periods, or two subjects in one period. */

@@ -8,7 +8,7 @@ import { DEFAULT_LIST_LENGTH, linkToRows } from '../facts/figures';
 import { buildNoRowsAnswer } from '../facts/missingData';
 import type { Selection } from '../facts/selection';
 import { quoteText } from '../text/quoting';
-import { listPayments } from './payments';
+import { listSelectedPayments } from './payments';
 
 /** Ranks merchants by their number of payments. */
 export function buildFrequentMerchantAnswer(
@@ -16,7 +16,7 @@ export function buildFrequentMerchantAnswer(
   selection: Selection,
 ): ComputedAnswer {
   const ranking = [
-    ...groupByKey(listPayments(context, selection), ({ merchant }) => merchant).values(),
+    ...groupByKey(listSelectedPayments(context, selection), ({ merchant }) => merchant).values(),
   ]
     .sort((left, right) => right.length - left.length)
     .slice(0, DEFAULT_LIST_LENGTH);

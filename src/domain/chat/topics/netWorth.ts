@@ -15,7 +15,7 @@ import { quoteText } from '../text/quoting';
 const DEFAULT_CHANGE_MONTH_COUNT = 6;
 const NET_WORTH_LINK = { screen: 'net-worth' } as const;
 
-function getDirection(change: Decimal | undefined): 'up' | 'down' | undefined {
+function getChangeVerdict(change: Decimal | undefined): 'up' | 'down' | undefined {
   if (!change || change.isZero()) {
     return undefined;
   }
@@ -23,7 +23,9 @@ function getDirection(change: Decimal | undefined): 'up' | 'down' | undefined {
 }
 
 function describeChange({ formatAmount }: FactContext, change: Decimal): string {
-  return change.isZero() ? 'unchanged' : `${getDirection(change)} by ${formatAmount(change.abs())}`;
+  return change.isZero()
+    ? 'unchanged'
+    : `${getChangeVerdict(change)} by ${formatAmount(change.abs())}`;
 }
 
 export function buildNetWorthAnswer(context: FactContext): ComputedAnswer {
@@ -78,7 +80,7 @@ export function buildNetWorthAnswer(context: FactContext): ComputedAnswer {
         `The largest move came from ${quoteText(largestMove.item.name)}, which ${largestMove.amount.lessThan(0) ? 'took off' : 'added'} ${formatAmount(largestMove.amount.abs())}.`,
       isCurrent && `You own ${formatAmount(assets)} and owe ${formatAmount(debts)}.`,
     ]),
-    verdict: getDirection(change?.amount),
+    verdict: getChangeVerdict(change?.amount),
     chart: buildMonthChart(
       context,
       history

@@ -21,14 +21,19 @@ import {
   getRankIndex,
   listRunnerUpSentences,
 } from '../facts/rankings';
-import { isPayment, listSelectedRows, sumRows, type Selection } from '../facts/selection';
-import { createMagnitudeReader } from '../facts/subjectFilter';
+import {
+  calculateMeasureTotal,
+  isPayment,
+  listSelectedRows,
+  type Selection,
+} from '../facts/selection';
+import { createHomeMagnitudeReader } from '../facts/subjectFilter';
 import { describeSubjects } from '../facts/wording';
 import { hasConcept } from '../question/query';
 import { quoteText } from '../text/quoting';
 
 /** Lists the selected rows without the refunds, oldest first. */
-export function listPayments(context: FactContext, selection: Selection): Transaction[] {
+export function listSelectedPayments(context: FactContext, selection: Selection): Transaction[] {
   return listSelectedRows(context, selection).filter((row) => isPayment(row, selection.measure));
 }
 
@@ -63,9 +68,9 @@ export function buildLargestPaymentAnswer(
 ): ComputedAnswer {
   const { query, snapshot, formatDay } = context;
   const isSmallest = hasConcept(query, 'smallest');
-  const getMagnitude = createMagnitudeReader(snapshot);
+  const getMagnitude = createHomeMagnitudeReader(snapshot);
   const rows = takeLowest(
-    listPayments(context, selection),
+    listSelectedPayments(context, selection),
     getListLength(query),
     (row) => getMagnitude(row) * (isSmallest ? 1 : -1),
   );
@@ -105,7 +110,7 @@ export function buildLargestPaymentAnswer(
 export function buildPaymentDateAnswer(context: FactContext, selection: Selection): ComputedAnswer {
   const { query, formatDay } = context;
   const isEarliest = hasConcept(query, 'earliest');
-  const payments = listPayments(context, selection);
+  const payments = listSelectedPayments(context, selection);
   const rows = isEarliest
     ? payments.slice(0, getListLength(query))
     : payments.slice(-getListLength(query)).reverse();
@@ -144,7 +149,7 @@ export function buildRefundAnswer(context: FactContext, selection: Selection): C
       'No money came back for a purchase in that period.',
     );
   }
-  const totalText = context.formatAmount(sumRows(context, rows, 'spend').negated());
+  const totalText = context.formatAmount(calculateMeasureTotal(context, rows, 'spend').negated());
   return {
     headline: { title: `${totalText} refunded${subjectText}`, detail: phrase, tone: 'success' },
     sentences: [

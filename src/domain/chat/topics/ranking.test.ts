@@ -16,7 +16,7 @@ it('says when the ranking is shorter than the requested rank', () => {
   );
 });
 
-it('tells the payments to one merchant apart by date', () => {
+it('distinguishes the payments to one merchant by date', () => {
   expect(answerQuestion(buildChatSnapshot(), 'biggest Tesco payment').text).toContain(
     'Next came £40.00 on 10 Oct.',
   );

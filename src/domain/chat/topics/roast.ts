@@ -34,7 +34,7 @@ const HABIT_PUNCHLINES = new Map(Object.entries(roastLines.habits));
 const CATEGORY_PUNCHLINES = new Map(Object.entries(roastLines.categories));
 const INSIGHT_PUNCHLINES: Partial<Record<InsightKind, string>> = roastLines.insights;
 
-function createFigure(
+function createLinkedFigure(
   label: string,
   value: string,
   range: DateRange,
@@ -73,7 +73,7 @@ function findHabitJoke(
   const { merchant, count, spend, punchline } = habit;
   return {
     sentence: `${count} payments to ${quoteText(merchant)} ${describeRange(range).phrase}, and ${formatAmount(spend)} gone. ${punchline}`,
-    figure: createFigure(`${merchant}, ${count} payments`, formatAmount(spend), range, {
+    figure: createLinkedFigure(`${merchant}, ${count} payments`, formatAmount(spend), range, {
       merchant,
       flow: 'spend',
     }),
@@ -106,7 +106,7 @@ function findCategoryJoke(
   const { name } = getRecord(snapshot.categories, categoryId);
   return {
     sentence: `${quoteText(name)} took ${formatAmount(spend)} ${describeRange(range).phrase}. ${CATEGORY_PUNCHLINES.get(categoryId)}`,
-    figure: createFigure(name, formatAmount(spend), range, { categoryId, flow: 'spend' }),
+    figure: createLinkedFigure(name, formatAmount(spend), range, { categoryId, flow: 'spend' }),
   };
 }
 
@@ -117,11 +117,13 @@ function buildClosingLine({ snapshot, formatAmount }: FactContext, range: DateRa
   return rate?.greaterThan(0)
     ? {
         sentence: `Still, you saved ${formatPercent(rate)} of your income, so you get the last laugh.`,
-        figure: createFigure('Savings rate', formatPercent(rate), range, {}),
+        figure: createLinkedFigure('Savings rate', formatPercent(rate), range, {}),
       }
     : {
         sentence: 'Still, you came and looked at the numbers, and that is the hard part.',
-        figure: createFigure('Spending', formatAmount(totals.spend), range, { flow: 'spend' }),
+        figure: createLinkedFigure('Spending', formatAmount(totals.spend), range, {
+          flow: 'spend',
+        }),
       };
 }
 

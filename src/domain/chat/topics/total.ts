@@ -21,12 +21,12 @@ import {
 } from '../facts/monthlySeries';
 import { describeItem, listRankedItems, listRunnerUpSentences } from '../facts/rankings';
 import {
+  calculateMeasureTotal,
   calculateSelection,
   countPayments,
   isPayment,
   listSelectedSubtotals,
   selectAll,
-  sumRows,
   type Selection,
 } from '../facts/selection';
 import {
@@ -94,7 +94,7 @@ export function buildTotalAnswer(context: FactContext, selection: Selection): Co
   }
   const { amount } = calculateSelection(context, selection);
   const refunds = subtotals.filter((subtotal) => !isPayment(subtotal, selection.measure));
-  const refundText = formatAmount(sumRows(context, refunds, 'spend').negated());
+  const refundText = formatAmount(calculateMeasureTotal(context, refunds, 'spend').negated());
   const paymentCount = countPayments(context, selection);
   if (paymentCount === 1 && hasSize(selection)) {
     return buildPaymentDateAnswer(context, selection);

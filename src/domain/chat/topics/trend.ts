@@ -23,7 +23,7 @@ import { countMonths, intersectRanges, isWholeMonths } from '../periods';
 const DEFAULT_TREND_MONTH_COUNT = 6;
 
 /** One month on its own, as in `more than usual in May`, is the end of the default trend. */
-function listTrendMonths(context: FactContext, range: DateRange): IsoMonth[] {
+function listQuestionMonths(context: FactContext, range: DateRange): IsoMonth[] {
   const isOneMonth = isWholeMonths(range) && countMonths(range) === 1;
   return getRequestedRange(context) && !isOneMonth
     ? listUsableMonths(context, range)
@@ -35,7 +35,7 @@ function listTrendMonths(context: FactContext, range: DateRange): IsoMonth[] {
 /** Compares the latest usable month with the average of the months before it. */
 export function buildTrendAnswer(context: FactContext, selection: Selection): ComputedAnswer {
   const { formatAmount } = context;
-  const months = listTrendMonths(context, selection.range);
+  const months = listQuestionMonths(context, selection.range);
   const series = calculateMonthlySeries(context, selection, months);
   const latest = series.at(-1);
   if (

@@ -16,7 +16,7 @@ import { createTransactionsLink, getTrailingRange, type InsightContext } from '.
 /** Charges in each of this many latest months are projected to a year. */
 const PROJECTION_MONTH_COUNT = 3;
 
-function isInterest(row: Transaction): boolean {
+function isInterestCharge(row: Transaction): boolean {
   return interestWords.some((phrase) => hasPhrase(row, phrase));
 }
 
@@ -26,10 +26,10 @@ function sumCost(rows: readonly Transaction[]): Decimal {
 
 function getSubject(account: Account, charges: readonly Transaction[]): string {
   const isCard = account.type === 'credit_card';
-  if (charges.every(isInterest)) {
+  if (charges.every(isInterestCharge)) {
     return isCard ? 'Card interest' : 'Interest';
   }
-  if (charges.some(isInterest)) {
+  if (charges.some(isInterestCharge)) {
     return 'Fees and interest';
   }
   return isCard ? 'Card fees' : 'Bank fees';
@@ -87,7 +87,7 @@ export function detectFeesAndInterest(context: InsightContext): Insight[] {
         months.length > 1
           ? `Over ${months.length} months on ${account.name}.`
           : `Last charged on ${formatDay(latest.date)}, on ${account.name}.`;
-      const latestInterest = charges.filter(isInterest).at(-1);
+      const latestInterest = charges.filter(isInterestCharge).at(-1);
       const comparisonDate = (latestInterest ?? latest).date;
       return [
         {

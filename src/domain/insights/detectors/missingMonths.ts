@@ -18,7 +18,7 @@ function countDays({ start, end }: DateRange): number {
   return countDaysBetween(start, end) + 1;
 }
 
-function listGaps(coverage: readonly DateRange[]): DateRange[] {
+function listCoverageGaps(coverage: readonly DateRange[]): DateRange[] {
   return coverage.flatMap(({ end }, index) => {
     const next = coverage[index + 1];
     return next ? [{ start: addDaysToDate(end, 1), end: addDaysToDate(next.start, -1) }] : [];
@@ -70,7 +70,7 @@ export function detectMissingMonths(context: InsightContext): Insight[] {
   return snapshot.accounts
     .filter(({ type }) => type !== 'loan')
     .flatMap((account) =>
-      listGaps(getAccountCoverage(snapshot, account.id))
+      listCoverageGaps(getAccountCoverage(snapshot, account.id))
         .filter((gap) => gap.end >= range.start && countDays(gap) >= MIN_GAP_DAYS)
         .filter((gap) => !isBalanceUnchanged(snapshot, account.id, gap))
         .map((gap) => describeGap(context, account, gap)),

@@ -1,6 +1,6 @@
 import type { BankProfile } from '@/types/banks';
 import { memoizeByIdentity } from '@/utils/memoize';
-import { containsPhrase, normalizePhrase, splitWords } from '../values/words';
+import { containsPhrase, normalizePhrase, splitFoldedWords } from '../values/words';
 
 interface TextIndex {
   /** The normalized words, with a space at each end. */
@@ -43,7 +43,7 @@ const listNames = memoizeByIdentity((profiles: readonly BankProfile[]) =>
 
 function indexText(fullText: string): TextIndex {
   const text = fullText.slice(0, MAX_TEXT_LENGTH);
-  const words = splitWords(text);
+  const words = splitFoldedWords(text);
   const [, country = '', accountPart = ''] = IBAN_PATTERN.exec(text) ?? [];
   return {
     paddedText: ` ${words.join(' ')} `,

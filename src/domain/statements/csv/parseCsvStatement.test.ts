@@ -177,7 +177,7 @@ function isValidRow({ date, amount }) {
   return isIsoDate(date) && amount === toDecimalString(amount) && amount !== '0.00';
 }
 
-function givesValidRowsOrImportError(content) {
+function hasValidParseOutcome(content) {
   return parseCsv(content).then(
     ({ accounts }) => accounts.every(({ rows }) => rows.length > 0 && rows.every(isValidRow)),
     (error) => error instanceof StatementImportError || Promise.reject(error),
@@ -192,7 +192,7 @@ it('gives valid rows or an import error for a mutated statement', async () => {
     async (transactions, layout, mutations) => {
       const bytes = mutations.reduce(mutateBytes, renderStatement(transactions, layout));
 
-      expect(await givesValidRowsOrImportError(bytes)).toBe(true);
+      expect(await hasValidParseOutcome(bytes)).toBe(true);
     },
   );
 
@@ -208,7 +208,7 @@ it.each(['"', '"a', ',', ',"', ' ', '1', '1,', '\n"', "'", '\nTotal,,1', '\nDate
       `17/03/2026,${text.repeat(20_000)}`,
     ];
 
-    expect(await givesValidRowsOrImportError(lines)).toBe(true);
+    expect(await hasValidParseOutcome(lines)).toBe(true);
   },
 );
 

@@ -21,7 +21,7 @@ export interface CsvTable extends TableParts {
   preambleText: string;
 }
 
-function createLayoutKey(columns: readonly CsvColumn[], delimiter: string): string {
+function createCsvLayoutKey(columns: readonly CsvColumn[], delimiter: string): string {
   // Which other columns are empty varies between the files of one layout.
   const parts = columns.map(({ header, kind }) =>
     header === null ? `${delimiter}${kind === 'date'}` : toHeaderKey(header),
@@ -57,7 +57,7 @@ export async function readCsvTable(bytes: Uint8Array, checkpoint: Checkpoint): P
   assertColumnCount(columns);
   return {
     ...parts,
-    layoutKey: createLayoutKey(columns, delimiter),
+    layoutKey: createCsvLayoutKey(columns, delimiter),
     rowCount,
     columns,
     sampleRows,

@@ -71,7 +71,7 @@ it("keeps the user's edits when a CSV row replaces a PDF row", async () => {
   expect(listRows(await importSection(snapshot, CSV_SECTION))).toMatchObject([edits]);
 });
 
-it('leaves the stored row alone when its match is imported anyway', async () => {
+it('leaves the stored row unchanged when its match is imported anyway', async () => {
   const snapshot = await importSections(PDF_SECTION);
   const forcedHashes = [CSV_SECTION.rows[0].hash];
 

@@ -6,7 +6,7 @@ it('replaces the debit and credit columns with an amount column', () => {
   });
 });
 
-it('takes a column away from the field that had it', () => {
+it('unassigns a column from the field that had it', () => {
   expect(assignColumn({ amountIndex: 2, balanceIndex: 3 }, 'amountIndex', 3)).toEqual({
     amountIndex: 3,
   });

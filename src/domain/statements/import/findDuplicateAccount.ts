@@ -4,8 +4,8 @@ import type { Account } from '@/types/accounts';
 import type { StatementSection } from '@/types/statementImport';
 import type { RowTables } from './accountRows';
 import type { GetMerchant } from './findCrossFormatDuplicates';
-import { holdsMostRows, measureOverlap } from './measureOverlap';
 import { partitionDuplicateRows } from './partitionDuplicateRows';
+import { holdsMostRows, measureRowOverlap } from './rowOverlap';
 
 /** Bounds the work for each account, whatever the size of the file. */
 const SAMPLE_ROW_COUNT = 50;
@@ -38,7 +38,7 @@ export function findDuplicateAccount(
       return false;
     }
     const sample = partitionDuplicateRows(tables, { ...section, rows }, id, getMerchant);
-    const overlap = measureOverlap(tables, id, sample);
+    const overlap = measureRowOverlap(tables, id, sample);
     return overlap.heldCount >= MIN_HELD_ROW_COUNT && holdsMostRows(overlap);
   });
 }

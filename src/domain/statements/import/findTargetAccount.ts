@@ -6,9 +6,9 @@ import type { StatementSection } from '@/types/statementImport';
 import type { Snapshot } from '@/types/store';
 import { Decimal } from '@/utils/money';
 import type { GetMerchant } from './findCrossFormatDuplicates';
-import { holdsMostRows, measureOverlap, provesAnotherAccount } from './measureOverlap';
 import { partitionDuplicateRows } from './partitionDuplicateRows';
 import { getDefaultType } from './proposeAccount';
+import { holdsMostRows, indicatesAnotherAccount, measureRowOverlap } from './rowOverlap';
 import { allowsCurrency, getDefaultCurrency } from './sectionCurrency';
 
 type Tables = Pick<Snapshot, 'settings' | 'accounts' | 'statements' | 'transactionsByMonth'>;
@@ -54,7 +54,11 @@ function hasSameAttributes(tables: Tables, account: Account, section: StatementS
 }
 
 /** True when the file opens at a balance, other than zero, that a statement like it closed with. */
-function continuesBalance(tables: Tables, account: Account, section: StatementSection): boolean {
+function matchesEarlierClosingBalance(
+  tables: Tables,
+  account: Account,
+  section: StatementSection,
+): boolean {
   const { openingBalance, period, origin } = section;
   return (
     openingBalance !== null &&
@@ -77,12 +81,14 @@ function findAccountByContents(
 ): Account | undefined {
   const overlaps = accounts.map((account) => {
     const rows = partitionDuplicateRows(tables, section, account.id, getMerchant);
-    return { account, ...measureOverlap(tables, account.id, rows) };
+    return { account, ...measureRowOverlap(tables, account.id, rows) };
   });
-  const candidates = reject(overlaps, provesAnotherAccount).map(({ account }) => account);
+  const candidates = reject(overlaps, indicatesAnotherAccount).map(({ account }) => account);
   return (
     maxBy(overlaps.filter(holdsMostRows), 'heldCount')?.account ??
-    findOnlyAccount(candidates.filter((account) => continuesBalance(tables, account, section))) ??
+    findOnlyAccount(
+      candidates.filter((account) => matchesEarlierClosingBalance(tables, account, section)),
+    ) ??
     findOnlyAccount(candidates.filter((account) => hasSameAttributes(tables, account, section)))
   );
 }

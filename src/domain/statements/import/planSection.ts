@@ -14,10 +14,10 @@ import type { Transaction } from '@/types/transactions';
 import { mapInChunks } from '@/utils/chunks';
 import { findRecord, removeRecord } from '@/utils/records';
 import { findDuplicateAccount } from './findDuplicateAccount';
-import { hasConflictingRows } from './measureOverlap';
 import { partitionDuplicateRows } from './partitionDuplicateRows';
 import { rematchEarlierRows } from './rematchEarlierRows';
 import { renumberSplitDayRows } from './renumberSplitDayRows';
+import { hasConflictingRows } from './rowOverlap';
 import { guessForeignCurrency } from './sectionCurrency';
 
 interface PlanOptions {

@@ -1,6 +1,6 @@
 import takeWhile from 'lodash/takeWhile';
 import { isCurrencyText } from '../values/currencyText';
-import { splitWords } from '../values/words';
+import { splitFoldedWords } from '../values/words';
 import type { FigureKind, Line, Token } from './types';
 import { countMatchedWords, matchFigureLabels } from './vocabulary';
 
@@ -36,7 +36,7 @@ export function readFigureLabel(tokens: readonly Token[]): FigureLabel | null {
   if (tokens.length === 0 || tokens.length > MAX_LABEL_TOKEN_COUNT) {
     return null;
   }
-  const words = splitWords(tokens.map(({ text, date }) => (date ? '' : text)).join(' '));
+  const words = splitFoldedWords(tokens.map(({ text, date }) => (date ? '' : text)).join(' '));
   const matches = matchFigureLabels(words);
   if (matches.length === 0) {
     return null;

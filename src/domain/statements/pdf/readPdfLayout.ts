@@ -26,7 +26,7 @@ const MIN_LINES_ON_FULLEST_PAGE = 3;
 
 const LAYOUT_KEY_GRID_POINTS = 10;
 
-function createLayoutKey(rows: readonly CandidateRow[]): string | null {
+function createPdfLayoutKey(rows: readonly CandidateRow[]): string | null {
   const columns = rows.find(({ confidence }) => confidence === 'certain')?.table.columns ?? [];
   const parts = columns.map(
     ({ role, left }) => `${role ?? 'other'}@${Math.round(left / LAYOUT_KEY_GRID_POINTS)}`,
@@ -56,19 +56,19 @@ export async function readPdfLayout(
     return lines.filter(({ index }) => !indexes.has(index));
   };
   const otherLines = excludeRowLines(rows.filter(({ confidence }) => confidence !== 'unlikely'));
-  const labelledFigures = await mapInChunks(
+  const labeledFigures = await mapInChunks(
     otherLines,
     (line) => readFigures(lines, line),
     () => checkpoint(rows.length),
   );
   const linesByPage = groupByKey(otherLines, ({ pageIndex }) => pageIndex);
   return {
-    layoutKey: createLayoutKey(rows),
+    layoutKey: createPdfLayoutKey(rows),
     pageCount: pages.length,
     metadata,
     pageTexts: pages.map((_, pageIndex) => joinTexts(linesByPage.get(pageIndex) ?? [], '\n')),
     rows,
-    figures: [...columnFigures, ...labelledFigures.flat()].sort(
+    figures: [...columnFigures, ...labeledFigures.flat()].sort(
       (first, second) => first.lineIndex - second.lineIndex,
     ),
     otherLines,

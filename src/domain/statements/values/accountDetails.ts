@@ -6,7 +6,12 @@ import type { AccountType } from '@/types/accounts';
 import { foldText, removeNonDigits } from '@/utils/text';
 import { findPhrase, normalizePhrase } from './words';
 
-const ACCOUNT_TYPES: readonly AccountType[] = ['credit_card', 'savings', 'current', 'loan'];
+const DETECTABLE_ACCOUNT_TYPES: readonly AccountType[] = [
+  'credit_card',
+  'savings',
+  'current',
+  'loan',
+];
 
 /** A card statement has several card phrases, where an advertisement for a card has one or two. */
 const MIN_DECISIVE_CARD_PHRASES = 3;
@@ -44,7 +49,7 @@ export function findLastFourDigits(text: string): string | null {
 /** Returns the type that `text` names first. `text` must hold no transaction rows. */
 export function findAccountType(text: string): AccountType | null {
   const normalizedText = normalizePhrase(text);
-  const mentions = ACCOUNT_TYPES.flatMap((type) =>
+  const mentions = DETECTABLE_ACCOUNT_TYPES.flatMap((type) =>
     accountWords.accountTypes[type].map((phrase) => ({
       type,
       offset: findPhrase(normalizedText, phrase),

@@ -3,7 +3,7 @@ import dateWords from '@/data/statements/dateWords.json';
 import type { DateOrder, IsoDate } from '@/types/primitives';
 import { addDaysToDate } from '@/utils/dates';
 import { hasDigit } from '@/utils/text';
-import { splitWords } from './words';
+import { splitFoldedWords } from './words';
 
 /** A date as printed, before the file's day and month order is known. */
 export interface PrintedDate {
@@ -93,7 +93,7 @@ function parseNumericDate(text: string): PrintedDate | null {
 }
 
 function parseDateWithWords(text: string): PrintedDate | null {
-  const tokens = splitWords(text);
+  const tokens = splitFoldedWords(text);
   const numbers = tokens.filter((token) => hasDigit(token));
   const words = tokens.filter((token) => !hasDigit(token));
   const [monthName, ...otherWords] = words.filter((word) => !getIgnoredWords().has(word));

@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 import rowWords from '@/data/statements/rowWords.json';
 import type { Direction } from './amountText';
-import { containsPhrase, listPhrases, normalizePhrase, splitWords } from './words';
+import { containsPhrase, listWordNgrams, normalizePhrase, splitFoldedWords } from './words';
 
 const MAX_LABEL_LENGTH = 40;
 const MAX_DESCRIPTION_LENGTH = 120;
@@ -44,7 +44,7 @@ export function findIndicator(cell: string): Direction | null {
     .filter((word) => word.length > 2);
   return (
     findExactIndicator(cell) ??
-    listPhrases(longWords, MAX_PHRASE_WORD_COUNT).map(lookUpIndicator).find(Boolean) ??
+    listWordNgrams(longWords, MAX_PHRASE_WORD_COUNT).map(lookUpIndicator).find(Boolean) ??
     null
   );
 }
@@ -56,13 +56,13 @@ export function findStatus(cell: string): 'pending' | 'booked' | null {
 
 /** Returns what `description` says about a row. A refund from a shop is an inflow. */
 export function classifyWording(description: string): keyof typeof rowWords.descriptions | null {
-  const words = splitWords(description.slice(0, MAX_DESCRIPTION_LENGTH));
-  const kinds = listPhrases(words, MAX_PHRASE_WORD_COUNT).map(lookUpDescription);
+  const words = splitFoldedWords(description.slice(0, MAX_DESCRIPTION_LENGTH));
+  const kinds = listWordNgrams(words, MAX_PHRASE_WORD_COUNT).map(lookUpDescription);
   return WORDING_PRECEDENCE.find((kind) => kinds.includes(kind)) ?? null;
 }
 
 function hasAnyWord(description: string, words: readonly string[]): boolean {
-  return splitWords(description.slice(0, MAX_DESCRIPTION_LENGTH)).some((word) =>
+  return splitFoldedWords(description.slice(0, MAX_DESCRIPTION_LENGTH)).some((word) =>
     words.includes(word),
   );
 }

@@ -59,7 +59,7 @@ describe('inference from headers', () => {
 });
 
 describe('inference from values', () => {
-  it('tells the amount from a balance that precedes it', async () => {
+  it('distinguishes the amount from a balance that precedes it', async () => {
     const { columnMapping } = await parseCsv([
       '16/03/2026,Alder,-14.50,-4.50',
       '17/03/2026,Birch,-23.50,-9.00',
@@ -69,7 +69,7 @@ describe('inference from values', () => {
     expect(columnMapping).toMatchObject({ balanceIndex: 2, amountIndex: 3 });
   });
 
-  it('tells the debit column from the credit column by the balance', async () => {
+  it('distinguishes the debit column from the credit column by the balance', async () => {
     const statement = await parseCsv([
       '16/03/2026,Alder,4.50,,14.50',
       '17/03/2026,Birch,9.00,,23.50',
@@ -79,7 +79,7 @@ describe('inference from values', () => {
     expect(statement).toMatchObject({ amounts: ['4.50', '9.00', '-20.00'], warnings: [] });
   });
 
-  it('tells the debit column from the credit column by the wording', async () => {
+  it('distinguishes the debit column from the credit column by the wording', async () => {
     const statement = await parseCsv(['16/03/2026,Salary,900.00,', '17/03/2026,Birch,,9.00']);
 
     expect(statement).toMatchObject({ amounts: ['900.00', '-9.00'], warnings: [] });
@@ -132,7 +132,7 @@ describe('inference from values', () => {
     expect(amounts).toEqual(Array(5).fill('50.00'));
   });
 
-  it('warns when only the row counts tell the debit column from the credit column', async () => {
+  it('warns when only the row counts distinguish the debit column from the credit column', async () => {
     const statement = await parseCsv([
       '16/03/2026,Alder,,4.50',
       '17/03/2026,Birch,,9.00',

@@ -15,7 +15,7 @@ const MIN_SECOND_COLUMN_TEXT_RATIO = 0.3;
 /** Matches each token that holds a digit, and each separator: all but `Rent` in `Rent, A1-22`. */
 const NON_WORD_PATTERN = /[A-Za-z]{0,8}\d\S*|[\s,.*/-]/g;
 
-function isDescriptive({ values }: CsvColumn): boolean {
+function isDescriptionColumn({ values }: CsvColumn): boolean {
   return !values.every((value) => findExactIndicator(value) !== null || isCurrencyText(value));
 }
 
@@ -37,7 +37,7 @@ export function rankTextColumns(columns: readonly CsvColumn[]): CsvColumn[] {
   );
   return sortBy(
     textColumns,
-    (column) => !isDescriptive(column),
+    (column) => !isDescriptionColumn(column),
     (column) => -measureDistinctText(column),
   );
 }
@@ -49,7 +49,7 @@ function inferFromValues(columns: readonly CsvColumn[]): number[] {
   }
   const isSecondUseful =
     second &&
-    isDescriptive(second) &&
+    isDescriptionColumn(second) &&
     countDistinctValues(second) * 2 > countDistinctValues(first) &&
     measureDistinctText(second) >= measureDistinctText(first) * MIN_SECOND_COLUMN_TEXT_RATIO;
   return isSecondUseful ? sortBy([first.index, second.index]) : [first.index];
@@ -57,7 +57,9 @@ function inferFromValues(columns: readonly CsvColumn[]): number[] {
 
 /** Chooses the columns that name the counterparty and the purpose, in that order. */
 export function inferDescriptionColumns(allColumns: readonly CsvColumn[]): DescriptionMapping {
-  const columns = allColumns.filter((column) => column.kind === 'empty' || isDescriptive(column));
+  const columns = allColumns.filter(
+    (column) => column.kind === 'empty' || isDescriptionColumn(column),
+  );
   const [payee] = rankColumns(columns, 'payee', ['text']);
   const payer = rankColumns(columns, 'payer', ['text']).find((column) => !hasRole(column, 'payee'));
   // An empty column keeps its rank, so that a row has the same description in every file.

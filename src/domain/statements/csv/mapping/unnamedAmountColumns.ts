@@ -27,7 +27,7 @@ interface Candidate {
 }
 
 /** Matches a character other than a digit: the `-` of `-12`. */
-const NON_DIGIT_PATTERN = /\D/;
+const NUMBER_FORMATTING_PATTERN = /\D/;
 
 /** Matches an integer that is zero-padded or too long for an amount: `000123`, `4514010000000000`. */
 const IDENTIFIER_PATTERN = /^(?:0\d+|\d{10,})$/;
@@ -42,14 +42,18 @@ function readNumberColumn(
     const amount = printedAmount && resolveAmount(printedAmount, separator);
     return amount === null ? null : toThousandths(amount);
   });
-  return { index, numbers, isFormatted: values.some((value) => NON_DIGIT_PATTERN.test(value)) };
+  return {
+    index,
+    numbers,
+    isFormatted: values.some((value) => NUMBER_FORMATTING_PATTERN.test(value)),
+  };
 }
 
 function isIdentifierColumn(column: CsvColumn): boolean {
   const isConstantInteger =
     column.values.length > 1 &&
     countDistinctValues(column) === 1 &&
-    !NON_DIGIT_PATTERN.test(column.sampleValue);
+    !NUMBER_FORMATTING_PATTERN.test(column.sampleValue);
   return (
     hasRole(column, 'account', 'cardNumber') ||
     column.values.some((value) => IDENTIFIER_PATTERN.test(value)) ||

@@ -3,7 +3,7 @@ import type { IsoDate } from '@/types/primitives';
 import { memoizeByValue } from '@/utils/memoize';
 import { hasDigit } from '@/utils/text';
 import { findStatus } from '../../values/wording';
-import { splitWords } from '../../values/words';
+import { splitFoldedWords } from '../../values/words';
 import type { MappedTable } from '../mapping/chooseMapping';
 import {
   getCell,
@@ -63,7 +63,7 @@ export function createRowClassifier(
   function classifyUndatedAmount(row: CsvRow, rowAmount: RowAmount): RowClass {
     const dateCell = getCell(row, dateIndex);
     // The status can precede the date in one cell: `Pending - 03/15/2026`.
-    if (isPendingText(splitWords(dateCell)[0] ?? '')) {
+    if (isPendingText(splitFoldedWords(dateCell)[0] ?? '')) {
       return { kind: 'pending' };
     }
     if (dateCell !== '') {

@@ -11,7 +11,7 @@ import {
 } from '../../values/dateOrder';
 import { isMonthName, resolveDate, type PrintedDate } from '../../values/dateText';
 import { findPeriod, findPrintedPeriod } from '../../values/period';
-import { splitWords } from '../../values/words';
+import { splitFoldedWords } from '../../values/words';
 import type { MappedTable } from '../mapping/chooseMapping';
 import { getCell, parseDateCell } from '../table/cells';
 
@@ -69,7 +69,7 @@ function countCounterparties({ table, mapping }: MappedTable): number {
   const descriptions = table.columns[mapping.descriptionIndexes[0] ?? -1]?.values ?? [];
   const firstWords = descriptions
     .slice(0, COUNTERPARTY_SAMPLE_COUNT)
-    .map((text) => splitWords(text).find((word) => !hasDigit(word) && !isMonthName(word)));
+    .map((text) => splitFoldedWords(text).find((word) => !hasDigit(word) && !isMonthName(word)));
   return new Set(firstWords).size;
 }
 

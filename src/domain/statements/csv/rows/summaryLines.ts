@@ -5,7 +5,7 @@ import { foldText } from '@/utils/text';
 import { isCurrencyText } from '../../values/currencyText';
 import { isMonthName } from '../../values/dateText';
 import { createPhraseLookup } from '../../values/wording';
-import { splitWords } from '../../values/words';
+import { splitFoldedWords } from '../../values/words';
 import type { CsvRow } from '../table/cells';
 
 /** `current` is the balance on the day of the export, which can be after the last row. */
@@ -32,7 +32,7 @@ const getLabelPrefixes = once(
     ),
 );
 
-function isQualifier(word: string): boolean {
+function isLabelQualifier(word: string): boolean {
   return (
     !Number.isNaN(Number(word)) ||
     rowWords.labelQualifiers.includes(word) ||
@@ -45,7 +45,7 @@ function isQualifier(word: string): boolean {
 function extractLabel(cell: string): string {
   return cell.length > MAX_LABEL_LENGTH
     ? ''
-    : dropRightWhile(splitWords(cell), isQualifier).join(' ');
+    : dropRightWhile(splitFoldedWords(cell), isLabelQualifier).join(' ');
 }
 
 /** Reads a row that has no date, or no amount, and so cannot be a transaction. */

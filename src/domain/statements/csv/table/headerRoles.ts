@@ -3,7 +3,7 @@ import headerWords from '@/data/statements/headerWords.json';
 import type { CurrencyCode } from '@/types/primitives';
 import { foldText } from '@/utils/text';
 import { findCurrency, parseCurrencyText } from '../../values/currencyText';
-import { listPhrases, splitWords } from '../../values/words';
+import { listWordNgrams, splitFoldedWords } from '../../values/words';
 
 export type HeaderRole = keyof typeof headerWords.names;
 
@@ -72,7 +72,7 @@ function findPartialRanks(words: readonly string[]): RoleRanks {
   const hasStem = (stems: readonly string[] = []): boolean =>
     stems.some((stem) => paddedText.includes(stem));
   const stemsByRole: Partial<Record<HeaderRole, string[]>> = headerWords.stems;
-  const containedRanks = listPhrases(words, MAX_NAME_WORD_COUNT)
+  const containedRanks = listWordNgrams(words, MAX_NAME_WORD_COUNT)
     .filter((phrase) => phrase.length >= MIN_PARTIAL_NAME_LENGTH)
     .flatMap((phrase) => getRanksByName().get(removeSpaces(phrase)) ?? []);
   const roles = [
@@ -85,7 +85,7 @@ function findPartialRanks(words: readonly string[]): RoleRanks {
 
 export function parseHeader(header: string): ParsedHeader {
   const text = header.length > MAX_HEADER_LENGTH ? '' : header.replace(NUMBER_PATTERN, ' ');
-  const allWords = splitWords(text.replace(CAMEL_CASE_PATTERN, '$1 $2'));
+  const allWords = splitFoldedWords(text.replace(CAMEL_CASE_PATTERN, '$1 $2'));
   const currency = allWords.map(parseCurrencyWord).find(Boolean) ?? findCurrency(text);
   const words = allWords.filter((word) => !parseCurrencyWord(word));
   const baseName = words.join('');

@@ -80,7 +80,7 @@ function matchBalances(
 }
 
 /** For a reading that no pair of balances confirms. */
-function weighOtherEvidence(
+function evaluateOtherEvidence(
   reading: Reading,
   figures: readonly Figure[],
   balances: PrintedBalances,
@@ -120,6 +120,6 @@ export function checkReading(reading: Reading, figures: readonly Figure[]): Read
   const balances = listPrintedBalances(reading.rows, figures, reading.balanceSign, isReversed);
   const verdict =
     matchBalances(sum(reading.amounts), balances, getLastBalance(reading, isReversed)) ??
-    weighOtherEvidence(reading, figures, balances, chain);
+    evaluateOtherEvidence(reading, figures, balances, chain);
   return { ...verdict, isReversed, breakCount: chain?.breakCount ?? 0 };
 }

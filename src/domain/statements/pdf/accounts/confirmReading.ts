@@ -1,5 +1,5 @@
 import { hasPaymentWord } from '../../values/wording';
-import { splitWords } from '../../values/words';
+import { splitFoldedWords } from '../../values/words';
 import { readLineLabel } from '../figureLabel';
 import { isWholeCell } from '../geometry';
 import type { CandidateRow, Line, StatementPart } from '../types';
@@ -9,7 +9,7 @@ import { findFirstRow } from './preamble';
 
 /** Interest and fees are the only transactions that a statement prints with no date. */
 function isCharge({ description }: CandidateRow): boolean {
-  return matchChargeLabels(splitWords(description)).length > 0;
+  return matchChargeLabels(splitFoldedWords(description)).length > 0;
 }
 
 /** A subtotal in a summary reconciles in place of the rows that it adds up. */

@@ -2,7 +2,7 @@ import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
 import { addDaysToDate, addMonthsToDate, isDateInRange } from '@/utils/dates';
 import { resolveDate, type PrintedDate } from '../../values/dateText';
 import { findPeriod, findPrintedPeriod } from '../../values/period';
-import { splitWords } from '../../values/words';
+import { splitFoldedWords } from '../../values/words';
 import { joinTexts } from '../geometry';
 import { UNKNOWN_MONTH } from '../tables/bareDates';
 import type { Line, StatementPart } from '../types';
@@ -93,7 +93,7 @@ function joinPeriodEnds(dateLines: readonly Line[]): string {
           const caption = date?.year
             ? joinTexts(tokens.slice(Math.max(0, index - MAX_CAPTION_WORD_COUNT), index))
             : '';
-          return matchPeriodLabels(splitWords(caption)).at(-1)?.kind === kind;
+          return matchPeriodLabels(splitFoldedWords(caption)).at(-1)?.kind === kind;
         }),
       )
       .at(0)?.text;

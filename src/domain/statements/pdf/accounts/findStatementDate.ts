@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import type { DateOrder, IsoDate } from '@/types/primitives';
 import { countDaysBetween } from '@/utils/dates';
 import { parseDateText, resolveDate, type PrintedDate } from '../../values/dateText';
-import { splitWords } from '../../values/words';
+import { splitFoldedWords } from '../../values/words';
 import type { Line } from '../types';
 import { matchDateLabels } from '../vocabulary';
 import { getYearLimit, listFullDates } from './findReferenceDates';
@@ -22,7 +22,7 @@ interface Candidate {
 }
 
 const MAX_CANDIDATE_COUNT = 40;
-const LABELLED_DATE_WEIGHT = 3;
+const LABELED_DATE_WEIGHT = 3;
 
 /** A statement's own dates are this close, whereas the date of a contract or a leaflet is not. */
 const MAX_CLUSTER_DISTANCE_DAYS = 180;
@@ -36,7 +36,7 @@ const YEAR_PATTERN = /\b20\d\d\b/;
 function listCandidates(line: Line, order: DateOrder, today: IsoDate): Candidate[] {
   const fullDates = listFullDates([line]);
   const dateInMonth = parseDateText(`28 ${MONTH_AND_YEAR_PATTERN.exec(line.text)?.[0] ?? ''}`);
-  const weight = matchDateLabels(splitWords(line.text)).length > 0 ? LABELLED_DATE_WEIGHT : 1;
+  const weight = matchDateLabels(splitFoldedWords(line.text)).length > 0 ? LABELED_DATE_WEIGHT : 1;
   return (fullDates.length === 0 && dateInMonth ? [dateInMonth] : fullDates)
     .flatMap((date) => resolveDate(date, order, getYearLimit(date, today)) ?? [])
     .map((date) => ({ date, weight }));

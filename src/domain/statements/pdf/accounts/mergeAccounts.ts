@@ -29,7 +29,7 @@ function mergeReconciliations(reconciliations: readonly Reconciliation[]): Recon
   };
 }
 
-function mergePeriods(periods: [ParsedAccount, ...ParsedAccount[]]): ParsedAccount {
+function mergeAccountPeriods(periods: [ParsedAccount, ...ParsedAccount[]]): ParsedAccount {
   const [first] = periods;
   const last = periods.at(-1) ?? first;
   return {
@@ -55,5 +55,5 @@ export function mergeAccounts(accounts: readonly ParsedAccount[]): ParsedAccount
       groups.push([account]);
     }
   }
-  return sortBy(groups, ([first]) => accounts.indexOf(first)).map(mergePeriods);
+  return sortBy(groups, ([first]) => accounts.indexOf(first)).map(mergeAccountPeriods);
 }

@@ -25,8 +25,8 @@ function groupByTable(rows: readonly DatedRow[]): DatedRow[][] {
 }
 
 /**
- * Returns `selectedRows` with the one change that removes `difference`: a doubtful row, or a run of
- * whole tables, is added or dropped. Returns null when no such change exists.
+ * Returns `selectedRows` with the one change that removes `difference`: an uncertain row, or a run
+ * of whole tables, is added or dropped. Returns null when no such change exists.
  */
 export function repairSelection(
   amountsByRow: ReadonlyMap<DatedRow, number>,
@@ -42,12 +42,12 @@ export function repairSelection(
     getAmount,
     difference,
   );
-  const doubtfulRow = selectedRows.find(
+  const lowConfidenceRow = selectedRows.find(
     (row) => row.confidence !== 'certain' && getAmount(row) === -difference,
   );
   const changedRows = new Set(
-    doubtfulRow
-      ? [doubtfulRow]
+    lowConfidenceRow
+      ? [lowConfidenceRow]
       : (addedRows ?? findRun(groupByTable(selectedRows), getAmount, -difference)),
   );
   const rows = allRows.filter((row) => selection.has(row) !== changedRows.has(row));

@@ -55,7 +55,7 @@ function countAdjacentWords({ words, height }: WordLine, start: number): number 
 }
 
 /** Where the point is the decimal separator, `12.05` is a date only at the start of a row. */
-function startsRow(words: readonly Word[], index: number): boolean {
+function isAtRowStart(words: readonly Word[], index: number): boolean {
   const isLeading = index === 0 || (index === 1 && DOTTED_DAY_PATTERN.test(words[0]?.text ?? ''));
   return isLeading && words.slice(1, 3).some(({ text }) => text.length > 3 && !hasDigit(text));
 }
@@ -101,7 +101,7 @@ export function createDateMatcher(
 
   function matchOneWord(words: readonly Word[], start: number, text: string): DateMatch | null {
     const isDottedDay =
-      DOTTED_DAY_PATTERN.test(text) && (separator === ',' || startsRow(words, start));
+      DOTTED_DAY_PATTERN.test(text) && (separator === ',' || isAtRowStart(words, start));
     const date =
       isDottedDay || !PLAIN_NUMBER_PATTERN.test(text)
         ? parseDate(text.replace(DATE_SUFFIX_PATTERN, '$1'))

@@ -31,13 +31,13 @@ function createPositionReader(columns: readonly Column[], labelSide: LabelSide):
       }
     };
     const tokens = [...listAmountTokens(line), ...line.tokens.filter(({ integer }) => integer)];
-    const unlabelledTokens = tokens.filter((token) => {
+    const unlabeledTokens = tokens.filter((token) => {
       const column = findLargestOverlap(token.amount ? amountColumns : columns, token);
       assignToken(token, column);
       return !column && isWholeCell(token) && !findLargestOverlap(columns, token);
     });
     const hasAmount = tokens[0]?.amount;
-    unlabelledTokens
+    unlabeledTokens
       .filter((token) => token.amount || (!hasAmount && token.left > (amountColumns[0]?.left ?? 0)))
       .forEach((token) => assignToken(token, findAdjacentColumn(columns, token, labelSide)));
     return cells;
@@ -87,7 +87,7 @@ function isUnderUnknownLabel(columns: readonly Column[], token: Token): boolean 
 }
 
 /** Of several `amount` columns, the billed amount is on most rows, and follows the original one. */
-function keepFullestAmountColumn(
+function keepDensestAmountColumn(
   columns: readonly Column[],
   lines: readonly Line[],
 ): readonly Column[] {
@@ -96,12 +96,12 @@ function keepFullestAmountColumn(
     return columns;
   }
   const tokens = lines.flatMap(listAmountTokens);
-  const fullestColumn = maxBy(
+  const densestColumn = maxBy(
     [...amountColumns].reverse(),
     (column) => tokens.filter((token) => measureOverlap(column, token) > 0).length,
   );
   return columns.map((column) =>
-    column.role === 'amount' && column !== fullestColumn ? { ...column, role: 'ignored' } : column,
+    column.role === 'amount' && column !== densestColumn ? { ...column, role: 'ignored' } : column,
   );
 }
 
@@ -124,7 +124,7 @@ export function createCellReader(
     rowLines.length * MIN_EXPLAINED_RATIO;
 
   const readByHeader = memoizeByIdentity(
-    createPositionReader(keepFullestAmountColumn(columns, datedLines), labelSide),
+    createPositionReader(keepDensestAmountColumn(columns, datedLines), labelSide),
   );
   const missesAmount = (line: Line): boolean =>
     line.tokens.some((token) => isUnderUnknownLabel(columns, token)) &&

@@ -29,14 +29,14 @@ function readDigitPairs(text: string): PrintedDate | null {
 
 function listLineDates({ tokens }: Line, dateLabels: readonly Column[]): BareDate[] {
   return dateLabels.flatMap((label) => {
-    const labelledTokens = tokens.filter((token) => measureOverlap(label, token) > 0);
-    const [firstToken] = labelledTokens;
+    const labeledTokens = tokens.filter((token) => measureOverlap(label, token) > 0);
+    const [firstToken] = labeledTokens;
     if (!firstToken?.startsCell || firstToken.date) {
       return [];
     }
     // The day and the month can have a cell each, or share a cell that is wider than the label.
     const cell = splitCells(tokens).find(([token]) => token === firstToken) ?? [];
-    const dateTokens = cell.length > labelledTokens.length ? cell : labelledTokens;
+    const dateTokens = cell.length > labeledTokens.length ? cell : labeledTokens;
     const date = readDigitPairs(joinTexts(dateTokens));
     if (date) {
       return { tokens: dateTokens, date };

@@ -1,5 +1,5 @@
 import { isCurrencyText } from '../../values/currencyText';
-import { splitWords } from '../../values/words';
+import { splitFoldedWords } from '../../values/words';
 import { mergeSpans } from '../geometry';
 import type { AmountRole, ColumnRole, TextSpan, Token } from '../types';
 import { countMatchedWords, matchColumnLabels } from '../vocabulary';
@@ -40,7 +40,7 @@ export function findColumnRole(
   label: string,
   lacksCreditColumn = false,
 ): ColumnRole | 'payments' | null {
-  const kinds = new Set(matchColumnLabels(splitWords(label)).map(({ kind }) => kind));
+  const kinds = new Set(matchColumnLabels(splitFoldedWords(label)).map(({ kind }) => kind));
   if (lacksCreditColumn && (kinds.has('inward') || kinds.has('payments')) && !kinds.has('debit')) {
     kinds.add('credit');
   }
@@ -53,7 +53,7 @@ export function findColumnRole(
 
 /** Returns the share of the words in `text` that column labels use. Currencies do not count. */
 export function measureKnownWordRatio(text: string): number {
-  const words = splitWords(text).filter((word) => !isCurrencyText(word.toUpperCase()));
+  const words = splitFoldedWords(text).filter((word) => !isCurrencyText(word.toUpperCase()));
   return words.length === 0 ? 1 : countMatchedWords(matchColumnLabels(words)) / words.length;
 }
 
@@ -70,7 +70,7 @@ function isCompound(firstKind: LabelKind, secondKind: LabelKind): boolean {
 /** Splits a cell that holds several labels, because only a space separates their columns. */
 export function splitLabels(cell: readonly Token[]): TextSpan[] {
   const words = cell.flatMap(({ text }, tokenIndex) =>
-    splitWords(text).map((word) => ({ word, tokenIndex })),
+    splitFoldedWords(text).map((word) => ({ word, tokenIndex })),
   );
   const matches = matchColumnLabels(words.map(({ word }) => word));
   const starts = [0];

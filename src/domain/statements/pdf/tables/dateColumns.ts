@@ -1,5 +1,5 @@
 import type { PrintedDate } from '../../values/dateText';
-import { splitWords } from '../../values/words';
+import { splitFoldedWords } from '../../values/words';
 import { clusterSpans, findLargestOverlap, type Cluster } from '../geometry';
 import type { Column, ColumnRole, Line, Table, Token } from '../types';
 import { matchDateCaptions } from '../vocabulary';
@@ -13,7 +13,7 @@ interface DateColumns {
   allTokens: ReadonlySet<Token>;
 }
 
-/** An unlabelled column needs this share of the dates that the fullest column has. */
+/** An unlabelled column needs this share of the dates that the densest column has. */
 const MIN_FILL_RATIO = 0.6;
 
 /** A column of bare dates can still have a full date on its opening and closing lines. */
@@ -27,7 +27,9 @@ function startsRange(tokens: readonly Token[], index: number): boolean {
 
 /** Whether `token` ends the caption of a date in a summary: `Payment due date`. */
 function isDateCaption(token: Token | undefined): boolean {
-  return token !== undefined && !token.date && matchDateCaptions(splitWords(token.text)).length > 0;
+  return (
+    token !== undefined && !token.date && matchDateCaptions(splitFoldedWords(token.text)).length > 0
+  );
 }
 
 /** A date can follow a reference or another date with only a space between them. */
@@ -54,21 +56,21 @@ export function findDateColumns({ columns, lines }: Table): DateColumns {
   const getRole = (cluster: Cluster<Token>): ColumnRole | null =>
     findLargestOverlap(dateLabels, cluster)?.role ?? null;
   const dateTokens = lines.flatMap((line) => listLeadingDates(line, dateLabels));
-  const labelledCount = dateTokens.filter((token) => findLargestOverlap(dateLabels, token)).length;
+  const labeledCount = dateTokens.filter((token) => findLargestOverlap(dateLabels, token)).length;
   const bareDates =
-    dateLabels.length > 0 && labelledCount <= MAX_FULL_DATE_COUNT
+    dateLabels.length > 0 && labeledCount <= MAX_FULL_DATE_COUNT
       ? listBareDates(lines, dateLabels)
       : [];
-  const usesBareDates = bareDates.length > dateTokens.length + labelledCount;
+  const usesBareDates = bareDates.length > dateTokens.length + labeledCount;
   const bareDatesByToken = new Map(
     bareDates.flatMap(({ tokens, date }) => tokens.slice(0, 1).map((token) => [token, date])),
   );
   const clusters = clusterSpans(usesBareDates ? [...bareDatesByToken.keys()] : dateTokens);
   const maxCount = clusters.reduce((count, { items }) => Math.max(count, items.length), 0);
   const isFull = ({ items }: Cluster<Token>): boolean => items.length >= maxCount * MIN_FILL_RATIO;
-  const labelledClusters = clusters.filter(getRole);
+  const labeledClusters = clusters.filter(getRole);
   const primaryCluster =
-    labelledClusters.find(
+    labeledClusters.find(
       (cluster, index) => getRole(cluster) === 'date' && (index === 0 || isFull(cluster)),
     ) ?? clusters.find((cluster) => getRole(cluster) ?? isFull(cluster));
   const dateClusters = clusters.filter((cluster) => getRole(cluster) || isFull(cluster));

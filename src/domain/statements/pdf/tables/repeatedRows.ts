@@ -23,7 +23,7 @@ export function splitsRow(parts: readonly Token[][]): boolean {
 }
 
 /** A row starts at a date if the line does, and else at the token that follows a complete row. */
-function splitRows(tokens: readonly Token[]): Token[][] {
+function groupTokensByRow(tokens: readonly Token[]): Token[][] {
   // Every row has as many tokens after its values as the last one, such as a reference.
   const trailingCount =
     tokens.length - 1 - tokens.findLastIndex(({ date, amount }) => date ?? amount);
@@ -47,7 +47,7 @@ export function findRepeatedRows({ tokens }: Line): Token[][] | null {
   if (tokens.findIndex(isRowDate) === tokens.findLastIndex(isRowDate)) {
     return null;
   }
-  const rows = splitRows(tokens);
+  const rows = groupTokensByRow(tokens);
   if (rows.length < 2 || !rows.every(isCompleteRow)) {
     return null;
   }

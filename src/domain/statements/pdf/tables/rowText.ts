@@ -37,7 +37,7 @@ function isPendingStatus({ text, role }: TextCell): boolean {
 }
 
 /** Leaves out a serial number before the date, a foreign amount under the amount, and the like. */
-function isDescriptive(cell: TextCell, { main }: AssessedRow, amountToken: Token): boolean {
+function isDescriptionCell(cell: TextCell, { main }: AssessedRow, amountToken: Token): boolean {
   const [firstToken] = cell.tokens;
   const isSerialNumber = firstToken === main.line.tokens[0] && main.date && Number(cell.text) > 0;
   const isUnderAmount =
@@ -65,7 +65,7 @@ export function readRowText(
   const isOnlyIndicator = (cell: TextCell): boolean =>
     readIndicator(cell) !== null && (cell !== cells[0] || cell.text.length <= MAX_SYMBOL_LENGTH);
   const description = joinTexts(
-    cells.filter((cell) => !isOnlyIndicator(cell) && isDescriptive(cell, row, amountToken)),
+    cells.filter((cell) => !isOnlyIndicator(cell) && isDescriptionCell(cell, row, amountToken)),
   );
   const title = section && section.kind !== 'neutral' ? section.title : '';
   return {

@@ -1,4 +1,4 @@
-import { splitWords } from '../../values/words';
+import { splitFoldedWords } from '../../values/words';
 import { joinTexts, splitCells } from '../geometry';
 import type { Line, Section, SectionKind } from '../types';
 import { countMatchedWords, matchSectionHeadings } from '../vocabulary';
@@ -39,7 +39,7 @@ export function readSectionHeading({ tokens }: Line): Section | null {
   const title = joinTexts(firstCell.filter(({ date }) => !date)).replace(TITLE_SUFFIX_PATTERN, '');
   // A cardholder's name can precede the heading: `A CUSTOMER #1234: Transactions`.
   const lastPart = title.slice(title.lastIndexOf(': ') + 1);
-  const words = splitWords(lastPart).filter((word) => !NUMBER_PATTERN.test(word));
+  const words = splitFoldedWords(lastPart).filter((word) => !NUMBER_PATTERN.test(word));
   const matches = matchSectionHeadings(words);
   if (countMatchedWords(matches) < words.length * MIN_KNOWN_WORD_RATIO) {
     return null;

@@ -22,7 +22,7 @@ const TIME_PATTERN = /^(?:\d\d?:\d\d(?::\d\d)?(?:[AP]M)?|[AP]M)$/i;
 const PLACEHOLDER_PATTERN = /^(?:[-*^.#(\u00a1-\u00bf\u2010-\u2bff]+|blank\.?)$/;
 
 /** Captures the label of a date that ends a cell: `Value date` in `Value date: 31/12/2026`. */
-const LABELLED_DATE_PATTERN = /^(\D{3,20})\d\d?[-./ ]\w{2,4}(?:[-./ ]\d{2,4})?\)?$/;
+const LABELED_DATE_PATTERN = /^(\D{3,20})\d\d?[-./ ]\w{2,4}(?:[-./ ]\d{2,4})?\)?$/;
 
 /** Text beyond this span is a sidebar. */
 function findTableSpan({ columns, lines }: Table): Span {
@@ -81,7 +81,7 @@ function isSecondDate({ text, tokens, role }: TextCell, isBesideValues: boolean)
   if (tokens.length === 1) {
     return Boolean(tokens[0]?.date) && (role !== null || isBesideValues) && role !== 'description';
   }
-  const label = LABELLED_DATE_PATTERN.exec(text)?.[1];
+  const label = LABELED_DATE_PATTERN.exec(text)?.[1];
   return (
     label !== undefined && isDateRole(findColumnRole(label)) && measureKnownWordRatio(label) === 1
   );

@@ -7,7 +7,7 @@ interface PhraseEntry<Value> {
 }
 
 /** Entries keyed by their first stem. */
-export type PhraseIndex<Value> = ReadonlyMap<string, PhraseEntry<Value>[]>;
+export type StemIndex<Value> = ReadonlyMap<string, PhraseEntry<Value>[]>;
 
 export interface PhraseMatch<Value> {
   start: number;
@@ -17,9 +17,9 @@ export interface PhraseMatch<Value> {
 }
 
 /** Each phrase is lower case, with single spaces between its words. */
-export function createPhraseIndex<Value>(
+export function createStemIndex<Value>(
   groups: readonly (readonly [value: Value, phrases: readonly string[]])[],
-): PhraseIndex<Value> {
+): StemIndex<Value> {
   const index = new Map<string, PhraseEntry<Value>[]>();
   for (const [value, phrases] of groups) {
     for (const phrase of phrases) {
@@ -33,13 +33,13 @@ export function createPhraseIndex<Value>(
 /** Indexes a JSON object of phrase lists. The value of a match is its list's key. */
 export function indexPhraseLists<Key extends string>(
   lists: Record<Key, readonly string[]>,
-): PhraseIndex<Key> {
-  return createPhraseIndex(Object.entries(lists) as [Key, string[]][]);
+): StemIndex<Key> {
+  return createStemIndex(Object.entries(lists) as [Key, string[]][]);
 }
 
 /** Returns the longest phrase that begins at `stems[start]`. */
 export function matchPhraseAt<Value>(
-  index: PhraseIndex<Value>,
+  index: StemIndex<Value>,
   stems: readonly string[],
   start: number,
 ): PhraseMatch<Value> | null {
@@ -56,7 +56,7 @@ export function matchPhraseAt<Value>(
 
 /** Lists the matches in order. Matches may overlap, but none lies wholly inside another. */
 export function findPhrases<Value>(
-  index: PhraseIndex<Value>,
+  index: StemIndex<Value>,
   stems: readonly string[],
 ): PhraseMatch<Value>[] {
   const matches: PhraseMatch<Value>[] = [];
@@ -73,7 +73,7 @@ export function findPhrases<Value>(
 
 /** Returns the longest phrase that ends just before `stems[end]`. */
 export function matchPhraseBefore<Value>(
-  index: PhraseIndex<Value>,
+  index: StemIndex<Value>,
   stems: readonly string[],
   end: number,
 ): PhraseMatch<Value> | undefined {

@@ -16,7 +16,7 @@ interface RowOverlap {
   missingCount: number;
 }
 
-export function measureOverlap(
+export function measureRowOverlap(
   snapshot: Pick<Snapshot, 'statements'>,
   accountId: string,
   { newRows, exactDuplicates, likelyDuplicates }: PartitionedRows,
@@ -32,7 +32,7 @@ export function holdsMostRows({ heldCount, missingCount }: RowOverlap): boolean 
   return heldCount > missingCount;
 }
 
-export function provesAnotherAccount({ heldCount, missingCount }: RowOverlap): boolean {
+export function indicatesAnotherAccount({ heldCount, missingCount }: RowOverlap): boolean {
   return (
     missingCount >= MIN_CONFLICTING_ROW_COUNT &&
     heldCount <= (heldCount + missingCount) * MAX_COINCIDENT_ROW_RATIO
@@ -45,16 +45,16 @@ export function hasConflictingRows(
   accountId: string,
   rows: PartitionedRows,
 ): boolean {
-  const { heldCount, missingCount } = measureOverlap(snapshot, accountId, rows);
+  const { heldCount, missingCount } = measureRowOverlap(snapshot, accountId, rows);
   if (missingCount <= heldCount) {
     return false;
   }
-  const isAwayFromEdges = createCoverageTest(
+  const isInPeriodInterior = createCoverageTest(
     listAccountStatements(snapshot, accountId),
     -CROSS_FORMAT_WINDOW_DAYS,
   );
   return (
     missingCount >= MIN_CONFLICTING_ROW_COUNT ||
-    rows.newRows.some(({ date }) => isAwayFromEdges(date))
+    rows.newRows.some(({ date }) => isInPeriodInterior(date))
   );
 }
