@@ -4,8 +4,18 @@ import { findReplyDefect } from '@/domain/chat/reply/verifyReply';
 import { answerQuestion } from '@test/support/chatBuilders';
 import expected from '../fixtures/scenario/expected.json';
 import { loadScenario } from './loadScenario';
-import { PHRASINGS } from './phrasings';
+import { INFORMAL_PHRASINGS } from './phrasings/informal';
+import { SENTENCE_PHRASINGS } from './phrasings/sentences';
+import { SPEND_PHRASINGS } from './phrasings/spend';
+import { TOPIC_PHRASINGS } from './phrasings/topics';
 import { formatPence } from './scenarioOracle';
+
+const PHRASINGS = {
+  ...SPEND_PHRASINGS,
+  ...TOPIC_PHRASINGS,
+  ...INFORMAL_PHRASINGS,
+  ...SENTENCE_PHRASINGS,
+};
 
 const ALL_QUESTIONS = Object.values(PHRASINGS)
   .flat()

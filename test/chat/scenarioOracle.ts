@@ -1,6 +1,7 @@
 // Computes expected amounts in pence straight from the scenario's files, with none of the app's code.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import expected from '../fixtures/scenario/expected.json';
 
 export const SCENARIO_DIRECTORY = join(__dirname, '../fixtures/scenario');
 
@@ -89,3 +90,6 @@ export function formatPence(pence) {
     currency: 'GBP',
   });
 }
+
+export const SAFE_TO_SPEND = Math.round(Number(expected.safeToSpend) * 100);
+export const MONTHLY_SUBSCRIPTIONS = sumSpend('11', SUBSCRIPTIONS);

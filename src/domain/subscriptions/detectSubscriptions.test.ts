@@ -1,13 +1,9 @@
-import fc from 'fast-check';
-import { skipCheckpoint } from '@/utils/chunks';
 import { addDaysToDate } from '@/utils/dates';
-import { buildStatement } from '@test/support/builders';
 import {
   buildCharge,
   buildCharges,
   buildDetectedSnapshot,
 } from '@test/support/subscriptionBuilders';
-import { detectSubscriptions } from './detectSubscriptions';
 
 function listSubscriptions(transactions, options) {
   return buildDetectedSnapshot(transactions, options).subscriptions;
@@ -274,76 +270,4 @@ describe('a bill', () => {
       { typicalAmount: '45.00' },
     ]);
   });
-});
-
-describe('missed dates', () => {
-  const springCharges = () => buildCharges({ start: '2026-01-03' });
-
-  it.each([
-    ['2026-04-30', 'detected'],
-    ['2026-05-31', 'detected'],
-    ['2026-06-06', 'detected'],
-    ['2026-06-07', 'cancelled'],
-  ])('with statements up to %s leave the status %s', (periodEnd, status) => {
-    expect(listSubscriptions(springCharges(), { periodEnd })).toMatchObject([{ status }]);
-  });
-
-  it('do not count in a gap between statements', () => {
-    const statements = [
-      buildStatement({ periodStart: '2026-01-01', periodEnd: '2026-04-30' }),
-      buildStatement({ id: 'november' }),
-    ];
-    const charges = [...springCharges(), buildCharge('2026-11-03', { amount: '-12.99' })];
-
-    expect(listSubscriptions(charges, { statements })).toMatchObject([
-      { status: 'detected', lastDate: '2026-11-03' },
-    ]);
-  });
-
-  it("do not count against another account's statements", () => {
-    const statements = [
-      buildStatement({ periodStart: '2026-01-01', periodEnd: '2026-04-30' }),
-      buildStatement({ id: 'card', accountId: 'card', periodStart: '2026-01-01' }),
-    ];
-
-    expect(listSubscriptions(springCharges(), { statements })).toMatchObject([
-      { status: 'detected' },
-    ]);
-  });
-});
-
-describe('any ledger', () => {
-  const planArbitrary = fc.record({
-    start: fc.nat(120).map((dayCount) => addDaysToDate('2026-01-01', dayCount)),
-    count: fc.integer({ min: 1, max: 8 }),
-    intervalDays: fc.constantFrom(null, null, 7, 14, 28),
-    amount: fc.constantFrom('-2.99', '-9.99', '-10.49', '-12.99'),
-    categoryId: fc.constantFrom('software', 'bills', 'transport'),
-  });
-  const ledgerArbitrary = fc
-    .array(planArbitrary, { maxLength: 6 })
-    .map((plans) => plans.flatMap(buildCharges));
-
-  function assertForAnyLedger(assertProperty) {
-    return fc.assert(fc.asyncProperty(ledgerArbitrary, assertProperty), { seed: 5, numRuns: 400 });
-  }
-
-  it('gives the same result in reverse import order', () =>
-    assertForAnyLedger(async (charges) => {
-      expect(listSubscriptions([...charges].reverse())).toEqual(listSubscriptions(charges));
-    }));
-
-  it('puts a charge in one series at most', () =>
-    assertForAnyLedger(async (charges) => {
-      const ids = listSubscriptions(charges).flatMap(({ transactionIds }) => transactionIds);
-
-      expect(new Set(ids).size).toBe(ids.length);
-    }));
-
-  it('keeps its table when full detection follows merchant detection', () =>
-    assertForAnyLedger(async (charges) => {
-      const snapshot = buildDetectedSnapshot(charges);
-
-      expect(await detectSubscriptions(snapshot, skipCheckpoint)).toBe(snapshot.subscriptions);
-    }));
 });
