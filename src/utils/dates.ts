@@ -53,6 +53,10 @@ export function addMonthsToDate(date: IsoDate, monthCount: number): IsoDate {
   return unclampedDate < end ? unclampedDate : end;
 }
 
+export function getDayOfMonth(date: IsoDate): number {
+  return Number(date.slice(8));
+}
+
 export function getMonthOfDate(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }

@@ -7,11 +7,10 @@ import { isActive } from '@/domain/subscriptions/status';
 import { listTransactionMonths } from '@/domain/transactions/partitions';
 import { CATEGORY_IDS } from '@/constants/categories';
 import type { IconName } from '@/types/icons';
-import type { IsoDate, IsoMonth } from '@/types/primitives';
+import type { IsoDate } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
-import { addMonthsToMonth, getMonthOfDate, MONTHS_PER_YEAR } from '@/utils/dates';
-import { formatMonth } from '@/utils/formatDate';
 import { formatCompactMoney } from '@/utils/formatMoney';
+import { formatNearbyMonth } from '@/utils/formatNearbyDate';
 import { groupByKey } from '@/utils/groupByKey';
 import { Decimal, isNegativeAmount } from '@/utils/money';
 import { getRecord } from '@/utils/records';
@@ -24,16 +23,6 @@ export interface Suggestion {
 const ROAST_QUESTION = 'Roast me';
 const MIN_SUGGESTED_PRICE = 50;
 const SUGGESTED_SHARE_OF_SAFE_TO_SPEND = 0.25;
-
-/** Adds the year where the month's name alone would mean a later month. */
-function formatAskedMonth(month: IsoMonth, today: IsoDate): string {
-  return formatMonth(
-    month,
-    addMonthsToMonth(month, MONTHS_PER_YEAR) > getMonthOfDate(today)
-      ? 'longMonth'
-      : 'longMonthYear',
-  );
-}
 
 function suggestAffordability(snapshot: Snapshot, today: IsoDate): Suggestion {
   const safeToSpend = calculateSafeToSpend(snapshot, today);
@@ -70,7 +59,7 @@ function listMonthQuestions(snapshot: Snapshot, today: IsoDate): string[] {
   if (!month) {
     return [];
   }
-  const monthName = formatAskedMonth(month, today);
+  const monthName = formatNearbyMonth(month, today);
   const everydaySpend = new Map(
     [...calculateMonthlyTotals(snapshot, month).spendByCategory].filter(
       ([id]) => !isBillCategory(id) && id !== CATEGORY_IDS.uncategorized,
@@ -85,7 +74,7 @@ function listMonthQuestions(snapshot: Snapshot, today: IsoDate): string[] {
   return compact([
     categoryId && `Spent on ${getRecord(snapshot.categories, categoryId).name} in ${monthName}?`,
     merchant && `Total at ${merchant}?`,
-    previousMonth && `${monthName} vs ${formatAskedMonth(previousMonth, today)}?`,
+    previousMonth && `${monthName} vs ${formatNearbyMonth(previousMonth, today)}?`,
   ]);
 }
 

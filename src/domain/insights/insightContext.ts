@@ -9,10 +9,9 @@ import type { InsightLink } from '@/types/insights';
 import type { CurrencyCode, DateRange, IsoDate, IsoMonth } from '@/types/primitives';
 import type { Snapshot } from '@/types/store';
 import type { Transaction } from '@/types/transactions';
-import { addDaysToDate, addMonthsToDate, getMonthOfDate, MONTHS_PER_YEAR } from '@/utils/dates';
-import { formatMonth } from '@/utils/formatDate';
+import { addDaysToDate, addMonthsToDate, MONTHS_PER_YEAR } from '@/utils/dates';
 import { formatMoney } from '@/utils/formatMoney';
-import { formatNearbyDate } from '@/utils/formatNearbyDate';
+import { formatNearbyDate, formatNearbyMonth } from '@/utils/formatNearbyDate';
 import { groupByKey } from '@/utils/groupByKey';
 import { isNegativeAmount, ZERO, type Amount, type Decimal } from '@/utils/money';
 import { getRecord } from '@/utils/records';
@@ -71,7 +70,6 @@ export function createInsightContext(
 ): InsightContext {
   const { homeCurrency } = snapshot.settings;
   const range = getTrailingRange(latestDate, MONTHS_PER_YEAR);
-  const yearAgoMonth = getMonthOfDate(addMonthsToDate(today, -MONTHS_PER_YEAR));
   const classifyFlow = createFlowClassifier(snapshot);
   const spendRows = listTransactionsInRange(snapshot.transactionsByMonth, range).filter(
     (row) => classifyFlow(row) === 'spend',
@@ -98,8 +96,7 @@ export function createInsightContext(
     formatAmount: (amount, currency = homeCurrency) =>
       formatMoney(amount, currency, { homeCurrency }),
     formatDay: (date) => formatNearbyDate(date, today),
-    formatMonthName: (month) =>
-      formatMonth(month, month > yearAgoMonth ? 'longMonth' : 'longMonthYear'),
+    formatMonthName: (month) => formatNearbyMonth(month, today),
     getAccountName: (accountId) => getRecord(snapshot.accounts, accountId).name,
     getMerchantKey: (merchant) => getOriginalMerchant(snapshot.merchantAliases, merchant),
   };

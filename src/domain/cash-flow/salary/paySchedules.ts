@@ -7,6 +7,7 @@ import {
   addMonthsToMonth,
   countDaysBetween,
   DAYS_PER_WEEK,
+  getDayOfMonth,
   getMonthOfDate,
   getMonthRange,
   getWeekdayIndex,
@@ -34,10 +35,6 @@ const SEMIMONTHLY_TOLERANCE_DAYS = 2;
 
 function getPositiveRemainder(dividend: number, divisor: number): number {
   return ((dividend % divisor) + divisor) % divisor;
-}
-
-function getDayOfMonth(date: IsoDate): number {
-  return Number(date.slice(8));
 }
 
 /** Clamps `day` to the last day of a shorter month. */

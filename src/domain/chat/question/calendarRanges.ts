@@ -3,6 +3,7 @@ import {
   addDaysToDate,
   addMonthsToMonth,
   DAYS_PER_WEEK,
+  getDayOfMonth,
   getMonthRange,
   getWeekdayIndex,
 } from '@/utils/dates';
@@ -76,6 +77,6 @@ export function getPreviousWeekday(weekdayIndex: number, today: IsoDate): IsoDat
 
 /** Returns the latest date with the day number `day` that is not after `today`. */
 export function getLatestDay(day: number, today: IsoDate): DateRange {
-  const monthOffset = day > Number(today.slice(8)) ? -1 : 0;
+  const monthOffset = day > getDayOfMonth(today) ? -1 : 0;
   return getSingleDay(getYear(today), getMonthNumber(today) + monthOffset, day);
 }

@@ -1,6 +1,6 @@
 import calendar from '@/data/chat/calendar.json';
 import type { DateRange, IsoDate } from '@/types/primitives';
-import { addDaysToDate, addMonthsToDate, MONTHS_PER_YEAR } from '@/utils/dates';
+import { addDaysToDate, addMonthsToDate, getDayOfMonth, MONTHS_PER_YEAR } from '@/utils/dates';
 import { listStems, scanTokens, type Token, type TokenSpan } from '../text/tokenize';
 import { includesStem } from '../text/words';
 import { getLatestDay } from './calendarRanges';
@@ -44,7 +44,7 @@ function extendDayRange(tokens: readonly Token[], match: PeriodMatch): PeriodMat
   const readDate = (index: number): IsoDate | undefined => {
     const token = tokens[index];
     const day = token && readInteger(token, MAX_DAY);
-    return day ? addDaysToDate(range.start, day - Number(range.start.slice(8))) : undefined;
+    return day ? addDaysToDate(range.start, day - getDayOfMonth(range.start)) : undefined;
   };
   if (range.start !== range.end) {
     return match;

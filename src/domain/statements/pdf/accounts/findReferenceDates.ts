@@ -1,5 +1,5 @@
 import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
-import { addDaysToDate, addMonthsToDate, isDateInRange } from '@/utils/dates';
+import { addDaysToDate, addMonthsToDate, getDayOfMonth, isDateInRange } from '@/utils/dates';
 import { resolveDate, type PrintedDate } from '../../values/dateText';
 import { findPeriod, findPrintedPeriod } from '../../values/period';
 import { splitFoldedWords } from '../../values/words';
@@ -58,7 +58,7 @@ export function resolveDateInPeriod(
   period: DateRange,
 ): IsoDate | null {
   if (date.month === UNKNOWN_MONTH) {
-    const isInLastMonth = date.day <= Number(period.end.slice(8));
+    const isInLastMonth = date.day <= getDayOfMonth(period.end);
     const month = Number(addMonthsToDate(period.end, isInLastMonth ? 0 : -1).slice(5, 7));
     return resolveDate({ ...date, month }, order, period.end);
   }
