@@ -8,7 +8,7 @@ import type { Transaction } from '@/types/transactions';
 import { getMonthOfDate } from '@/utils/dates';
 import { formatMonth } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
-import { sumAmounts } from '@/utils/money';
+import { sumByAmount } from '@/utils/money';
 import { getRecord } from '@/utils/records';
 
 interface SubscriptionFactsProps {
@@ -20,7 +20,7 @@ export function SubscriptionFacts({ subscription, charges }: SubscriptionFactsPr
   const { id, accountId, categoryId, currency, firstDate, isBill, unusedHint } = subscription;
   const { settings, accounts, categories } = useSnapshot();
   const answer = useAnswerSubscriptionUsage();
-  const paidTotal = sumAmounts(charges.map(({ amount }) => amount)).negated();
+  const paidTotal = sumByAmount(charges).negated();
   return (
     <ListCard>
       <ValueRow label="Account" value={getRecord(accounts, accountId).name} />

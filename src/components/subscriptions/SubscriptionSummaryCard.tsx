@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { SummaryCard } from '@/components/ui';
 import { CADENCE_WORDING } from '@/constants/cadenceWording';
 import { calculateYearlyCost } from '@/domain/subscriptions/summarizeSubscriptions';
-import { MONTHS_PER_YEAR } from '@/domain/subscriptions/schedule';
 import { useTable } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import type { CurrencyCode, IsoDate } from '@/types/primitives';
 import type { Subscription } from '@/types/subscriptions';
+import { MONTHS_PER_YEAR } from '@/utils/dates';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatNearbyDate } from '@/utils/formatNearbyDate';
 

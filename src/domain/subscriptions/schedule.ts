@@ -2,8 +2,6 @@ import type { DateRange, IsoDate } from '@/types/primitives';
 import type { SubscriptionCadence } from '@/types/subscriptions';
 import { addDaysToDate, addMonthsToDate, DAYS_PER_WEEK, MONTHS_PER_YEAR } from '@/utils/dates';
 
-export { MONTHS_PER_YEAR };
-
 /** A charge this many days before or after its expected date is on schedule. */
 export const SCHEDULE_TOLERANCE_DAYS = 4;
 
