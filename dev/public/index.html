@@ -4,6 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Pocketfold</title>
+    <!-- Without an inline icon, the browser requests /favicon.ico at every navigation. -->
+    <link rel="icon" href="data:," />
     <style>
       html,
       body,

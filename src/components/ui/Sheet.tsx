@@ -97,7 +97,7 @@ export function Sheet({
           <SheetPanel {...panelProps} />
         </SheetOpeningContext>
       </KeyboardAvoidingView>
-      {isVisible && <ToastHost />}
+      {isVisible && <ToastHost position="top" />}
     </Modal>
   );
 }

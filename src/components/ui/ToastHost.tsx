@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastPosition,
+} from 'react-native-toast-message';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ToastAction } from './feedback';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+
+/** The height of a screen's footer, which is taller than the tab bar, plus a gap. */
+const BOTTOM_BAR_CLEARANCE = 92;
 
 function ToastCard({
   type,
@@ -25,7 +32,10 @@ function ToastCard({
   return (
     <View
       aria-hidden={!isVisible}
-      style={[styles.card, { backgroundColor, boxShadow: shadows.floating }]}
+      style={[
+        styles.card,
+        { backgroundColor, boxShadow: shadows.floating, pointerEvents: action ? 'auto' : 'none' },
+      ]}
     >
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
@@ -54,9 +64,16 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** The most recently mounted host shows each toast, so a sheet's host draws above its modal. */
-export function ToastHost(): ReactNode {
+export function ToastHost({ position = 'bottom' }: { position?: ToastPosition }): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position={position}
+      topOffset={insets.top + SPACING.sm}
+      bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
