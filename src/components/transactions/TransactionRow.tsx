@@ -20,7 +20,7 @@ interface TransactionRowProps {
 }
 
 /** The detail is truncated down to this width, and then moves under the category chip. */
-const MIN_DETAIL_WIDTH = 56;
+const MIN_DETAIL_WIDTH = 48;
 
 function getAmountColor({ amount, excluded }: DisplayedFields, category: Category): ColorName {
   if (excluded || category.kind === 'transfer') {

@@ -10,7 +10,7 @@ import {
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import {
@@ -43,6 +43,8 @@ export function Sheet({
 }: SheetVisibilityProps & SheetPanelProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // react-native-modal caches the window's size, and its backdrop can miss a resize.
+  const frame = useSafeAreaFrame();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   const sheetId = useId();
   const lockOwnerId = useSyncExternalStore(subscribeToSheetLock, getSheetLockOwnerId);
@@ -77,6 +79,8 @@ export function Sheet({
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={1}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
       customBackdrop={
         <Pressable
           role="button"
