@@ -72,7 +72,8 @@ function findFallbackName(scan: ScannedDescription): WordRange {
 }
 
 function listRoles({ wording }: ScannedDescription, description: string): WordingRole[] {
-  const roles = wording.flatMap(({ value }) => value);
+  const roles: WordingRole[] = [];
+  wording.forEach(({ value }) => roles.push(...value));
   const namesOwnAccount =
     roles.includes('transfer') && OWN_ACCOUNT_NUMBER_PATTERN.test(description);
   return namesOwnAccount ? [...roles, 'ownTransfer'] : roles;

@@ -11,6 +11,11 @@ const BRAND_RECORDS: readonly string[] = generatedBrands;
 /** A shorter brand of another region is more likely to be an unrelated local business. */
 const MIN_FOREIGN_KEY_LENGTH = 8;
 
+/** Whether the phrase key of any brand starts with `keyPrefix`. */
+export function hasBrandWithPrefix(keyPrefix: string): boolean {
+  return BRAND_RECORDS[sortedIndex(BRAND_RECORDS, keyPrefix)]?.startsWith(keyPrefix) ?? false;
+}
+
 function listRecords(key: string): string[] {
   const prefix = `${key}|`;
   const start = sortedIndex(BRAND_RECORDS, prefix);

@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy';
-import { findBrand } from './brands';
+import { findBrand, hasBrandWithPrefix } from './brands';
 import { isInScope, type MerchantMatch } from './matchScope';
 import type { KnownMerchant } from './merchantEntries';
 import { findTruncatedMerchant } from './merchantIndex';
@@ -19,15 +19,21 @@ function findListedMatch(scan: ScannedDescription, name: WordRange): MerchantMat
   );
 }
 
+/** Finds the longest brand that starts `name`. */
 function findBrandMatch(scan: ScannedDescription, name: WordRange): MerchantMatch | undefined {
-  return scan.phrases
-    .filter(({ start }) => start === name.start)
-    .flatMap(({ key, start, end }) => {
-      const brand = findBrand(key, scan.regionCode);
-      return brand ? [{ key, start, end, value: brand }] : [];
-    })
-    .filter((match) => isInScope(scan, match, name))
-    .pop();
+  let longestMatch: MerchantMatch | undefined;
+  for (const { key, start, end } of scan.phrases.filter((phrase) => phrase.start === name.start)) {
+    // Each key extends the previous one, so no later phrase can match either.
+    if (!hasBrandWithPrefix(key)) {
+      break;
+    }
+    const brand = findBrand(key, scan.regionCode);
+    const match = brand && { key, start, end, value: brand };
+    if (match && isInScope(scan, match, name)) {
+      longestMatch = match;
+    }
+  }
+  return longestMatch;
 }
 
 /** A brand in the listed merchant's category is one of its shop formats: `Carrefour Bio`. */

@@ -48,6 +48,9 @@ function findStem<Value>(index: PhraseIndex<Value>, wordKey: string): Stem<Value
   // The last part of a compound word says what it is, so a suffix wins.
   const suffixStems = index.suffixStems.get(wordKey.slice(-STEM_GROUP_LENGTH));
   const prefixStems = index.prefixStems.get(wordKey.slice(0, STEM_GROUP_LENGTH));
+  if (!suffixStems && !prefixStems) {
+    return undefined;
+  }
   return (
     maxBy(
       suffixStems?.filter(({ key }) => wordKey.endsWith(key)),

@@ -48,18 +48,26 @@ export function createRuleMatcher(
     appendToGroup(originalNamesByAlias, alias, merchant);
   }
 
-  function listMatches(name: string): IndexedRule[] {
-    const nameKeys = listWordKeys(name);
-    return nameKeys.flatMap((firstKey, start) =>
-      (rulesByFirstWord.get(firstKey) ?? []).filter(({ wordKeys }) =>
-        wordKeys.every((key, offset) => key === nameKeys[start + offset]),
-      ),
-    );
+  function listMatches(names: readonly string[]): IndexedRule[] {
+    const matches: IndexedRule[] = [];
+    for (const nameKeys of names.map(listWordKeys)) {
+      nameKeys.forEach((firstKey, start) => {
+        rulesByFirstWord.get(firstKey)?.forEach((candidate) => {
+          if (candidate.wordKeys.every((key, offset) => key === nameKeys[start + offset])) {
+            matches.push(candidate);
+          }
+        });
+      });
+    }
+    return matches;
   }
 
   // `memoizeByValue` does not cache undefined, so null stands for no match.
   const findRule = memoizeByValue((merchant: string): Rule | null => {
-    const matches = [merchant, ...(originalNamesByAlias.get(merchant) ?? [])].flatMap(listMatches);
+    const matches = listMatches([merchant, ...(originalNamesByAlias.get(merchant) ?? [])]);
+    if (matches.length === 0) {
+      return null;
+    }
     const exactPattern = toMerchantPattern(merchant);
     const exactMatches = matches.filter(({ rule }) => rule.merchantPattern === exactPattern);
     return maxBy(exactMatches.length > 0 ? exactMatches : matches, 'priority')?.rule ?? null;

@@ -120,7 +120,14 @@ export function findWordingFrom(
   start: number,
   roles: readonly WordingRole[],
 ): WordRange | undefined {
-  return wording.filter((match) => match.start === start && hasAnyRole(match, roles)).pop();
+  // This runs several times for every word. A plain loop avoids the cost of callbacks on Hermes.
+  for (let index = wording.length - 1; index >= 0; index -= 1) {
+    const match = wording[index];
+    if (match?.start === start && hasAnyRole(match, roles)) {
+      return match;
+    }
+  }
+  return undefined;
 }
 
 /** Finds the longest phrase that has one of `roles` and ends just before word index `end`. */
