@@ -20,14 +20,16 @@ export async function detectDelimiter(
   const sampleLines = lines
     .slice(0, MAX_PREAMBLE_ROW_COUNT)
     .map((line) => line.slice(0, MAX_SAMPLE_LINE_LENGTH));
-  const scores = [];
-  for (const delimiter of DELIMITERS) {
-    const lineCount = sampleLines.filter((line) => line.includes(delimiter)).length;
-    if (lineCount > 0) {
-      const rows = await splitRows(sampleLines, delimiter, () => checkpoint(0));
-      const rowCount = rows.filter((row) => hasDateAndAmount(row) || isHeaderRow(row)).length;
-      scores.push({ delimiter, rowCount, lineCount });
+  const candidates = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    lineCount: sampleLines.filter((line) => line.includes(delimiter)).length,
+    rowCount: 0,
+  })).filter(({ lineCount }) => lineCount > 0);
+  if (candidates.length > 1) {
+    for (const candidate of candidates) {
+      const rows = await splitRows(sampleLines, candidate.delimiter, () => checkpoint(0));
+      candidate.rowCount = rows.filter((row) => hasDateAndAmount(row) || isHeaderRow(row)).length;
     }
   }
-  return orderBy(scores, ['rowCount', 'lineCount'], ['desc', 'desc'])[0]?.delimiter ?? ',';
+  return orderBy(candidates, ['rowCount', 'lineCount'], ['desc', 'desc'])[0]?.delimiter ?? ',';
 }
