@@ -1,6 +1,7 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import once from 'lodash/once';
 import rowWords from '@/data/statements/rowWords.json';
+import { groupByKey } from '@/utils/groupByKey';
 import { foldText } from '@/utils/text';
 import { isCurrencyText } from '../../values/currencyText';
 import { isMonthName } from '../../values/dateText';
@@ -23,14 +24,12 @@ const LABEL_PREFIX_LENGTH = 3;
 
 const lookUpLabel = createPhraseLookup(rowWords.summaryLabels);
 
-const getLabelPrefixes = once(
-  () =>
-    new Set(
-      Object.values(rowWords.summaryLabels)
-        .flat()
-        .map((label) => label.slice(0, LABEL_PREFIX_LENGTH)),
-    ),
-);
+const getLabelsByPrefix = once(() => {
+  const labels = Object.values(rowWords.summaryLabels)
+    .flat()
+    .map((text) => ({ text, firstWord: text.split(' ')[0] ?? '' }));
+  return groupByKey(labels, ({ text }) => text.slice(0, LABEL_PREFIX_LENGTH));
+});
 
 function isLabelQualifier(word: string): boolean {
   return (
@@ -61,9 +60,18 @@ export function findSummaryLine(row: CsvRow): SummaryLine | null {
   return null;
 }
 
+function findCandidateLabels(cell: string): { firstWord: string }[] | undefined {
+  return getLabelsByPrefix().get(foldText(cell.slice(0, LABEL_PREFIX_LENGTH)));
+}
+
 /** A cheap test that spares most transactions from being split into words. */
 function mayStartWithLabel(cell: string): boolean {
-  return cell !== '' && getLabelPrefixes().has(foldText(cell.slice(0, LABEL_PREFIX_LENGTH)));
+  const labels = findCandidateLabels(cell);
+  if (!labels) {
+    return false;
+  }
+  const foldedCell = foldText(cell.slice(0, MAX_LABEL_LENGTH));
+  return labels.some(({ firstWord }) => foldedCell.startsWith(firstWord));
 }
 
 /** Reads a row with a date and an amount, whose description `Total` or `New Balance` is a merchant. */
@@ -73,7 +81,7 @@ export function findDatedSummaryLine(
 ): SummaryLine | null {
   // A label in a later description column is the memo of a payment to the counterparty before it.
   const descriptionIndex = descriptionIndexes.find((index) => row[index]);
-  const labelIndex = descriptionIndex ?? row.findIndex(mayStartWithLabel);
+  const labelIndex = descriptionIndex ?? row.findIndex(findCandidateLabels);
   const cell = row[labelIndex] ?? '';
   if (!mayStartWithLabel(cell)) {
     return null;
