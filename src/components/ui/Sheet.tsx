@@ -7,10 +7,16 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import {
@@ -44,7 +50,7 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // react-native-modal caches the window's size, and its backdrop can miss a resize.
-  const frame = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   const sheetId = useId();
   const lockOwnerId = useSyncExternalStore(subscribeToSheetLock, getSheetLockOwnerId);
@@ -79,8 +85,8 @@ export function Sheet({
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={1}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={windowSize.width}
+      deviceHeight={windowSize.height}
       customBackdrop={
         <Pressable
           role="button"
