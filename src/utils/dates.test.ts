@@ -4,6 +4,7 @@ import {
   countDaysBetween,
   getMonthRange,
   listMonthsBetween,
+  sortByDate,
 } from './dates';
 
 it('counts whole days across a daylight saving change', () => {
@@ -24,4 +25,14 @@ it('ends February on the 29th in a leap year', () => {
 
 it('lists months with both ends included', () => {
   expect(listMonthsBetween('2026-11', '2027-01')).toEqual(['2026-11', '2026-12', '2027-01']);
+});
+
+it('sorts by date, and keeps the order of the items of one day', () => {
+  const items = [
+    { date: '2026-03-02', name: 'second' },
+    { date: '2026-03-01', name: 'first' },
+    { date: '2026-03-02', name: 'third' },
+  ];
+
+  expect(sortByDate(items).map(({ name }) => name)).toEqual(['first', 'second', 'third']);
 });

@@ -3,6 +3,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import type { DateRange, IsoDate, IsoMonth } from '@/types/primitives';
+import { groupByKey } from './groupByKey';
 import { memoizeByValue } from './memoize';
 
 export const DAYS_PER_WEEK = 7;
@@ -85,6 +86,20 @@ export function listMonthsBetween(firstMonth: IsoMonth, lastMonth: IsoMonth): Is
 
 export function isDateInRange(date: IsoDate, { start, end }: DateRange): boolean {
   return date >= start && date <= end;
+}
+
+/** Returns the items of each day, oldest day first, in their given order within a day. */
+export function groupByDate<Item extends { date: IsoDate }>(items: readonly Item[]): Item[][] {
+  const groups = groupByKey(items, ({ date }) => date);
+  return [...groups.keys()].sort().map((date) => groups.get(date) ?? []);
+}
+
+/** A stable sort, oldest first. Returns `items` itself when they are in order, as most files are. */
+export function sortByDate<Item extends { date: IsoDate }>(
+  items: readonly Item[],
+): readonly Item[] {
+  const isSorted = items.every(({ date }, index) => date <= (items[index + 1]?.date ?? date));
+  return isSorted ? items : groupByDate(items).flat();
 }
 
 /** Checks text from outside the store, such as a route parameter. */

@@ -4,7 +4,14 @@ import type { KnownMerchant } from './merchantEntries';
 import { getMerchantIndex } from './merchantIndex';
 import { findMatches, type PhraseMatch } from './phraseIndex';
 import { getVocabulary, type Keyword } from './vocabulary';
-import { listPhrases, type Phrase, splitWords, type Word, type WordRange } from './words';
+import {
+  listPhrases,
+  NUMBER_MASK,
+  type Phrase,
+  splitWords,
+  type Word,
+  type WordRange,
+} from './words';
 
 /** Bounds the work per description. The merchant and the payment's purpose come earlier. */
 const MAX_SCANNED_LENGTH = 300;
@@ -39,7 +46,7 @@ export interface ScannedDescription {
 export function maskNumbers(description: string): string {
   return description
     .slice(0, MAX_SCANNED_LENGTH)
-    .replace(LONG_NUMBER_PATTERN, '00000')
+    .replace(LONG_NUMBER_PATTERN, NUMBER_MASK)
     .replace(DATE_PATTERN, '0/0');
 }
 

@@ -21,6 +21,9 @@ export interface Phrase extends WordRange {
 
 export const MAX_PHRASE_WORD_COUNT = 5;
 
+/** Replaces each reference or card number in a description. No word list entry contains it. */
+export const NUMBER_MASK = '00000';
+
 /** Letters and digits of every script. The gaps in the ranges are punctuation and symbols. */
 const WORD_CHARACTERS = 'A-Za-z0-9\\u00c0-\\u1fff\\u3003-\\uffff';
 
@@ -46,14 +49,18 @@ export function splitWords(text: string): Word[] {
   return words;
 }
 
-/** Lists every run of consecutive words, ordered by `start` and then by `end`. */
+/** Lists every run of words that has no `NUMBER_MASK`, ordered by `start` and then by `end`. */
 export function listPhrases(words: readonly Word[]): Phrase[] {
   const phrases: Phrase[] = [];
   for (let start = 0; start < words.length; start += 1) {
     const lastEnd = Math.min(start + MAX_PHRASE_WORD_COUNT, words.length);
     let key = '';
     for (let end = start + 1; end <= lastEnd; end += 1) {
-      key += words[end - 1]?.key;
+      const wordKey = words[end - 1]?.key;
+      if (wordKey === NUMBER_MASK) {
+        break;
+      }
+      key += wordKey;
       phrases.push({ key, start, end });
     }
   }

@@ -13,6 +13,7 @@ import { memoizeByValue } from '@/utils/memoize';
 import { isNegativeAmount } from '@/utils/money';
 import { findRecord } from '@/utils/records';
 import { isMerchantCategory } from './categoryGroups';
+import { MIN_CHARGE_COUNT } from './findRuns';
 import { findSeries } from './findSeries';
 import { getOriginalMerchant } from './getOriginalMerchant';
 import { matchDecisions } from './matchDecisions';
@@ -67,12 +68,15 @@ function createGroupDetector(snapshot: Snapshot): (group: OutflowGroup) => Subsc
   );
   return (group) => {
     const { accountId, outflows } = group;
+    const decisions = listGroupDecisions(snapshot, group, decidedIds);
+    if (outflows.length < MIN_CHARGE_COUNT && decisions.length === 0) {
+      return [];
+    }
     const coverage = getCoverage(accountId);
     const eligibleOutflows = outflows.filter(
       (row) => isMerchantCategory(row.categoryId) && classifyFlow(row) === 'spend',
     );
     const detectedSeries = findSeries(eligibleOutflows, coverage);
-    const decisions = listGroupDecisions(snapshot, group, decidedIds);
     return matchDecisions(detectedSeries, decisions, { outflows, eligibleOutflows, coverage }).map(
       (entry) => toSubscription(entry, coverage),
     );

@@ -1,8 +1,7 @@
-import groupBy from 'lodash/groupBy';
-import sortBy from 'lodash/sortBy';
 import type { DateRange, IsoMonth } from '@/types/primitives';
 import type { Transaction, TransactionKey, TransactionsByMonth } from '@/types/transactions';
-import { getMonthOfDate, isDateInRange } from '@/utils/dates';
+import { getMonthOfDate, isDateInRange, sortByDate } from '@/utils/dates';
+import { groupByKey } from '@/utils/groupByKey';
 import { memoizeByIdentity } from '@/utils/memoize';
 
 /** Lists the months that have transactions, oldest first. */
@@ -51,9 +50,9 @@ export function addTransactions(
   transactions: readonly Transaction[],
 ): TransactionsByMonth {
   const result = { ...partitions };
-  const additionsByMonth = groupBy(transactions, ({ date }) => getMonthOfDate(date));
-  for (const [month, additions] of Object.entries(additionsByMonth)) {
-    result[month] = sortBy((partitions[month] ?? []).concat(additions), ({ date }) => date);
+  const additionsByMonth = groupByKey(transactions, ({ date }) => getMonthOfDate(date));
+  for (const [month, additions] of additionsByMonth) {
+    result[month] = sortByDate((partitions[month] ?? []).concat(additions));
   }
   return result;
 }

@@ -89,8 +89,14 @@ function listPartitions(
 
 /** Lists the merchants that paid more in `month` than recent purchases could have refunded. */
 function listMerchantMonths(snapshot: Snapshot, month: IsoMonth): MerchantMonth[] {
-  return listLargePayers(snapshot.transactionsByMonth[month] ?? [])
-    .filter(({ rows }) => rows.some((row) => getBaseKind(snapshot, row) === 'expense'))
+  const partition = snapshot.transactionsByMonth[month] ?? [];
+  const hasExpenseCategory = (row: Transaction): boolean =>
+    getBaseKind(snapshot, row) === 'expense';
+  if (!listPartitionPatternRows(partition).some(hasExpenseCategory)) {
+    return [];
+  }
+  return listLargePayers(partition)
+    .filter(({ rows }) => rows.some(hasExpenseCategory))
     .flatMap(({ rows, total }) => {
       const { merchant, currency } = rows[0];
       const purchaseTotals = listPartitions(snapshot, month, PURCHASE_MONTH_OFFSETS).map(

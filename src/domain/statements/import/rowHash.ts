@@ -16,13 +16,12 @@ const FORMAT_PREFIXES: Record<StatementFormat, string> = { csv: 'c', pdf: 'p' };
  * the row's occurrence index among identical rows. Hashes are stored, so a change needs a migration.
  */
 export function createRowHasher(format: StatementFormat): (row: StatementRow) => HashedRow {
-  const getDigest = memoizeByValue(digestText);
   const getPrefix = memoizeByValue(
     (date: string) => FORMAT_PREFIXES[format] + toEpochDay(date).toString(RADIX),
   );
   const occurrenceCounts = new Map<string, number>();
   return ({ date, description, amount, payee, typeLabel }) => {
-    const key = `${getPrefix(date)}:${amount}:${getDigest(description)}`;
+    const key = `${getPrefix(date)}:${amount}:${digestText(description)}`;
     const occurrenceIndex = occurrenceCounts.get(key) ?? 0;
     occurrenceCounts.set(key, occurrenceIndex + 1);
     return { date, description, amount, payee, typeLabel, hash: `${key}:${occurrenceIndex}` };

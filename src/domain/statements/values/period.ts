@@ -3,7 +3,7 @@ import once from 'lodash/once';
 import accountWords from '@/data/statements/accountWords.json';
 import type { DateOrder, DateRange, IsoDate } from '@/types/primitives';
 import { addMonthsToDate, MONTHS_PER_YEAR } from '@/utils/dates';
-import { foldText } from '@/utils/text';
+import { foldText, hasDigit } from '@/utils/text';
 import { findOrderByValidity } from './dateOrder';
 import { parseDateText, resolveDate, type PrintedDate } from './dateText';
 
@@ -31,6 +31,10 @@ const DAY_PATTERN = /^\d\d?\.?$/;
 
 /** Returns the ends of the first date range in `text` whose end has a year. */
 export function findPrintedPeriod(text: string): [PrintedDate, PrintedDate] | null {
+  // Most CSV files have no preamble, and need not compile the pattern.
+  if (!hasDigit(text)) {
+    return null;
+  }
   for (const [, startText = '', endText = ''] of foldText(text).matchAll(getPeriodPattern())) {
     const end = parseDateText(endText);
     if (!end || end.year === null) {

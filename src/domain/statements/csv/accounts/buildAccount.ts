@@ -2,7 +2,7 @@ import type { AccountType } from '@/types/accounts';
 import type { ParsedAccount, StatementRow } from '@/types/parsedStatement';
 import type { Checkpoint, DateRange } from '@/types/primitives';
 import { mapInChunks } from '@/utils/chunks';
-import { countDaysBetween } from '@/utils/dates';
+import { countDaysBetween, sortByDate } from '@/utils/dates';
 import { isNegativeAmount } from '@/utils/money';
 import { isNewestFirst } from '../../balanceChain';
 import type { MappedTable } from '../mapping/chooseMapping';
@@ -10,7 +10,6 @@ import { ZERO_AMOUNT } from '../rows/createMoneyReader';
 import { createRowDescriber } from '../rows/createRowDescriber';
 import type { CsvEntry } from '../rows/readEntries';
 import { findEntryChain } from './entryChain';
-import { groupByDate } from './groupEntries';
 import { identifyAccount } from './identifyAccount';
 import type { PrintedFigures } from './printedFigures';
 import { reconcileEntries } from './reconcileEntries';
@@ -39,7 +38,7 @@ export async function buildAccount(
   const isReversed = chain?.isReversed ?? isNewestFirst(entries);
   const describeRow = createRowDescriber(mappedTable);
   const rows = await mapInChunks(
-    groupByDate(isReversed ? nonZeroEntries.reverse() : nonZeroEntries).flat(),
+    sortByDate(isReversed ? nonZeroEntries.reverse() : nonZeroEntries),
     ({ row, date, amount, continuationText }): StatementRow => {
       const { description, payee, typeLabel } = describeRow(
         row,

@@ -8,19 +8,23 @@ import { findEntryChain } from './entryChain';
 /** More groups than this mean that the account column holds something else. */
 const MAX_GROUP_COUNT = 60;
 
-/** Returns the entries of each day, oldest day first, in their given order within a day. */
-export function groupByDate(entries: readonly CsvEntry[]): CsvEntry[][] {
-  const groups = groupByKey(entries, ({ date }) => date);
-  return [...groups.keys()].sort().map((date) => groups.get(date) ?? []);
-}
-
 /** Returns the entries of each account and currency. */
 export function groupByAccount(
   entries: CsvEntry[],
   accountIndex: number | undefined,
 ): CsvEntry[][] {
-  const findSectionDigits = memoizeByValue(findLastFourDigits);
   const defaultCurrency = entries.find(({ currency }) => currency)?.currency;
+  const canHaveSeveralAccounts =
+    accountIndex !== undefined ||
+    entries.some(
+      ({ currency, sectionHeading }) =>
+        (currency ?? defaultCurrency) !== defaultCurrency ||
+        sectionHeading !== entries[0]?.sectionHeading,
+    );
+  if (!canHaveSeveralAccounts) {
+    return [entries];
+  }
+  const findSectionDigits = memoizeByValue(findLastFourDigits);
   const groups = groupByKey(
     entries,
     ({ row, currency, sectionHeading }) =>

@@ -1,9 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import type { ParsedAccount, Reconciliation } from '@/types/parsedStatement';
+import { groupByDate } from '@/utils/dates';
 import { negateAmount } from '@/utils/money';
 import { fromThousandths, toThousandths, type BalanceChain } from '../../balanceChain';
 import type { CsvEntry } from '../rows/readEntries';
-import { groupByDate } from './groupEntries';
 import type { PrintedFigures } from './printedFigures';
 
 type Balances = Pick<ParsedAccount, 'openingBalance' | 'closingBalance' | 'reconciliation'>;

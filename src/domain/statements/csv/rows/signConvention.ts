@@ -1,4 +1,5 @@
 import partition from 'lodash/partition';
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { isNegativeAmount } from '@/utils/money';
 import { toThousandths } from '../../balanceChain';
@@ -159,15 +160,19 @@ export function inferSignConvention(
   if (negatives.length > positives.length * MIN_OUTFLOWS_PER_INFLOW && !hasOnlyNegativePayments) {
     return CONFIRMED_AS_PRINTED;
   }
+  const negativeSigns = negativeTexts.map(getWordingSign);
+  const negativeInflowTexts = negativeTexts.filter((_text, index) => negativeSigns[index] === 1);
   const positiveWordingScore = sumBy(listSampleTexts(positives), getWordingSign);
   return chooseFromEvidence({
     positiveCount: positives.length,
     negativeCount: negatives.length,
     positiveWordingScore,
-    wordingScore: positiveWordingScore - sumBy(negativeTexts, getWordingSign),
-    hasNegativeRepayment: negativeTexts.some((text) => classifyWording(text) === 'cardRepayment'),
+    wordingScore: positiveWordingScore - sum(negativeSigns),
+    hasNegativeRepayment: negativeInflowTexts.some(
+      (text) => classifyWording(text) === 'cardRepayment',
+    ),
     hasOnlyNegativePayments,
-    hasOnlyNegativeInflows: negativeTexts.every((text) => getWordingSign(text) > 0),
+    hasOnlyNegativeInflows: negativeInflowTexts.length === negativeTexts.length,
     balanceSign: findBalanceSign(entries),
     hasOutflowHeader: hasCardHeader(mappedTable) || hasDebitHeader(mappedTable),
     hasManyPositiveMerchants: countDescriptions(positives, mappedTable) >= MIN_PURCHASE_COUNT,

@@ -12,8 +12,19 @@ const MAX_ASCII_BYTE = 0x7f;
 const MAX_CONTROL_CHARACTER_RATIO = 0.05;
 const TEXT_SAMPLE_LENGTH = 1024;
 
+/** Returns 0 for ASCII text. A plain loop avoids the cost of a callback for each byte. */
+function findFirstNonAsciiOffset(bytes: Uint8Array): number {
+  const { length } = bytes;
+  for (let offset = 0; offset < length; offset += 1) {
+    if ((bytes[offset] ?? 0) > MAX_ASCII_BYTE) {
+      return offset;
+    }
+  }
+  return 0;
+}
+
 function sampleAroundFirstNonAsciiByte(bytes: Uint8Array): Uint8Array {
-  const offset = bytes.findIndex((byte) => byte > MAX_ASCII_BYTE);
+  const offset = findFirstNonAsciiOffset(bytes);
   // An even start keeps UTF-16 code units aligned.
   const start = Math.max(0, offset - (offset % 2) - SAMPLE_SIZE_BYTES / 2);
   return bytes.subarray(start, start + SAMPLE_SIZE_BYTES);
