@@ -1,8 +1,9 @@
 import type { CategoryAssignment } from './categories';
+import type { StatementRow } from './parsedStatement';
 import type { CurrencyCode, DecimalString, IsoDate, IsoMonth } from './primitives';
 
-/** Optional fields are omitted when unset, because they are rare and the table is large. */
-export interface Transaction extends CategoryAssignment {
+/** Optional fields are omitted when unset, because the table is large. */
+export interface Transaction extends CategoryAssignment, Pick<StatementRow, 'payee' | 'typeLabel'> {
   id: string;
   accountId: string;
   /** Every statement that contains the row. Empty for a manually entered transaction. */

@@ -13,6 +13,8 @@ export const transactionSchema: z.ZodType<Transaction> = categoryAssignmentSchem
   statementIds: z.array(idSchema),
   date: dateSchema,
   description: z.string(),
+  payee: z.string().optional(),
+  typeLabel: z.string().optional(),
   merchant: z.string(),
   amount: decimalSchema,
   currency: currencySchema,

@@ -76,6 +76,8 @@ export async function planSection(
       statementIds: [statementId],
       date: row.date,
       description: row.description,
+      payee: row.payee,
+      typeLabel: row.typeLabel,
       merchant,
       amount: row.amount,
       currency: account.currency,

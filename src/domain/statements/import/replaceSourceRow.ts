@@ -6,8 +6,8 @@ import type { Transaction } from '@/types/transactions';
 import { getRecord } from '@/utils/records';
 
 /**
- * Gives `transaction` the date, description and hash of `row`, its version in the other format.
- * The merchant and the category follow the description, unless the user or a rule set them.
+ * Gives `transaction` the date, text and hash of `row`, its version in the other format.
+ * The merchant and the category follow the text, unless the user or a rule set them.
  */
 export function replaceSourceRow(
   { accounts, merchantAliases }: Pick<Snapshot, 'accounts' | 'merchantAliases'>,
@@ -24,6 +24,8 @@ export function replaceSourceRow(
     ...transaction,
     date: row.date,
     description: row.description,
+    payee: row.payee,
+    typeLabel: row.typeLabel,
     hash: row.hash,
     merchant: isRenamed ? transaction.merchant : merchant,
   };
