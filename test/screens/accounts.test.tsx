@@ -16,6 +16,11 @@ function openAccounts(initialUrl = '/accounts') {
   return renderApp({ initialUrl, snapshot });
 }
 
+/** Testing Library's own check also honours `accessibilityViewIsModal`, which Android ignores. */
+function hasHiddenAncestor({ parent }) {
+  return parent !== null && (parent.props['aria-hidden'] === true || hasHiddenAncestor(parent));
+}
+
 it('lists an account with its type, months and balance', async () => {
   await openAccounts();
 
@@ -32,6 +37,25 @@ it('says how many transactions go with a statement, then deletes them', async ()
   await pressButton('Delete statement');
 
   expect((await app.readStoredSnapshot()).transactionsByMonth).toEqual({});
+});
+
+it('hides the screen from screen readers while a dialog is open', async () => {
+  await openAccounts();
+  const row = screen.getByRole('button', { name: /Monzo Current/ });
+
+  await pressButton('Delete statement.csv');
+
+  expect(hasHiddenAncestor(row)).toBe(true);
+});
+
+it('exposes the screen to screen readers again when a dialog closes', async () => {
+  await openAccounts();
+  const row = screen.getByRole('button', { name: /Monzo Current/ });
+  await pressButton('Delete statement.csv');
+
+  await pressButton('Cancel');
+
+  expect(hasHiddenAncestor(row)).toBe(false);
 });
 
 it('renames an account', async () => {

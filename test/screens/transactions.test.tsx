@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { listTransactions } from '@/domain/transactions/partitions';
 import { buildSnapshot, buildTransaction } from '@test/support/builders';
 import {
@@ -76,6 +77,17 @@ describe('the detail screen', () => {
     await pressButton('Undo');
 
     expect(await readStoredRows(app)).toEqual(expected);
+  });
+
+  it('still offers Undo after 10 s while a screen reader is on', async () => {
+    await openTransactions();
+    await pressButton(/Zorblat/);
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+    await pressButton('Delete transaction');
+
+    await advanceTime(10_000);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
   it('renames a merchant in every row', async () => {

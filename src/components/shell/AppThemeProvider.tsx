@@ -4,7 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { ToastHost } from '@/components/ui';
+import { DialogHost, ToastHost } from '@/components/ui';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '@/constants/theme';
 import { ThemeContext } from '@/contexts/ThemeContext';
 import type { Appearance } from '@/types/settings';
@@ -45,7 +45,9 @@ export function AppThemeProvider({ appearance, children }: AppThemeProviderProps
   return (
     <ThemeContext value={theme}>
       <NavigationThemeProvider value={navigationTheme}>
-        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+        <PaperProvider theme={paperTheme}>
+          <DialogHost>{children}</DialogHost>
+        </PaperProvider>
       </NavigationThemeProvider>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <ToastHost />

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { MAX_FONT_SCALES, RADIUS, SPACING } from '@/constants/theme';
 import { Button } from './Button';
+import { useRegisterDialog } from './DialogHost';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -28,6 +29,7 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactNode {
+  useRegisterDialog(isVisible);
   useEffect(() => {
     // Paper's dialog does not move above the keyboard.
     if (isVisible) {
