@@ -5,9 +5,10 @@ import { sendQuestion, setModelMode } from '../support/chat';
 
 async function captureAnswer(page, question, name) {
   await sendQuestion(page, question);
-  await expect(page.getByText(question, { exact: true }).first()).toBeVisible();
+  const questionBubble = page.getByText(question, { exact: true }).first();
+  await expect(questionBubble).toBeVisible();
   await expect(getButton(page, 'Roast me')).toBeVisible();
-  await captureScreen(page, name);
+  await captureScreen(page, name, { anchor: questionBubble.locator('..') });
 }
 
 test('chat answers', async ({ page }) => {

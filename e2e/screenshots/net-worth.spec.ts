@@ -24,8 +24,7 @@ test('net worth with sample data', async ({ page }) => {
   await clickButton(page, 'Delete');
   await page.waitForTimeout(TOAST_DURATION_MS);
   await clickButton(page, /not included$/);
-  await getButton(page, /^Add Marcus/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'net-worth-suggestion', { height: 844 });
+  await captureScreen(page, 'net-worth-suggestion', { anchor: getButton(page, /^Add Marcus/) });
   await openTab(page, 'Settings');
   await clickButton(page, /Exchange rates/);
   await captureScreen(page, 'exchange-rates');

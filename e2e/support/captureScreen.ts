@@ -32,11 +32,18 @@ function waitUntilStable(page) {
   );
 }
 
-/** Saves the screen in light and dark, at 320 and 390 points. `height` shows a long screen whole. */
-export async function captureScreen(page, name, { height = null } = {}) {
+/**
+ * Saves the screen in light and dark, at 320 and 390 points. `height` shows a long screen whole.
+ * `anchor` is a locator to scroll to after each resize.
+ */
+export async function captureScreen(page, name, { height = null, anchor = null } = {}) {
   for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
     await page.setViewportSize({ width: viewport.width, height: height ?? viewport.height });
     await page.mouse.move(0, 0);
+    if (anchor) {
+      await waitUntilStable(page);
+      await anchor.evaluate((element) => element.scrollIntoView());
+    }
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await waitUntilStable(page);

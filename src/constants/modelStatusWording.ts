@@ -12,7 +12,7 @@ export const MODEL_STATUS_WORDING: Record<
   },
   downloadable: {
     title: 'Chat is off for now',
-    reason: 'Android needs to prepare its built-in AI model. Tap Prepare chat on the Chat tab.',
+    reason: 'Android needs to prepare its built-in AI model.',
   },
   downloading: {
     title: 'Chat is nearly ready',

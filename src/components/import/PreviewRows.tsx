@@ -12,6 +12,7 @@ export function PreviewRows({ rows }: { rows: readonly PreviewRow[] }): ReactNod
           key={index}
           transaction={row}
           detail={formatDate(row.date) + (row.isDuplicate ? ' · duplicate' : '')}
+          keepsWholeDetail
         />
       ))}
     </ListCard>

@@ -9,12 +9,13 @@ export function ModelStatusBanner(): ReactNode {
     return null;
   }
   const { title, reason } = MODEL_STATUS_WORDING[status];
+  const nextStep = status === 'downloadable' ? ' Tap Prepare chat on the Chat tab.' : '';
   return (
     <Banner
       tone="warning"
       icon="information-circle"
       title={title}
-      message={`${reason} Import and charts still work.`}
+      message={`${reason}${nextStep} Import and charts still work.`}
     />
   );
 }

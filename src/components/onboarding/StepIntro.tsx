@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HeroIcon, Text } from '@/components/ui';
+import { HeroIcon, Text, useIsShortWindow } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { IconName } from '@/types/icons';
 
@@ -11,10 +11,15 @@ interface StepIntroProps {
 }
 
 export function StepIntro({ icon, title, message }: StepIntroProps): ReactNode {
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.intro}>
-      <HeroIcon icon={icon} size={96} />
-      <Text role="heading" variant="largeTitle" align="center" style={styles.title}>
+      {!isShortWindow && (
+        <View style={styles.icon}>
+          <HeroIcon icon={icon} size={96} />
+        </View>
+      )}
+      <Text role="heading" variant="largeTitle" align="center">
         {title}
       </Text>
       <Text color="onSurfaceVariant" align="center" style={styles.message}>
@@ -25,7 +30,7 @@ export function StepIntro({ icon, title, message }: StepIntroProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: SPACING.md, paddingTop: SPACING.xxl, paddingBottom: SPACING.md },
-  title: { marginTop: SPACING.md },
+  intro: { gap: SPACING.md, paddingBottom: SPACING.md },
+  icon: { paddingTop: SPACING.xxl, paddingBottom: SPACING.md },
   message: { paddingHorizontal: SPACING.md },
 });

@@ -44,12 +44,10 @@ export function SubscriptionRow({ subscription }: { subscription: Subscription }
             {formatMoney(typicalAmount, currency, { homeCurrency })}
           </Text>
         </View>
-        <View style={styles.line}>
-          <View style={styles.schedule}>
-            <Detail
-              text={`${CADENCE_WORDING[cadence].label} · last ${formatNearbyDate(lastDate, today)}`}
-            />
-          </View>
+        <View style={styles.schedule}>
+          <Detail
+            text={`${CADENCE_WORDING[cadence].label} · last ${formatNearbyDate(lastDate, today)}`}
+          />
           {isActive(subscription) && (
             <Detail
               text={`${nextExpected < today ? 'due' : 'next'} ${formatNearbyDate(nextExpected, today)}`}
@@ -81,5 +79,11 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
   },
   merchant: { flexShrink: 1 },
-  schedule: { flexGrow: 1, maxWidth: '100%' },
+  schedule: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xxl,
+    rowGap: SPACING.xxs,
+  },
 });

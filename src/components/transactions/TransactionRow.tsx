@@ -16,6 +16,8 @@ interface TransactionRowProps {
   transaction: DisplayedFields;
   /** Follows the category chip, such as the account or the date. */
   detail: string;
+  /** Moves a `detail` that does not fit under the chip, instead of truncating it. */
+  keepsWholeDetail?: boolean;
   onPress?: () => void;
 }
 
@@ -29,7 +31,12 @@ function getAmountColor({ amount, excluded }: DisplayedFields, category: Categor
   return isNegativeAmount(amount) ? 'onSurface' : 'success';
 }
 
-export function TransactionRow({ transaction, detail, onPress }: TransactionRowProps): ReactNode {
+export function TransactionRow({
+  transaction,
+  detail,
+  keepsWholeDetail,
+  onPress,
+}: TransactionRowProps): ReactNode {
   const { homeCurrency } = useTable('settings');
   const category = getRecord(useTable('categories'), transaction.categoryId);
   return (
@@ -39,7 +46,12 @@ export function TransactionRow({ transaction, detail, onPress }: TransactionRowP
       subtitle={
         <View style={styles.subtitle}>
           <Badge label={category.name} />
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.detail}>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={keepsWholeDetail ? undefined : 1}
+            style={!keepsWholeDetail && styles.truncatedDetail}
+          >
             {detail}
           </Text>
         </View>
@@ -57,5 +69,5 @@ export function TransactionRow({ transaction, detail, onPress }: TransactionRowP
 
 const styles = StyleSheet.create({
   subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  detail: { flexGrow: 1, flexBasis: MIN_DETAIL_WIDTH },
+  truncatedDetail: { flexGrow: 1, flexBasis: MIN_DETAIL_WIDTH },
 });

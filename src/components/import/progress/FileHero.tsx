@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { HeroIcon, Text } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { HeroIcon, Text, useIsShortWindow } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { PickedFile } from '@/types/files';
 
 const KILOBYTE_BYTES = 1024;
 const MEGABYTE_BYTES = 1024 * 1024;
-
-/** In a shorter window, the icon would push the last step out of view. */
-const MIN_ICON_WINDOW_HEIGHT = 720;
 
 function formatFileSize(sizeBytes: number): string {
   return sizeBytes < MEGABYTE_BYTES
@@ -17,10 +14,10 @@ function formatFileSize(sizeBytes: number): string {
 }
 
 export function FileHero({ file }: { file: PickedFile }): ReactNode {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.hero}>
-      {height >= MIN_ICON_WINDOW_HEIGHT && <HeroIcon icon="document-text" />}
+      {!isShortWindow && <HeroIcon icon="document-text" />}
       <View>
         <Text variant="subheading" align="center" numberOfLines={2}>
           {file.name}
