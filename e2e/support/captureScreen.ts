@@ -42,7 +42,7 @@ export async function captureScreen(page, name, { height = null, anchor = null }
     await page.mouse.move(0, 0);
     if (anchor) {
       await waitUntilStable(page);
-      await anchor.evaluate((element) => element.scrollIntoView());
+      await anchor.evaluate((element) => element.scrollIntoView({ container: 'nearest' }));
     }
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });

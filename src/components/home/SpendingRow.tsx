@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChangeBadge, describeChange } from '@/components/spending/ChangeBadge';
-import { IconBadge, Text, Touchable } from '@/components/ui';
+import { IconBadge, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { CategorySpend } from '@/domain/cash-flow/monthOverview';
 import { useTable } from '@/hooks/useStore';
@@ -27,6 +27,7 @@ export function SpendingRow({
   onPress,
 }: SpendingRowProps): ReactNode {
   const { homeCurrency } = useTable('settings');
+  const isLargeText = useIsLargeText();
   const amountText = formatMoney(spend, homeCurrency);
   const shareText = spend.lessThan(0) ? 'refunded' : formatPercent(share);
   return (
@@ -36,16 +37,18 @@ export function SpendingRow({
       style={styles.row}
     >
       <IconBadge icon={icon} hexColor={hexColor} size={ICON_SIZE} />
-      <View style={styles.label}>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-          {name}{' '}
-          <Text variant="caption" color="onSurfaceVariant">
-            {shareText}
+      <View style={[styles.fill, !isLargeText && styles.columns]}>
+        <View style={[styles.label, !isLargeText && styles.fill]}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+            {name}{' '}
+            <Text variant="caption" color="onSurfaceVariant">
+              {shareText}
+            </Text>
           </Text>
-        </Text>
-        <ChangeBadge change={change} />
+          <ChangeBadge change={change} />
+        </View>
+        <Text variant="amount">{amountText}</Text>
       </View>
-      <Text variant="amount">{amountText}</Text>
     </Touchable>
   );
 }
@@ -58,8 +61,9 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingVertical: SPACING.xs,
   },
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -12,6 +12,7 @@ import {
 import { useTheme } from '@/hooks/useTheme';
 import type { IconName } from '@/types/icons';
 import { Icon } from './Icon';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANTS = {
   primary: { container: 'primary', content: 'onPrimary' },
@@ -42,13 +43,15 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  // Paper truncates a label that does not fit on one line.
+  const visibleIcon = useIsLargeText() ? undefined : icon;
   return (
     <PaperButton
       mode="contained"
       accessibilityLabel={label}
       buttonColor={colors[VARIANTS[variant].container]}
       textColor={colors[VARIANTS[variant].content]}
-      icon={icon && (({ color }) => <Icon name={icon} size={18} hexColor={color} />)}
+      icon={visibleIcon && (({ color }) => <Icon name={visibleIcon} size={18} hexColor={color} />)}
       loading={isLoading}
       disabled={disabled}
       maxFontSizeMultiplier={MAX_FONT_SCALES.control}
@@ -57,7 +60,7 @@ export function Button({
       contentStyle={isCompact ? styles.compactContent : styles.content}
       labelStyle={[
         isCompact ? TYPOGRAPHY.captionStrong : TYPOGRAPHY.button,
-        !icon && !isLoading && styles.plainLabel,
+        !visibleIcon && !isLoading && styles.plainLabel,
       ]}
     >
       {label}

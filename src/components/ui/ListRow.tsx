@@ -39,7 +39,7 @@ export function ListRow({
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <View style={styles.titleLine}>
-            <Text variant="bodyStrong" color={titleColor} numberOfLines={2} style={styles.title}>
+            <Text variant="bodyStrong" color={titleColor} numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             {titleAccessory}

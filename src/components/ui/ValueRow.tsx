@@ -4,6 +4,7 @@ import { SPACING, type ColorName } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ValueRowProps {
   label: string;
@@ -17,6 +18,9 @@ interface ValueRowProps {
   onPress?: () => void;
 }
 
+/** In large text, a longer value moves under its label, so that an amount stays on one line. */
+const MAX_INLINE_VALUE_LENGTH = 13;
+
 export function ValueRow({
   label,
   value,
@@ -26,16 +30,17 @@ export function ValueRow({
   isTotal,
   onPress,
 }: ValueRowProps): ReactNode {
+  const isStacked = useIsLargeText() && value.length > MAX_INLINE_VALUE_LENGTH;
   const content = (
-    <>
+    <View style={[styles.fill, !isStacked && styles.columns]}>
       <Text
         variant={isTotal ? 'bodyStrong' : 'body'}
         color={isTotal ? 'onSurface' : 'onSurfaceVariant'}
-        style={!detail && styles.fill}
+        style={!isStacked && !detail && styles.fill}
       >
         {label}
       </Text>
-      <View style={detail ? styles.fill : styles.value}>
+      <View style={!isStacked && (detail ? styles.fill : styles.value)}>
         <Text
           variant={value ? 'bodyStrong' : 'body'}
           color={value ? valueColor : 'onSurfaceVariant'}
@@ -45,12 +50,12 @@ export function ValueRow({
           {value || placeholder}
         </Text>
         {Boolean(detail) && (
-          <Text variant="caption" color="onSurfaceVariant" align="right" numberOfLines={1}>
+          <Text variant="caption" color="onSurfaceVariant" align="right" numberOfLines={2}>
             {detail}
           </Text>
         )}
       </View>
-    </>
+    </View>
   );
   if (!onPress) {
     return (
@@ -73,6 +78,7 @@ export function ValueRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
-  value: { maxWidth: '62%' },
+  value: { maxWidth: '66%' },
 });

@@ -42,6 +42,7 @@ export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { UnsavedChangesGuard } from './UnsavedChangesGuard';
+export { useIsLargeText } from './useIsLargeText';
 export { useIsShortWindow } from './useIsShortWindow';
 export { useLayoutWidth } from './useLayoutWidth';
 export { ValueRow } from './ValueRow';
