@@ -7,6 +7,7 @@ import { decodeLines } from './table/decodeLines';
 import { describeColumns, selectSampleRows, type CsvColumn } from './table/describeColumns';
 import { detectDelimiter } from './table/detectDelimiter';
 import { toHeaderKey } from './table/headerRoles';
+import { joinDateParts } from './table/joinDateParts';
 import { assertColumnCount, assertLineLimits, assertRowCount } from './table/limits';
 import { locateTable, type TableParts } from './table/locateTable';
 import { splitRows } from './table/splitRows';
@@ -44,7 +45,7 @@ export async function readCsvTable(bytes: Uint8Array, checkpoint: Checkpoint): P
   const lines = await decodeLines(bytes, checkpoint);
   const delimiter = await detectDelimiter(lines, checkpoint);
   const allRows = await splitRows(lines, delimiter, checkpoint);
-  const parts = alignHeader(locateTable(allRows));
+  const parts = await joinDateParts(alignHeader(locateTable(allRows)), checkpoint);
   const rowCount = parts.rows.length;
   if (rowCount === 0) {
     throw new StatementImportError(allRows.length === 0 ? 'empty-file' : 'no-rows');

@@ -89,3 +89,11 @@ Statement ends 31 March 2026
 
   expect(accounts[0].printedPeriod).toEqual({ start: '2026-03-01', end: '2026-03-31' });
 });
+
+it('is unverified when rows print only the day and the period spans several months', async () => {
+  const preamble = '1 Jan 2024 to 31 Mar 2024\nOpening balance 200.00\nClosing balance 71.00';
+
+  const { warnings } = await parseDates(preamble, ['15', '20']);
+
+  expect(warnings).toEqual(['unverified']);
+});

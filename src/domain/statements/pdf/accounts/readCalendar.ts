@@ -25,7 +25,7 @@ export interface Calendar {
   period: DateRange | null;
   /** A row with no date, such as a card's interest charge, gets the statement's date. */
   readDate: (row: CandidateRow) => IsoDate | null;
-  /** True when the rows print no year, and the rest of the file does not decide it. */
+  /** True when the rows print no year or no month, and the rest of the file does not decide it. */
   isYearAssumed: boolean;
 }
 
@@ -112,7 +112,8 @@ export function readCalendar(
       period ?? { start: referenceDate, end: referenceDate },
     ),
   );
-  const lacksMonths = period === null && dates.some(({ month }) => month === UNKNOWN_MONTH);
+  const isWithinMonth = period !== null && period.end <= addMonthsToDate(period.start, 1);
+  const lacksMonths = !isWithinMonth && dates.some(({ month }) => month === UNKNOWN_MONTH);
   const exceedsYear =
     period !== null && addMonthsToDate(period.start, MONTHS_PER_YEAR) < period.end;
   return {

@@ -51,7 +51,8 @@ function listLeadingDates(line: Line, dateLabels: readonly Column[]): Token[] {
 }
 
 /** Prefers the transaction date to the value or posting date, and else the leftmost column. */
-export function findDateColumns({ columns, lines }: Table): DateColumns {
+export function findDateColumns(table: Table): DateColumns {
+  const { columns, lines } = table;
   const dateLabels = columns.filter(({ role }) => isDateRole(role));
   const getRole = (cluster: Cluster<Token>): ColumnRole | null =>
     findLargestOverlap(dateLabels, cluster)?.role ?? null;
@@ -59,7 +60,7 @@ export function findDateColumns({ columns, lines }: Table): DateColumns {
   const labeledCount = dateTokens.filter((token) => findLargestOverlap(dateLabels, token)).length;
   const bareDates =
     dateLabels.length > 0 && labeledCount <= MAX_FULL_DATE_COUNT
-      ? listBareDates(lines, dateLabels)
+      ? listBareDates(table, dateLabels)
       : [];
   const usesBareDates = bareDates.length > dateTokens.length + labeledCount;
   const bareDatesByToken = new Map(
