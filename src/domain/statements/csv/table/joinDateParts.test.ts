@@ -13,6 +13,16 @@ it.each([
   expect(dates).toEqual(['2024-03-05']);
 });
 
+it('finds the day, month and year columns under a title', async () => {
+  const { dates } = await parseCsv([
+    'Household account',
+    'Day,Month,Year,Description,Amount',
+    '5,3,2024,Alder,-4.50',
+  ]);
+
+  expect(dates).toEqual(['2024-03-05']);
+});
+
 it('does not guess the order of a numeric day and month that have no year', async () => {
   const parsing = parseCsv(['Month,Day,Description,Amount', '3,5,Alder,-4.50']);
 

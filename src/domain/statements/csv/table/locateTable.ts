@@ -1,4 +1,5 @@
 import { isCurrencyText } from '../../values/currencyText';
+import { findDatePart } from '../../values/dateParts';
 import { parseDateText } from '../../values/dateText';
 import {
   hasDateAndAmount,
@@ -38,7 +39,9 @@ export function isHeaderRow(row: CsvRow): boolean {
   const headers = listFilledCells(row).map(parseHeader);
   const amountHeaders = headers.filter((header) => hasRole(header, 'amount', 'debit', 'credit'));
   return headers.some(
-    (header) => hasDateRole(header) && amountHeaders.some((other) => other !== header),
+    (header) =>
+      (hasDateRole(header) || findDatePart(header.baseName) === 'day') &&
+      amountHeaders.some((other) => other !== header),
   );
 }
 
